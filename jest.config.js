@@ -1,0 +1,62 @@
+// A fixed time zone with daylight saving, so that the expected clock times hold on every machine.
+process.env.TZ = 'Australia/Sydney';
+
+const PURE_DIRECTORIES = ['lib/geo', 'lib/attitude', 'lib/rain', 'lib/radar', 'lib/text', 'scripts'];
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify',
+  'fast-check',
+  'pure-rand',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/setup/NativeEnvironment.js',
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/tests/setup/mockNativeModules.ts',
+    ],
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['node_modules', 'tests/recorded', ...PURE_DIRECTORIES].map(
+      (directory) => `<rootDir>/${directory}/`,
+    ),
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // The first test of a file also transforms the app, which takes a minute on a cold cache.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: PURE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      // The `@/` path alias of tsconfig.json. The Expo presets read it from there.
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      transformIgnorePatterns,
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+    {
+      ...createNativeProject('ios'),
+      displayName: 'recorded',
+      testMatch: ['<rootDir>/tests/recorded/*.test.ts'],
+      testPathIgnorePatterns: [],
+    },
+  ],
+};

@@ -1,0 +1,15 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+  getUISchedulerHolder: () => ({}),
+}));
+jest.mock('expo-sensors', () => require('../mocks/sensors').expoSensorsMock);
+jest.mock('expo-screen-orientation', () => require('../mocks/sensors').expoScreenOrientationMock);
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...require('../mocks/sensors').expoLocationHeadingMock,
+}));
