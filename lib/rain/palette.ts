@@ -1,0 +1,51 @@
+export type Rgb = readonly [red: number, green: number, blue: number];
+
+export interface LevelColor {
+  rgb: Rgb;
+  /** From 0 to 1. */
+  alpha: number;
+}
+
+/** The Bureau's colors for levels 1 to 15; level `n` is at index `n - 1`. */
+export const LEVEL_RGBS: readonly Rgb[] = [
+  [245, 245, 255],
+  [180, 180, 255],
+  [120, 120, 255],
+  [20, 20, 255],
+  [0, 216, 195],
+  [0, 150, 144],
+  [0, 102, 102],
+  [255, 255, 0],
+  [255, 200, 0],
+  [255, 150, 0],
+  [255, 100, 0],
+  [255, 0, 0],
+  [200, 0, 0],
+  [120, 0, 0],
+  [40, 0, 0],
+];
+
+export const MAX_LEVEL = LEVEL_RGBS.length;
+export const RAIN_LEVELS: readonly number[] = LEVEL_RGBS.map((_, index) => index + 1);
+
+const MAX_LIGHT_LEVEL = 3;
+const LIGHT_LEVEL_ALPHA = 0.4;
+const MIN_NORMALISED_LEVEL = 6;
+
+/** Returns the display color of a `level` from 1 to 15, before the overlay opacity is applied. */
+export function getLevelColor(level: number, normalise: boolean): LevelColor {
+  if (normalise) return { rgb: LEVEL_RGBS[Math.max(level, MIN_NORMALISED_LEVEL) - 1], alpha: 1 };
+  return { rgb: LEVEL_RGBS[level - 1], alpha: level <= MAX_LIGHT_LEVEL ? LIGHT_LEVEL_ALPHA : 1 };
+}
+
+export function formatCssColor({ rgb, alpha }: LevelColor): string {
+  return `rgba(${rgb.join(', ')}, ${alpha})`;
+}
+
+/** The words change at about 2.5, 10 and 50 mm/h. */
+export function getIntensityName(level: number): string {
+  if (level <= MAX_LIGHT_LEVEL) return 'Light';
+  if (level <= 6) return 'Moderate';
+  if (level <= 10) return 'Heavy';
+  return 'Very heavy';
+}
