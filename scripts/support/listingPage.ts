@@ -1,0 +1,14 @@
+import { getFrameFileName } from '@/lib/radar/frameFileName';
+import type { RadarFrame } from '@/lib/radar/radarSource';
+
+/** Returns a loop page that lists `frames` in the given order. With no frames, it is the page of an outage. */
+export function buildListingPage(frames: RadarFrame[]): string {
+  return [
+    '<!DOCTYPE html>',
+    '<html><head><title>Radar loop</title><script>',
+    `nImages = ${frames.length};`,
+    'theImageNames = new Array();',
+    ...frames.map((frame, index) => `theImageNames[${index}] = "/radar/${getFrameFileName(frame)}";`),
+    '</script></head><body></body></html>',
+  ].join('\n');
+}
