@@ -86,6 +86,12 @@ function getEulerAngles({ east, north, up }) {
   return { alpha, beta: Math.asin(up.y), gamma: Math.atan2(-up.x, up.z) };
 }
 
+/** −90 has the top edge to the left. A flat device reports 0. */
+function getIosPhysicalOrientation(up) {
+  if (Math.abs(up.x) > Math.SQRT1_2) return -90 * Math.sign(up.x);
+  return up.y < -Math.SQRT1_2 ? 180 : 0;
+}
+
 function buildMeasurement(getComponent, timestamp) {
   return { x: getComponent('x'), y: getComponent('y'), z: getComponent('z'), timestamp };
 }
@@ -157,8 +163,7 @@ export const sensors = {
     const { east, north, up } = getWorldAxes(pose);
     const isIos = Platform.OS === 'ios';
 
-    // iOS reports the physical orientation, whose landscape values have the opposite sign.
-    const orientation = isIos ? -device.orientation.android : device.orientation.android;
+    const orientation = isIos ? getIosPhysicalOrientation(up) : device.orientation.android;
     if (hasDeviceMotion()) {
       const rotation = { ...getEulerAngles({ east, north, up }), timestamp };
       eventSources.deviceMotion.emitEvent({ rotation, orientation });

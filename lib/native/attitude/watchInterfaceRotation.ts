@@ -18,18 +18,29 @@ export function watchInterfaceRotation(onRotation: InterfaceRotationListener): (
 
 function watchIosOrientation(onRotation: InterfaceRotationListener): () => void {
   let needsInitialValue = true;
+  let isLandscapeSideUnknown = false;
+
+  function reportRotation(rotationDeg: number | null): void {
+    needsInitialValue = false;
+    isLandscapeSideUnknown = rotationDeg === null;
+    onRotation(rotationDeg);
+  }
 
   const subscription = addOrientationChangeListener(({ orientationInfo }) => {
-    needsInitialValue = false;
-    onRotation(getIosRotationDeg(orientationInfo.orientation));
+    reportRotation(getIosRotationDeg(orientationInfo.orientation));
   });
   void getOrientationAsync().then((orientation) => {
-    if (needsInitialValue) onRotation(getIosRotationDeg(orientation));
+    if (needsInitialValue) reportRotation(getIosRotationDeg(orientation));
+  });
+  const stopDeviceMotion = watchSensor(DeviceMotion, ({ orientation }) => {
+    // The physical orientation is −90 with the top edge to the left.
+    if (isLandscapeSideUnknown && Math.abs(orientation) === 90) reportRotation(-orientation);
   });
 
   return () => {
     needsInitialValue = false;
     subscription.remove();
+    stopDeviceMotion();
   };
 }
 
