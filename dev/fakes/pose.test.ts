@@ -1,0 +1,8 @@
+import { getRotationErrorDeg } from '@/lib/attitude/testUtils';
+import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
+
+import { getPoseQuaternion } from './pose';
+
+test.each(vectors)('getPoseQuaternion matches vector $name', ({ pose, deviceToEnu }) => {
+  expect(getRotationErrorDeg(getPoseQuaternion(pose), deviceToEnu)).toBeLessThan(conventions.toleranceDeg);
+});

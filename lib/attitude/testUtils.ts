@@ -1,0 +1,22 @@
+import { vec3 } from 'gl-matrix';
+
+import { toDegrees } from '@/lib/geo/angles';
+
+import type { Quaternion } from './types';
+
+const DEVICE_AXES = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+];
+
+/** Returns the largest angle between a device axis rotated by `quaternion` and by the matrix `expectedRows`. */
+export function getRotationErrorDeg(quaternion: Quaternion, expectedRows: number[][]): number {
+  const errorsRad = DEVICE_AXES.map((axis, column) =>
+    vec3.angle(
+      vec3.transformQuat([0, 0, 0], axis, quaternion),
+      expectedRows.map((row) => row[column]),
+    ),
+  );
+  return toDegrees(Math.max(...errorsRad));
+}
