@@ -21,8 +21,8 @@ interface PngChunk {
 }
 
 /**
- * Throws unless `bytes` is a complete, uncorrupted PNG of the Bureau's image size. Skia decodes a damaged file
- * without an error, and the lost rows would read as dry.
+ * Throws unless `bytes` is a complete, uncorrupted PNG of the Bureau's image size. Skia decodes a damaged
+ * file without an error, and the lost rows would read as dry.
  */
 export function validateFramePng(bytes: Uint8Array): void {
   validateSignature(bytes);

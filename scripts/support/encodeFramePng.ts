@@ -10,8 +10,8 @@ const BYTES_PER_PIXEL = 4;
 const OPAQUE_ALPHA = 255;
 
 /**
- * Draws `grid` in the Bureau's image layout. The strip covers the top rows whatever they hold. A `NO_DATA` cell
- * below it is black like the caption, so it is valid only in the caption rows.
+ * Draws `grid` in the Bureau's image layout. The strip covers the top rows whatever they hold. A `NO_DATA`
+ * cell below it is black like the caption, so it is valid only in the caption rows.
  */
 export function encodeFramePng(grid: RainGrid): Uint8Array {
   const png = new PNG({ width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX });

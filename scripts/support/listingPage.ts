@@ -1,7 +1,7 @@
 import { getFrameFileName } from '@/lib/radar/frameFileName';
 import type { RadarFrame } from '@/lib/radar/radarSource';
 
-/** Returns a loop page that lists `frames` in the given order. With no frames, it is the page of an outage. */
+/** Returns a loop page that lists `frames` in the given order. An empty list gives an outage page. */
 export function buildListingPage(frames: RadarFrame[]): string {
   return [
     '<!DOCTYPE html>',
