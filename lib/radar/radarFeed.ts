@@ -1,0 +1,113 @@
+import type { RainGrid } from '@/lib/rain/rainGrid';
+
+import { isExpired, isStale, selectLoopFrames } from './frameAge';
+import type { RadarFrame } from './radarSource';
+import type { RadarProduct } from './selectRadar';
+
+/** A grid together with its own product, so that it cannot be drawn with another's geometry. */
+export interface DecodedFrame extends RadarFrame {
+  product: RadarProduct;
+  grid: RainGrid;
+}
+
+/** `loading` and `noData` have no frames; the others have at least one. */
+export type FeedStatus = 'loading' | 'noData' | 'offline' | 'stale' | 'current';
+
+/** What the app can show of one product now. */
+export interface RadarFeed {
+  product: RadarProduct;
+  /** Oldest first. */
+  frames: DecodedFrame[];
+  status: FeedStatus;
+  /** The frame that needs no "as of": fresh, with no newer frame known to exist. */
+  currentFrame: DecodedFrame | null;
+  /** The listing succeeded but named no fresh frame. */
+  isNotReporting: boolean;
+  isRefreshing: boolean;
+}
+
+export interface ListingState {
+  /** From the last successful request, or null before it. */
+  result: { frames: RadarFrame[]; receivedAtMs: number } | null;
+  /** The latest attempt failed, even if a retry is under way. */
+  hasFailed: boolean;
+  isLoading: boolean;
+}
+
+export interface FrameState {
+  frame: RadarFrame;
+  decodedFrame: DecodedFrame | null;
+  isLoading: boolean;
+}
+
+export interface FeedInput {
+  product: RadarProduct;
+  listing: ListingState;
+  frameStates: FrameState[];
+  frameCount: number;
+  nowMs: number;
+}
+
+/** Sample frames have fixed timestamps, and never age. */
+function isFresh(frame: RadarFrame, nowMs: number): boolean {
+  return frame.isSample || !isStale(frame, nowMs);
+}
+
+/**
+ * Returns the newest `frameCount` of each list, newest first.
+ * The cached frames are kept beside the listed ones so that they stay on screen until those have loaded.
+ */
+export function selectFramesToLoad(
+  frameLists: RadarFrame[][],
+  frameCount: number,
+  nowMs: number,
+): RadarFrame[] {
+  const frames = frameLists
+    .flatMap((frameList) => selectLoopFrames(frameList, frameCount))
+    .filter((frame) => frame.isSample || !isExpired(frame, nowMs));
+  const frameByTimestamp = new Map(frames.map((frame) => [frame.timestamp, frame]));
+  return [...frameByTimestamp.values()].sort(
+    (first, second) => Date.parse(second.timestamp) - Date.parse(first.timestamp),
+  );
+}
+
+function haveListedFramesFailed({ listing, frameStates }: FeedInput): boolean {
+  const listedStates = frameStates.filter(({ frame }) =>
+    listing.result?.frames.some(({ timestamp }) => timestamp === frame.timestamp),
+  );
+  return listedStates.length > 0 && listedStates.every((state) => !state.decodedFrame && !state.isLoading);
+}
+
+function getStatus(
+  input: FeedInput,
+  newestFrame: DecodedFrame | undefined,
+  isRefreshing: boolean,
+): FeedStatus {
+  if (!newestFrame) return isRefreshing ? 'loading' : 'noData';
+  if (input.listing.hasFailed || haveListedFramesFailed(input)) return 'offline';
+  return isFresh(newestFrame, input.nowMs) ? 'current' : 'stale';
+}
+
+/** `input.frameStates` is in the order of `selectFramesToLoad`. */
+export function buildRadarFeed(input: FeedInput): RadarFeed {
+  const { product, listing, frameStates, frameCount, nowMs } = input;
+  const frames = selectLoopFrames(
+    frameStates.flatMap((state) => state.decodedFrame ?? []),
+    frameCount,
+  );
+  const newestKnownFrame = frameStates.at(0)?.decodedFrame;
+  const isRefreshing = listing.isLoading || frameStates.some((state) => state.isLoading);
+  const { result } = listing;
+
+  return {
+    product,
+    frames,
+    status: getStatus(input, frames.at(-1), isRefreshing),
+    currentFrame: newestKnownFrame && isFresh(newestKnownFrame, nowMs) ? newestKnownFrame : null,
+    isNotReporting:
+      result !== null &&
+      !listing.hasFailed &&
+      !result.frames.some((frame) => isFresh(frame, result.receivedAtMs)),
+    isRefreshing,
+  };
+}

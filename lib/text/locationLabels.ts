@@ -1,0 +1,28 @@
+import type { LocationSource } from '@/lib/geo/position';
+
+import { formatAccuracy, formatAge, joinDetails } from './format';
+import type { LocationConditions } from './notices';
+
+export const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
+  gps: 'GPS',
+  network: 'Network',
+  manual: 'Manual',
+};
+
+/** Says how good and how old the vantage point is. */
+export function describePosition(
+  { locationSource, position, areServicesOff }: LocationConditions,
+  nowMs: number,
+): string {
+  if (locationSource === 'manual') {
+    return position
+      ? `Placed ${formatAge(position.updatedAt, nowMs)}`
+      : 'Place your vantage point on the map';
+  }
+  if (!position) return areServicesOff ? 'Location is turned off' : 'Finding your location';
+  return joinDetails(
+    areServicesOff && 'Location is turned off',
+    position.accuracyM !== null && `Accurate to ${formatAccuracy(position.accuracyM)}`,
+    `Updated ${formatAge(position.updatedAt, nowMs)}`,
+  );
+}
