@@ -1,0 +1,84 @@
+import { type ComponentType, createContext, type Ref, useContext } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { MapCircleProps, MapMarkerProps, MapOverlayProps, MapViewProps } from 'react-native-maps';
+
+import type { WatchAttitude } from '@/lib/attitude/types';
+import type { MapRegion } from '@/lib/geo/mapRegion';
+import type { DeviceLocationSource, Position } from '@/lib/geo/position';
+import type { RadarSource } from '@/lib/radar/radarSource';
+
+/** One flat directory of cache files. */
+export interface FileStore {
+  listFileNames: () => string[];
+  getByteCount: () => number;
+  findFileUri: (fileName: string) => string | null;
+  /** Rejects if the file is missing. */
+  readFile: (fileName: string) => Promise<Uint8Array>;
+  /** Replaces the file atomically, and resolves with its URI. */
+  writeFile: (fileName: string, bytes: Uint8Array) => Promise<string>;
+  /** Does nothing if the file is missing. */
+  deleteFile: (fileName: string) => void;
+}
+
+export interface PositionListener {
+  /** Also receives the last known position, which may be of any age. */
+  onPosition: (position: Position) => void;
+  /** The watch has ended. */
+  onError: () => void;
+}
+
+/** Starts a position watch and returns the function that stops it. */
+export type WatchPosition = (source: DeviceLocationSource, listener: PositionListener) => () => void;
+
+export interface LocationAccess {
+  isGranted: boolean;
+  canAskAgain: boolean;
+  isApproximate: boolean;
+  areServicesEnabled: boolean;
+}
+
+export interface Permissions {
+  getCameraAccess: () => Promise<boolean>;
+  requestCameraAccess: () => Promise<boolean>;
+  getLocationAccess: () => Promise<LocationAccess>;
+  requestLocationAccess: () => Promise<LocationAccess>;
+  openAppSettings: () => Promise<void>;
+  openLocationSettings: () => Promise<void>;
+}
+
+export interface MapHandle {
+  animateToRegion: (region: MapRegion) => void;
+}
+
+export interface MapComponents {
+  MapView: ComponentType<MapViewProps & { ref?: Ref<MapHandle> }>;
+  Marker: ComponentType<MapMarkerProps>;
+  Overlay: ComponentType<MapOverlayProps>;
+  Circle: ComponentType<MapCircleProps>;
+}
+
+export interface CameraViewProps {
+  style: StyleProp<ViewStyle>;
+  onMountError: (error: { message: string }) => void;
+}
+
+/** Everything that an entry point supplies: native implementations in production, fakes in `dev/`. */
+export interface AppDependencies {
+  radarSource: RadarSource;
+  frameStore: FileStore;
+  mapImageStore: FileStore;
+  watchPosition: WatchPosition;
+  watchAttitude: WatchAttitude;
+  permissions: Permissions;
+  CameraView: ComponentType<CameraViewProps>;
+  /** Null in a build that cannot mount a map. */
+  map: MapComponents | null;
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesContext provider');
+  return dependencies;
+}

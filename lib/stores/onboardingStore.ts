@@ -1,0 +1,4 @@
+import { createPersistedStore } from './createPersistedStore';
+import { onboardingSchema } from './storedSchemas';
+
+export const useOnboardingStore = createPersistedStore('rainward.onboarding', onboardingSchema);

@@ -1,0 +1,46 @@
+import { getRadar } from '@/lib/radar/catalogue';
+import { addOverlay, MAX_OVERLAY_COUNT, removeOverlay, setOverlayVisibility } from '@/lib/radar/overlays';
+
+import { useActiveRadarStore } from './activeRadarStore';
+import { createPersistedStore } from './createPersistedStore';
+import { chooseRadar, updateSettings } from './settingsStore';
+import { overlaysSchema } from './storedSchemas';
+import { showToast } from './toastStore';
+
+export const useOverlayStore = createPersistedStore('rainward.overlays', overlaysSchema);
+
+function getActiveRadarId(): string | null {
+  return useActiveRadarStore.getState().radar?.id ?? null;
+}
+
+export function showRadarOverlay(radarId: string): void {
+  const { overlays, evictedOverlay } = addOverlay(
+    useOverlayStore.getState().overlays,
+    { radarId, addedAt: new Date().toISOString(), visible: true },
+    getActiveRadarId(),
+  );
+  useOverlayStore.setState({ overlays });
+  updateSettings({ sampleData: false });
+  if (evictedOverlay) {
+    showToast(`Removed ${getRadar(evictedOverlay.radarId).name}. The map holds ${MAX_OVERLAY_COUNT} radars.`);
+  }
+}
+
+export function activateRadar(radarId: string): void {
+  chooseRadar(radarId);
+  showRadarOverlay(radarId);
+}
+
+export function hideRadarOverlay(radarId: string): void {
+  useOverlayStore.setState(({ overlays }) => ({ overlays: setOverlayVisibility(overlays, radarId, false) }));
+}
+
+export function removeRadarOverlay(radarId: string): void {
+  useOverlayStore.setState(({ overlays }) => ({ overlays: removeOverlay(overlays, radarId) }));
+}
+
+export function clearInactiveOverlays(): void {
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.filter((overlay) => overlay.radarId === getActiveRadarId()),
+  }));
+}
