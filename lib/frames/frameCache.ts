@@ -1,0 +1,47 @@
+import type { AppDependencies, FileStore } from '@/lib/dependencies';
+import { decodeFrame } from '@/lib/graphics/decodeFrame';
+import { isExpired } from '@/lib/radar/frameAge';
+import { getFrameFileName, parseFrameFileName } from '@/lib/radar/frameFileName';
+import type { RadarFrame } from '@/lib/radar/radarSource';
+import type { RainGrid } from '@/lib/rain/rainGrid';
+
+export type FrameDependencies = Pick<AppDependencies, 'radarSource' | 'frameStore'>;
+
+/** Deletes every file that is not an unexpired frame, and returns the frames that remain. */
+export function pruneFrameCache(frameStore: FileStore, nowMs: number): RadarFrame[] {
+  const frames: RadarFrame[] = [];
+  for (const fileName of frameStore.listFileNames()) {
+    const frame = parseFrameFileName(fileName);
+    if (frame && !isExpired(frame, nowMs)) frames.push(frame);
+    else frameStore.deleteFile(fileName);
+  }
+  return frames;
+}
+
+/** Returns null if the file is missing or invalid, and deletes an invalid file. */
+async function readCachedGrid(frameStore: FileStore, fileName: string): Promise<RainGrid | null> {
+  if (frameStore.findFileUri(fileName) === null) return null;
+  try {
+    return decodeFrame(await frameStore.readFile(fileName));
+  } catch {
+    frameStore.deleteFile(fileName);
+    return null;
+  }
+}
+
+/** Reads `frame` from the cache, or downloads it. A download is cached only after it has decoded. */
+export async function loadRainGrid(
+  { radarSource, frameStore }: FrameDependencies,
+  frame: RadarFrame,
+  signal: AbortSignal,
+): Promise<RainGrid> {
+  const fileName = getFrameFileName(frame);
+  const cachedGrid = await readCachedGrid(frameStore, fileName);
+  if (cachedGrid) return cachedGrid;
+
+  const pngBytes = await radarSource.fetchFrame(frame, signal);
+  const grid = decodeFrame(pngBytes);
+  // The rain must show even when the disk is full; the frame is then simply not cached.
+  frameStore.writeFile(fileName, pngBytes).catch(() => undefined);
+  return grid;
+}
