@@ -23,7 +23,7 @@ export type ColorName = keyof typeof colors;
 /** Zenith to horizon. */
 export const SKY_GRADIENT = ['#0B1626', '#1E3450', '#3B5878'] as const;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, row: 14, lg: 16, xl: 24 } as const;
 
 export const radii = { tile: 8, card: 12, pill: 999 } as const;
 
