@@ -13,11 +13,13 @@ interface LabelState {
   attitude: CameraAttitude | null;
 }
 
+export type AttitudeLabelStore = StoreApi<LabelState>;
+
 export interface CameraAttitudeState {
   /** Every filtered sample; null before the first sample and while stalled. */
   sharedAttitude: SharedValue<CameraAttitude | null>;
   /** The latest attitude, for text labels; updated at most five times a second. */
-  labelStore: StoreApi<LabelState>;
+  labelStore: AttitudeLabelStore;
   status: AttitudeStatus;
   /** Adds `deltaDeg` to the heading while `status` is `unavailable`. Call it on the JavaScript thread. */
   rotateHeading: (deltaDeg: number) => void;
