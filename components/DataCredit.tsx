@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { BUREAU_NAME } from '@/constants/app';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+import { AppText } from './AppText';
+
+/** Replaces the copyright strip that the app removes from the Bureau's images. */
+export function DataCredit(): ReactNode {
+  const isSample = useSettingsStore((settings) => settings.sampleData);
+  return (
+    <AppText variant="footnote" color="muted">
+      {isSample ? 'Not real rain' : BUREAU_NAME}
+    </AppText>
+  );
+}

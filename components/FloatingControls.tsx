@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+
+import { MaxFontScaleContext } from './AppText';
+
+/** These controls cannot scroll, and larger text would cover the crosshair. */
+const MAX_FONT_SCALE = 1.3;
+
+/** Spreads its children from the top to the bottom of a full-screen tab, inside the safe area. */
+export function FloatingControls({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  // An iOS screen extends under the native tab bar. An Android screen ends above its tab bar.
+  const bottom = Platform.OS === 'ios' ? insets.bottom : 0;
+
+  return (
+    <FloatingTextScope>
+      <View style={[styles.layer, { ...insets, bottom }]}>{children}</View>
+    </FloatingTextScope>
+  );
+}
+
+export function FloatingTextScope({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useDependencies } from '@/lib/dependencies';
+import { dismissNotice } from '@/lib/stores/dismissedNoticeStore';
+import type { Notice, NoticeDestination } from '@/lib/text/notices';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Panel } from './Panel';
+import { TextButton } from './TextButton';
+
+const ICON_BY_TOPIC: Record<Notice['topic'], IconName> = {
+  sensors: 'warning-outline',
+  calibration: 'infinite',
+  offline: 'cloud-offline-outline',
+  radar: 'radio-outline',
+  location: 'location-outline',
+  camera: 'videocam-off-outline',
+};
+
+export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
+  const router = useRouter();
+  const { permissions } = useDependencies();
+  const { topic, message, action, isDismissible } = notice;
+
+  const openByDestination: Record<NoticeDestination, () => void> = {
+    map: () => router.navigate('/map'),
+    overlays: () => router.navigate('/overlays'),
+    appSettings: permissions.openAppSettings,
+    locationSettings: permissions.openLocationSettings,
+  };
+
+  return (
+    <Panel style={styles.banner}>
+      <Icon name={ICON_BY_TOPIC[topic]} color="warning" />
+      <AppText variant="caption" role="alert" aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextButton label={action.label} onPress={openByDestination[action.destination]} />}
+      {isDismissible && (
+        <IconButton
+          icon="close"
+          color="muted"
+          accessibilityLabel="Dismiss"
+          onPress={() => dismissNotice(message)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  message: { flex: 1, padding: spacing.sm },
+});

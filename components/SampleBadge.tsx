@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { updateSettings } from '@/lib/stores/settingsStore';
+
+import { Chip } from './Chip';
+
+export function SampleBadge(): ReactNode {
+  return (
+    <Chip
+      icon="close-circle"
+      label="SAMPLE DATA"
+      accessibilityHint="Turns sample data off"
+      isHighlighted
+      onPress={() => updateSettings({ sampleData: false })}
+    />
+  );
+}
