@@ -1,0 +1,38 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SKY_GRADIENT } from '@/constants/theme';
+import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
+import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
+import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
+import { LOOP_FRAME_COUNT } from '@/lib/radar/frameAge';
+import type { Viewport } from '@/lib/rain/skyProjection';
+
+import { ArView } from './ArView';
+
+export function ArScreen(): ReactNode {
+  const isActive = useIsScreenActive();
+  const product = useActiveProduct();
+  const feeds = useRadarFeeds(product ? [product] : [], {
+    frameCount: LOOP_FRAME_COUNT,
+    isEnabled: isActive,
+  });
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+
+  // Unmounting ArView stops the camera, the sensors and playback. The frames stay loaded for the return.
+  return (
+    <View
+      testID="ar-screen"
+      style={styles.screen}
+      onLayout={(event) => setViewport(event.nativeEvent.layout)}
+    >
+      <LinearGradient colors={SKY_GRADIENT} style={StyleSheet.absoluteFill} />
+      {isActive && viewport && <ArView feed={feeds.at(0) ?? null} viewport={viewport} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

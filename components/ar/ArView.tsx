@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { NoticeBanner } from '@/components/NoticeBanner';
+import { useDependencies } from '@/lib/dependencies';
+import { useArNotice } from '@/lib/hooks/useArNotice';
+import { useCameraAttitude } from '@/lib/hooks/useCameraAttitude';
+import { useDeclinationDeg } from '@/lib/hooks/useDeclinationDeg';
+import { usePlayback } from '@/lib/hooks/usePlayback';
+import { useRainScene } from '@/lib/hooks/useRainScene';
+import type { RadarFeed } from '@/lib/radar/radarFeed';
+import type { Viewport } from '@/lib/rain/skyProjection';
+import { useDeviceStore } from '@/lib/stores/deviceStore';
+
+import { ArLayout } from './ArLayout';
+import { ArStateCard } from './ArStateCard';
+import { CentreLabel } from './CentreLabel';
+import { CoverageHelp } from './CoverageHelp';
+import { DragToRotate } from './DragToRotate';
+import { HeadingStrip } from './HeadingStrip';
+import { ModeChips } from './ModeChips';
+import { NearestRainLine } from './NearestRainLine';
+import { PlaybackBar } from './PlaybackBar';
+import { RadarSummary } from './RadarSummary';
+import { SkyOverlay } from './SkyOverlay';
+
+interface ArViewProps {
+  /** Null until there is a radar to show. */
+  feed: RadarFeed | null;
+  viewport: Viewport;
+}
+
+export function ArView({ feed, viewport }: ArViewProps): ReactNode {
+  const { CameraView, watchAttitude } = useDependencies();
+  const isCameraGranted = useDeviceStore((state) => state.isCameraGranted);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const { sharedAttitude, labelStore, status, rotateHeading } = useCameraAttitude(
+    watchAttitude,
+    useDeclinationDeg(),
+  );
+  const playback = usePlayback(feed?.frames ?? []);
+  const scene = useRainScene(playback.frame);
+  const notice = useArNotice({ feed, frame: playback.frame, attitudeStatus: status, hasCameraFailed });
+  const hasCompass = status !== 'unavailable';
+  const isCurrent = playback.frame === feed?.currentFrame;
+
+  return (
+    <>
+      {isCameraGranted && !hasCameraFailed && (
+        <CameraView style={StyleSheet.absoluteFill} onMountError={() => setHasCameraFailed(true)} />
+      )}
+      {/* The key stops a new product's texture from being drawn with the previous product's uniforms. */}
+      {scene && (
+        <SkyOverlay
+          key={scene.frame.productId}
+          sampler={scene.sampler}
+          attitude={sharedAttitude}
+          viewport={viewport}
+        />
+      )}
+      {!hasCompass && <DragToRotate viewport={viewport} onRotate={rotateHeading} />}
+      <ArLayout
+        viewport={viewport}
+        headingStrip={
+          <HeadingStrip
+            attitude={sharedAttitude}
+            labelStore={labelStore}
+            sectorLevels={scene?.sectorLevels}
+          />
+        }
+        summary={feed && <RadarSummary feed={feed} frame={playback.frame} />}
+        notice={notice && <NoticeBanner notice={notice} />}
+        chips={<ModeChips hasCompass={hasCompass} />}
+        stateCard={<ArStateCard feed={feed} />}
+        rain={
+          scene && {
+            centreLabel: <CentreLabel scene={scene} labelStore={labelStore} isCurrent={isCurrent} />,
+            centreAction: <CoverageHelp />,
+            nearestRain: <NearestRainLine scene={scene} labelStore={labelStore} isCurrent={isCurrent} />,
+            playback: <PlaybackBar playback={playback} isRefreshing={feed?.isRefreshing} />,
+          }
+        }
+      />
+    </>
+  );
+}

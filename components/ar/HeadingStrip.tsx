@@ -1,0 +1,67 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { colors } from '@/constants/theme';
+import type { CameraAttitude } from '@/lib/attitude/types';
+import { getCompassPoint } from '@/lib/geo/angles';
+import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
+
+import { HeadingScale, POINTS_PER_DEGREE, RainBand } from './HeadingScale';
+
+interface HeadingStripProps {
+  attitude: SharedValue<CameraAttitude | null>;
+  labelStore: AttitudeLabelStore;
+  sectorLevels: Uint8Array | undefined;
+}
+
+/** The fixed mark that the scale slides under. It carries the heading for screen readers. */
+function HeadingPointer({ labelStore }: { labelStore: AttitudeLabelStore }): ReactNode {
+  const label = useStore(labelStore, ({ attitude }) =>
+    attitude ? `Facing ${getCompassPoint(attitude.headingDeg)}` : 'Direction unknown',
+  );
+  return (
+    <View accessible role="img" accessibilityLabel={label} style={styles.pointerArea}>
+      <View style={styles.pointer} />
+    </View>
+  );
+}
+
+export const HeadingStrip = memo(function HeadingStrip({
+  attitude,
+  labelStore,
+  sectorLevels,
+}: HeadingStripProps): ReactNode {
+  const slideStyle = useAnimatedStyle(() => {
+    const headingDeg = attitude.get()?.headingDeg;
+    return {
+      opacity: headingDeg === undefined ? 0 : 1,
+      transform: [{ translateX: -(headingDeg ?? 0) * POINTS_PER_DEGREE }],
+    };
+  });
+
+  return (
+    <View style={styles.strip}>
+      <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
+        <HeadingScale />
+        {sectorLevels && <RainBand sectorLevels={sectorLevels} />}
+      </Animated.View>
+      <HeadingPointer labelStore={labelStore} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { height: 40, overflow: 'hidden' },
+  scale: { position: 'absolute', top: 0, bottom: 0, left: '50%', width: 360 * POINTS_PER_DEGREE },
+  pointerArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  pointer: {
+    width: 5,
+    height: 18,
+    borderWidth: 1,
+    borderRadius: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.text,
+  },
+});

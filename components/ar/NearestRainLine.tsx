@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { TextButton } from '@/components/TextButton';
+import { spacing } from '@/constants/theme';
+import { getAngleDifferenceDeg } from '@/lib/geo/angles';
+import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
+import type { RainScene } from '@/lib/radar/rainScene';
+import { updateSettings } from '@/lib/stores/settingsStore';
+import { formatAsOf, joinDetails } from '@/lib/text/format';
+import { describeNearestRain } from '@/lib/text/rainLabels';
+
+const AHEAD_TOLERANCE_DEG = 10;
+
+const TURNS = {
+  left: { icon: 'arrow-back', label: 'Turn left' },
+  right: { icon: 'arrow-forward', label: 'Turn right' },
+  ahead: { icon: 'arrow-up', label: 'Straight ahead' },
+} as const;
+
+interface NearestRainLineProps {
+  scene: RainScene;
+  labelStore: AttitudeLabelStore;
+  isCurrent: boolean;
+}
+
+function TurnArrow({
+  bearingDeg,
+  labelStore,
+}: {
+  bearingDeg: number;
+  labelStore: AttitudeLabelStore;
+}): ReactNode {
+  const turn = useStore(labelStore, ({ attitude }) => {
+    if (!attitude) return null;
+    const turnDeg = getAngleDifferenceDeg(attitude.headingDeg, bearingDeg);
+    if (Math.abs(turnDeg) <= AHEAD_TOLERANCE_DEG) return TURNS.ahead;
+    return turnDeg < 0 ? TURNS.left : TURNS.right;
+  });
+  if (!turn) return null;
+
+  return (
+    <View accessible role="img" accessibilityLabel={turn.label}>
+      <Icon name={turn.icon} color="text" />
+    </View>
+  );
+}
+
+export function NearestRainLine({ scene, labelStore, isCurrent }: NearestRainLineProps): ReactNode {
+  const { nearestRain, isCovered, frame } = scene;
+
+  if (nearestRain) {
+    return (
+      <View style={styles.line}>
+        <Icon name="rainy-outline" color="muted" />
+        <AppText variant="smallLabel">{describeNearestRain(nearestRain)}</AppText>
+        {nearestRain.distanceKm > 0 && (
+          <TurnArrow bearingDeg={nearestRain.bearingDeg} labelStore={labelStore} />
+        )}
+      </View>
+    );
+  }
+  if (!isCovered) return null;
+
+  return (
+    <View style={styles.line}>
+      <AppText variant="smallLabel">
+        {joinDetails('No rain on this radar', !isCurrent && formatAsOf(frame.timestamp))}
+      </AppText>
+      <TextButton label="Try sample data" onPress={() => updateSettings({ sampleData: true })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+  },
+});

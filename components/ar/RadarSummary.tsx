@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { DataCredit } from '@/components/DataCredit';
+import { FreshnessPill } from '@/components/FreshnessPill';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { type ColorName, spacing } from '@/constants/theme';
+import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
+import { isStale } from '@/lib/radar/frameAge';
+import type { DecodedFrame, RadarFeed } from '@/lib/radar/radarFeed';
+import { formatFrameTime, formatWholeKm } from '@/lib/text/format';
+
+interface RadarSummaryProps {
+  feed: RadarFeed;
+  frame: DecodedFrame | null;
+}
+
+function getFreshnessColor(newestFrame: DecodedFrame | undefined, nowMs: number): ColorName {
+  if (!newestFrame || newestFrame.isSample) return 'muted';
+  return isStale(newestFrame, nowMs) ? 'warning' : 'success';
+}
+
+export function RadarSummary({ feed, frame }: RadarSummaryProps): ReactNode {
+  const router = useRouter();
+  const nowMs = useMinuteClock(true);
+  const { radar, rangeKm } = feed.product;
+  const range = formatWholeKm(rangeKm);
+  const frameTime = frame ? formatFrameTime(frame, nowMs) : 'No image yet';
+
+  return (
+    <Touchable
+      accessibilityLabel={`${radar.name} radar, ${range}, ${frameTime}`}
+      accessibilityHint="Opens the map"
+      onPress={() => router.navigate('/map')}
+      style={styles.summary}
+    >
+      <View style={styles.titleLine}>
+        <AppText variant="label">{radar.name}</AppText>
+        <Icon name="chevron-forward" size={16} />
+        <AppText variant="smallLabel" color="muted" style={styles.range}>
+          {range}
+        </AppText>
+      </View>
+      <View style={styles.detailLine}>
+        <FreshnessPill label={frameTime} color={getFreshnessColor(feed.frames.at(-1), nowMs)} />
+        <DataCredit />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  range: { flexShrink: 0, marginLeft: 'auto' },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

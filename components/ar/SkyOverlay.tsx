@@ -1,0 +1,48 @@
+import { Canvas, Fill, ImageShader, Shader } from '@shopify/react-native-skia';
+import { memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+
+import type { CameraAttitude } from '@/lib/attitude/types';
+import { createMatrix3 } from '@/lib/geo/matrix';
+import { getSkyUniforms, SKY_SHADER, SKY_TEXTURE_SAMPLING } from '@/lib/graphics/skyShader';
+import { useRainTexture } from '@/lib/hooks/useRainTexture';
+import type { RainSampler } from '@/lib/rain/rainSampler';
+import type { Viewport } from '@/lib/rain/skyProjection';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+/** The camera points at the ground, so nothing is drawn while the attitude is unknown. */
+const CAMERA_DOWN_MATRIX = createMatrix3();
+
+interface SkyOverlayProps {
+  sampler: RainSampler;
+  attitude: SharedValue<CameraAttitude | null>;
+  viewport: Viewport;
+}
+
+export const SkyOverlay = memo(function SkyOverlay({
+  sampler,
+  attitude,
+  viewport,
+}: SkyOverlayProps): ReactNode {
+  const { virtualHeightM, opacityPct, normalise } = useSettingsStore();
+  const texture = useRainTexture(sampler.grid, normalise);
+  const sceneUniforms = useMemo(
+    () => getSkyUniforms({ groundToCell: sampler.groundToCell, viewport, virtualHeightM, opacityPct }),
+    [opacityPct, sampler, viewport, virtualHeightM],
+  );
+  const uniforms = useDerivedValue(() => ({
+    ...sceneUniforms,
+    screenToEnu: attitude.get()?.screenToEnu ?? CAMERA_DOWN_MATRIX,
+  }));
+
+  return (
+    <Canvas testID="sky-overlay" colorSpace="srgb" pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <Fill>
+        <Shader source={SKY_SHADER} uniforms={uniforms}>
+          <ImageShader image={texture} tx="decal" ty="decal" sampling={SKY_TEXTURE_SAMPLING} />
+        </Shader>
+      </Fill>
+    </Canvas>
+  );
+});
