@@ -1,0 +1,123 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Chip, ChipRow } from '@/components/Chip';
+import { DataCredit } from '@/components/DataCredit';
+import { FloatingControls } from '@/components/FloatingControls';
+import { IconButton } from '@/components/IconButton';
+import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
+import { NoticeBanner } from '@/components/NoticeBanner';
+import { Panel } from '@/components/Panel';
+import { RainLegend } from '@/components/RainLegend';
+import { SampleBadge } from '@/components/SampleBadge';
+import { sizes, spacing } from '@/constants/theme';
+import { useChooseLocationSource } from '@/lib/hooks/useChooseLocationSource';
+import type { MapLayer } from '@/lib/hooks/useMapLayers';
+import { useRefreshFeeds } from '@/lib/hooks/useRadarFeeds';
+import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
+import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
+import { useVantageStore } from '@/lib/stores/vantageStore';
+import { LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
+import { getMapNotice } from '@/lib/text/mapNotice';
+
+/** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
+const PROVIDER_LOGO_HEIGHT = 28;
+
+interface MapControlsProps {
+  layers: MapLayer[];
+  onFollowVantage: () => void;
+}
+
+function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
+  const router = useRouter();
+  const { sampleData, locationSource, radarOverrideId } = useSettingsStore();
+  if (sampleData) return <SampleBadge />;
+
+  return (
+    <>
+      <Chip
+        icon="layers"
+        label="Overlays"
+        badge={`${overlayCount}/${MAX_OVERLAY_COUNT}`}
+        onPress={() => router.navigate('/overlays')}
+      />
+      <Chip
+        icon={LOCATION_SOURCE_ICONS[locationSource]}
+        label={`${LOCATION_SOURCE_LABELS[locationSource]} location`}
+      />
+      {radarOverrideId !== null && (
+        <Chip icon="radio-outline" label="Use nearest radar" onPress={() => chooseRadar(null)} />
+      )}
+    </>
+  );
+}
+
+export function MapControls({ layers, onFollowVantage }: MapControlsProps): ReactNode {
+  const vantage = useVantagePoint();
+  const lastDeviceLocationSource = useVantageStore((state) => state.lastDeviceLocationSource);
+  const chooseLocationSource = useChooseLocationSource();
+  const refreshFeeds = useRefreshFeeds();
+  const feeds = layers.filter((layer) => layer.visible).map((layer) => layer.feed);
+  const notice = getMapNotice(vantage, feeds);
+
+  function returnToDeviceLocation(): void {
+    onFollowVantage();
+    void chooseLocationSource(lastDeviceLocationSource);
+  }
+
+  return (
+    <FloatingControls>
+      <View style={styles.top}>
+        <ChipRow>
+          <MapChips overlayCount={layers.length} />
+        </ChipRow>
+        {notice && <NoticeBanner notice={notice} />}
+      </View>
+      <View style={styles.bottom}>
+        <Panel style={styles.legend}>
+          {vantage && <AppText variant="caption">Touch and hold to move your pin</AppText>}
+          <RainLegend isCompact />
+          <DataCredit />
+        </Panel>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="refresh"
+            accessibilityLabel="Refresh"
+            backgroundColor="panel"
+            isBusy={feeds.some((feed) => feed.isRefreshing)}
+            onPress={refreshFeeds}
+          />
+          <IconButton
+            icon="navigate"
+            accessibilityLabel="Use my location"
+            backgroundColor="panel"
+            onPress={returnToDeviceLocation}
+          />
+        </View>
+      </View>
+    </FloatingControls>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { maxWidth: sizes.maxContentWidth, gap: spacing.xs, pointerEvents: 'box-none' },
+  bottom: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: PROVIDER_LOGO_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  legend: {
+    flexShrink: 1,
+    minWidth: 180,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  buttons: { gap: spacing.sm },
+});

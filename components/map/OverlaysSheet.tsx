@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/Section';
+import { StateMessage } from '@/components/StateMessage';
+import { TextButton } from '@/components/TextButton';
+import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
+import { useOverlayFeeds } from '@/lib/hooks/useOverlayFeeds';
+import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import type { RadarProduct } from '@/lib/radar/selectRadar';
+import { focusMapOnProduct } from '@/lib/stores/mapFocusStore';
+import { clearInactiveOverlays } from '@/lib/stores/overlayStore';
+
+import { OverlayRow } from './OverlayRow';
+import { Sheet } from './Sheet';
+
+export function OverlaysSheet(): ReactNode {
+  const router = useRouter();
+  const nowMs = useMinuteClock(true);
+  // The map under the sheet makes the requests.
+  const overlays = useOverlayFeeds({ isEnabled: false });
+  const hasInactiveOverlays = overlays.some((overlay) => !overlay.isActive);
+
+  function showOnMap(product: RadarProduct): void {
+    focusMapOnProduct(product);
+    router.back();
+  }
+
+  return (
+    <Sheet
+      title="Overlays"
+      subtitle={`${overlays.length} of ${MAX_OVERLAY_COUNT} radars`}
+      headerAction={hasInactiveOverlays && <TextButton label="Clear all" onPress={clearInactiveOverlays} />}
+    >
+      <Section>
+        {overlays.map((overlay) => (
+          <OverlayRow
+            key={overlay.radarId}
+            overlay={overlay}
+            nowMs={nowMs}
+            onPress={() => showOnMap(overlay.feed.product)}
+          />
+        ))}
+      </Section>
+      {!hasInactiveOverlays && (
+        <StateMessage
+          icon="layers-outline"
+          title="No radars added"
+          description="Tap a radar on the map and choose “Show on map” to see rain over a wider area."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Toast } from '@/components/Toast';
+import { spacing } from '@/constants/theme';
+
+interface SheetProps {
+  title: string;
+  subtitle: string;
+  headerAction?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, subtitle, headerAction, children }: SheetProps): ReactNode {
+  const router = useRouter();
+
+  return (
+    <>
+      <ScrollScreen>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {subtitle}
+            </AppText>
+          </View>
+          {headerAction}
+          <IconButton
+            icon="close"
+            color="text"
+            backgroundColor="raised"
+            accessibilityLabel="Close"
+            onPress={router.back}
+          />
+        </View>
+        {children}
+      </ScrollScreen>
+      <Toast position={{ top: spacing.md }} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+});
