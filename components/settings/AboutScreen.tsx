@@ -1,0 +1,50 @@
+import * as Linking from 'expo-linking';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIdentity } from '@/components/AppIdentity';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { RainLegend } from '@/components/RainLegend';
+import { ButtonRow } from '@/components/Row';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Section } from '@/components/Section';
+import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME } from '@/constants/app';
+import { spacing } from '@/constants/theme';
+
+export function AboutScreen(): ReactNode {
+  return (
+    <ScrollScreen>
+      <AppIdentity caption={`Version ${APP_VERSION}`} />
+      <Section title="Rain colours">
+        <View style={styles.padded}>
+          <RainLegend />
+        </View>
+      </Section>
+      <Section title="Radar data">
+        <AppText style={styles.padded}>Radar data © Commonwealth of Australia, {BUREAU_NAME}</AppText>
+        <AppText style={styles.padded}>
+          Rainward is unofficial, and is no substitute for weather warnings. Radar can miss rain, and can show
+          rain that never reaches the ground.
+        </AppText>
+        <ButtonRow
+          label="Copyright notice"
+          description="On the Bureau’s website"
+          onPress={() => Linking.openURL(BUREAU_COPYRIGHT_URL)}
+        >
+          <Icon name="open-outline" />
+        </ButtonRow>
+      </Section>
+      <Section title="Privacy">
+        <AppText style={styles.padded}>
+          Rainward has no account, and sends your position to no one. The Bureau sees which radar you load,
+          and the map provider sees the area you view.
+        </AppText>
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { padding: spacing.row },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/Section';
+import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
+import { updateSettings, useSettingsStore } from '@/lib/stores/settingsStore';
+import { OPACITY_LIMITS_PCT, VIRTUAL_HEIGHT_LIMITS_M } from '@/lib/stores/storedSchemas';
+import { formatMetres, formatWholeKm } from '@/lib/text/format';
+
+import { SliderRow } from './SliderRow';
+import { SwitchRow } from './SwitchRow';
+
+export function OverlaySection(): ReactNode {
+  const settings = useSettingsStore();
+  const maxDistanceKm = getProjectedDistanceKm(settings.virtualHeightM, MIN_ELEVATION_DEG);
+
+  return (
+    <Section title="Rain overlay">
+      <SliderRow
+        icon="swap-vertical-outline"
+        label="Virtual height"
+        description={`Shows rain up to ${formatWholeKm(maxDistanceKm)} away`}
+        limits={VIRTUAL_HEIGHT_LIMITS_M}
+        value={settings.virtualHeightM}
+        valueText={formatMetres(settings.virtualHeightM)}
+        onChange={(virtualHeightM) => updateSettings({ virtualHeightM })}
+      />
+      <SliderRow
+        icon="contrast-outline"
+        label="Overlay opacity"
+        description="How solid the rain looks"
+        limits={OPACITY_LIMITS_PCT}
+        value={settings.opacityPct}
+        valueText={`${settings.opacityPct}%`}
+        onChange={(opacityPct) => updateSettings({ opacityPct })}
+      />
+      <SwitchRow
+        icon="water-outline"
+        label="Normalise rain"
+        description="Makes light rain easier to see"
+        value={settings.normalise}
+        onChange={(normalise) => updateSettings({ normalise })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { ButtonRow } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+import { joinDetails } from '@/lib/text/format';
+
+export function RadarSection(): ReactNode {
+  const router = useRouter();
+  const radarName = useActiveRadarStore((state) => state.radar?.name);
+  const isAutomatic = useSettingsStore((settings) => settings.radarOverrideId === null);
+
+  return (
+    <Section>
+      <ButtonRow
+        icon="radio-outline"
+        label="Radar"
+        description={joinDetails(isAutomatic && 'Automatic', radarName)}
+        onPress={() => router.navigate('/radar-picker')}
+      >
+        <Icon name="chevron-forward" color="muted" />
+      </ButtonRow>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { ButtonRow } from '@/components/Row';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Section } from '@/components/Section';
+
+import { DataSection } from './DataSection';
+import { LocationSection } from './LocationSection';
+import { OverlaySection } from './OverlaySection';
+import { RadarSection } from './RadarSection';
+import { RangeSection } from './RangeSection';
+
+export function SettingsScreen(): ReactNode {
+  const router = useRouter();
+
+  return (
+    <ScrollScreen>
+      <RadarSection />
+      <RangeSection />
+      <LocationSection />
+      <OverlaySection />
+      <DataSection />
+      <Section>
+        <ButtonRow
+          icon="information-circle-outline"
+          label="About Rainward"
+          description="Rain colours, data source and privacy"
+          onPress={() => router.navigate('/about')}
+        >
+          <Icon name="chevron-forward" color="muted" />
+        </ButtonRow>
+      </Section>
+    </ScrollScreen>
+  );
+}
