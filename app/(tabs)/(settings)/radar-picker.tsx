@@ -1,0 +1,1 @@
+export { RadarPicker as default } from '@/components/settings/RadarPicker';

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { AppTabs } from '@/components/navigation/AppTabs';
+import { usePermissionSync } from '@/lib/hooks/usePermissionSync';
+import { usePositionWatch } from '@/lib/hooks/usePositionWatch';
+
+export default function TabsLayout(): ReactNode {
+  usePermissionSync();
+  usePositionWatch();
+  return <AppTabs />;
+}

@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { NAVIGATION_THEME } from '@/components/navigation/navigationOptions';
+import { RootStack } from '@/components/navigation/RootStack';
+import { useAppQueryClient } from '@/lib/hooks/useAppQueryClient';
+import { useStoredState } from '@/lib/hooks/useStoredState';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const queryClient = useAppQueryClient();
+  const isStoredStateLoaded = useStoredState();
+  if (!isStoredStateLoaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={NAVIGATION_THEME}>
+            <StatusBar style="light" />
+            <RootStack />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

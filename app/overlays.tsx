@@ -1,0 +1,1 @@
+export { OverlaysSheet as default } from '@/components/map/OverlaysSheet';

@@ -1,0 +1,4 @@
+import { registerApp } from '@/App';
+import { createNativeDependencies } from '@/lib/native/createNativeDependencies';
+
+registerApp(createNativeDependencies());
