@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 import { getCompassPoint, wrapDegrees } from '@/lib/geo/angles';
 import { formatCssColor, getLevelColor } from '@/lib/rain/palette';
 import { DRY } from '@/lib/rain/rainGrid';
-import { SECTOR_WIDTH_DEG } from '@/lib/rain/surveyRain';
+import { SECTOR_WIDTH_DEG } from '@/lib/rain/sectorLevels';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 export const POINTS_PER_DEGREE = 3;
@@ -66,5 +66,13 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   tickMark: { width: 1, height: 5, backgroundColor: colors.muted },
-  sector: { position: 'absolute', bottom: 1, width: SECTOR_WIDTH_DEG * POINTS_PER_DEGREE, height: 5 },
+  // The heaviest levels are nearly black, and without the light edge would read as a dry gap.
+  sector: {
+    position: 'absolute',
+    bottom: 1,
+    width: SECTOR_WIDTH_DEG * POINTS_PER_DEGREE,
+    height: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.text,
+  },
 });
