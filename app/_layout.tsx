@@ -12,8 +12,6 @@ import { useStoredState } from '@/lib/hooks/useStoredState';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
 
-export const unstable_settings = { anchor: '(tabs)' };
-
 export default function RootLayout(): ReactNode {
   const queryClient = useAppQueryClient();
   const isStoredStateLoaded = useStoredState();

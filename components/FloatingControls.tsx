@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { spacing, STATUS_BAR_GRADIENT } from '@/constants/theme';
 
 import { MaxFontScaleContext } from './AppText';
 
@@ -17,6 +18,10 @@ export function FloatingControls({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FloatingTextScope>
+      <LinearGradient
+        colors={STATUS_BAR_GRADIENT}
+        style={[styles.scrim, { height: insets.top + spacing.xl }]}
+      />
       <View style={[styles.layer, { ...insets, bottom }]}>{children}</View>
     </FloatingTextScope>
   );
@@ -27,6 +32,7 @@ export function FloatingTextScope({ children }: { children: ReactNode }): ReactN
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   layer: {
     position: 'absolute',
     justifyContent: 'space-between',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { formatCssColor, getIntensityName, getLevelColor, MAX_LEVEL, RAIN_LEVELS } from '@/lib/rain/palette';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
@@ -55,7 +55,15 @@ export function RainLegend({ isCompact }: RainLegendProps): ReactNode {
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.xs },
-  scale: { flexDirection: 'row', gap: 2, height: 10, overflow: 'hidden', borderRadius: radii.pill },
+  scale: {
+    flexDirection: 'row',
+    gap: 2,
+    height: 12,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.track,
+    borderRadius: radii.pill,
+  },
   band: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   names: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -23,6 +23,9 @@ export type ColorName = keyof typeof colors;
 /** Zenith to horizon. */
 export const SKY_GRADIENT = ['#0B1626', '#1E3450', '#3B5878'] as const;
 
+/** Keeps the light status bar legible over a bright sky. */
+export const STATUS_BAR_GRADIENT = [colors.panel, 'rgba(10, 16, 24, 0)'] as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, row: 14, lg: 16, xl: 24 } as const;
 
 export const radii = { tile: 8, card: 12, pill: 999 } as const;

@@ -1,5 +1,5 @@
+import type { CameraViewProps } from 'expo-camera';
 import { type ComponentType, createContext, type Ref, useContext } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { MapCircleProps, MapMarkerProps, MapOverlayProps, MapViewProps } from 'react-native-maps';
 
 import type { WatchAttitude } from '@/lib/attitude/types';
@@ -55,11 +55,6 @@ export interface MapComponents {
   Marker: ComponentType<MapMarkerProps>;
   Overlay: ComponentType<MapOverlayProps>;
   Circle: ComponentType<MapCircleProps>;
-}
-
-export interface CameraViewProps {
-  style: StyleProp<ViewStyle>;
-  onMountError: (error: { message: string }) => void;
 }
 
 /** Everything that an entry point supplies: native implementations in production, fakes in `dev/`. */

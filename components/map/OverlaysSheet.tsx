@@ -23,7 +23,7 @@ export function OverlaysSheet(): ReactNode {
 
   function showOnMap(product: RadarProduct): void {
     focusMapOnProduct(product);
-    router.back();
+    router.dismissTo('/map');
   }
 
   return (

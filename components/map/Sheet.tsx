@@ -36,7 +36,7 @@ export function Sheet({ title, subtitle, headerAction, children }: SheetProps): 
             color="text"
             backgroundColor="raised"
             accessibilityLabel="Close"
-            onPress={router.back}
+            onPress={() => router.dismissTo('/map')}
           />
         </View>
         {children}
