@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+const poseSchema = z.object({ headingDeg: z.number(), pitchDeg: z.number() });
+const regionSchema = z.object({
+  latitude: z.number(),
+  longitude: z.number(),
+  latitudeDelta: z.number(),
+  longitudeDelta: z.number(),
+});
+
+/** docs/development.md describes each option. */
+export const fakeOptionsSchema = z.strictObject({
+  latencyMs: z.number().default(300),
+  networkError: z.boolean().default(false),
+  httpStatus: z.number().default(200),
+  frameAgeMin: z.number().default(3),
+  hasCachedFrames: z.boolean().default(false),
+  /** Base64 PNGs, oldest first. With this option, any other product lists no frames. */
+  pngsByProductId: z.record(z.string(), z.array(z.string())).optional(),
+  standardRangeOnlyRadarId: z.string().optional(),
+
+  position: z.object({ lat: z.number(), lon: z.number() }).nullable().default({ lat: -27.72, lon: 153.24 }),
+  positionAccuracyM: z.number().default(12),
+  positionAgeMin: z.number().default(0),
+  locationAccess: z.enum(['granted', 'approximate', 'denied', 'servicesOff']).default('granted'),
+  camera: z.enum(['granted', 'denied', 'failing']).default('granted'),
+
+  pose: poseSchema.default({ headingDeg: 245, pitchDeg: 13 }),
+  turnRateDegPerS: z.number().default(6),
+  compass: z.enum(['available', 'uncalibrated', 'unavailable', 'stalled']).default('available'),
+
+  mapRegion: regionSchema.optional(),
+  hasMap: z.boolean().default(true),
+});
+
+export type FakeOptions = z.output<typeof fakeOptionsSchema>;
+export type FakeOptionsInput = z.input<typeof fakeOptionsSchema>;

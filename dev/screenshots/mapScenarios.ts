@@ -1,0 +1,98 @@
+import type { Page } from 'playwright-core';
+
+import type { FakeOptionsInput } from '../fakes/fakeOptions';
+import { ALL_DEVICES, PHONE_AND_TABLET, type Scenario } from './scenario';
+
+const QUEENSLAND_RADAR_IDS = [
+  'IDR08',
+  'IDR108',
+  'IDR22',
+  'IDR23',
+  'IDR28',
+  'IDR53',
+  'IDR67',
+  'IDR72',
+  'IDR98',
+];
+const QUEENSLAND_REGION = { latitude: -26, longitude: 150.4, latitudeDelta: 12, longitudeDelta: 9 };
+
+function openOverlays(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^Overlays [1-9]/ }).click();
+}
+
+function openRadarSheet(page: Page): Promise<void> {
+  return page.getByLabel('Brisbane (Marburg) radar').dispatchEvent('click');
+}
+
+/** The map with ten overlays, its two sheets and the eviction toast. */
+export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInput): Scenario[] {
+  const base = {
+    path: '/map',
+    devices: PHONE_AND_TABLET,
+    overlayRadarIds: QUEENSLAND_RADAR_IDS,
+    fakeOptions: { ...fakeOptions, mapRegion: QUEENSLAND_REGION },
+  };
+  return [
+    { ...base, name, expectedText: '10/10' },
+    { ...base, name: `${name}-overlays-sheet`, expectedText: 'Current', performSteps: openOverlays },
+    { ...base, name: `${name}-radar-sheet`, expectedText: 'km away', performSteps: openRadarSheet },
+    {
+      ...base,
+      name: `${name}-eviction`,
+      devices: ['phone'],
+      expectedText: 'Removed',
+      async performSteps(page) {
+        await page.getByText('10/10').waitFor();
+        await openRadarSheet(page);
+        await page.getByLabel('Show on map').click();
+      },
+    },
+  ];
+}
+
+const OFFLINE_MAP = {
+  path: '/map',
+  devices: PHONE_AND_TABLET,
+  fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMin: 34 },
+};
+
+export const MAP_SCENARIOS: Scenario[] = [
+  { name: 'map', path: '/map', expectedText: '1/10', devices: ALL_DEVICES },
+  ...createFullMapScenarios('map-full', {}),
+  {
+    name: 'map-override',
+    path: '/map',
+    expectedText: 'Use nearest radar',
+    settings: { radarOverrideId: 'IDR50' },
+  },
+  { name: 'map-sample', path: '/map', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
+  {
+    name: 'map-no-vantage',
+    path: '/map',
+    expectedText: 'Tap the map',
+    settings: { locationSource: 'manual' },
+  },
+  {
+    name: 'map-no-coverage',
+    path: '/map',
+    expectedText: 'No radar coverage',
+    fakeOptions: { position: { lat: -36, lon: 160 } },
+  },
+  {
+    name: 'map-not-reporting',
+    path: '/map',
+    expectedText: 'not reporting',
+    fakeOptions: { frameAgeMin: 91 },
+  },
+  { name: 'map-unavailable', path: '/map', expectedText: 'isn’t available', fakeOptions: { hasMap: false } },
+  { name: 'map-overlays-empty', path: '/map', expectedText: 'Current', performSteps: openOverlays },
+  { name: 'map-active-radar-sheet', path: '/radar/IDR66', expectedText: 'your nearest radar' },
+  { ...OFFLINE_MAP, name: 'map-offline', expectedText: 'Offline' },
+  {
+    ...OFFLINE_MAP,
+    name: 'map-offline-overlays-sheet',
+    expectedText: 'No data',
+    overlayRadarIds: ['IDR08'],
+    performSteps: openOverlays,
+  },
+];
