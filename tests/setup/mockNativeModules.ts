@@ -12,4 +12,14 @@ jest.mock('expo-screen-orientation', () => require('../mocks/sensors').expoScree
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   ...require('../mocks/sensors').expoLocationHeadingMock,
+  ...require('../mocks/location').expoLocationMock,
+}));
+jest.mock('expo-camera', () => require('../mocks/camera').expoCameraMock);
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'standalone',
+    expoConfig: { scheme: 'rainward', extra: { hasGoogleMapsKey: true } },
+  },
 }));

@@ -1,0 +1,37 @@
+import { PNG } from 'pngjs';
+
+import { encodeFramePng } from '@/scripts/support/encodeFramePng';
+import { buildGrid, HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST } from '@/tests/support/grids';
+
+import { decodeFrame } from './decodeFrame';
+
+const STRIP_CELL_COUNT = 8 * 256;
+const grid = buildGrid(HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST);
+const pngBytes = encodeFramePng(grid);
+
+const reencodePng = (bytes, options) => PNG.sync.write(PNG.sync.read(Buffer.from(bytes)), options);
+
+test('a frame decodes to the grid that it was drawn from', () => {
+  expect(decodeFrame(pngBytes).slice(STRIP_CELL_COUNT)).toEqual(grid.slice(STRIP_CELL_COUNT));
+});
+
+test('the PNG filter type does not change the grid', () => {
+  expect(decodeFrame(reencodePng(pngBytes, { filterType: 4 }))).toEqual(decodeFrame(pngBytes));
+});
+
+test('a dry frame decodes the same as greyscale with alpha', () => {
+  const dryPngBytes = encodeFramePng(buildGrid());
+
+  expect(decodeFrame(reencodePng(dryPngBytes, { colorType: 4 }))).toEqual(decodeFrame(dryPngBytes));
+});
+
+test('a truncated frame is rejected, not read as dry', () => {
+  expect(() => decodeFrame(pngBytes.slice(0, pngBytes.length / 2))).toThrow(/truncated/i);
+});
+
+test('a white notice is rejected, though white is close to level 1', () => {
+  const notice = new PNG({ width: 512, height: 512 });
+  notice.data.fill(255);
+
+  expect(() => decodeFrame(PNG.sync.write(notice))).toThrow('layout');
+});
