@@ -2,7 +2,7 @@ import { getCompassPoint } from '@/lib/geo/angles';
 import { getIntensityName } from '@/lib/rain/palette';
 import { findCoverageEndKm, findPaintedRain, findRainDistanceKm } from '@/lib/rain/rainDistance';
 import type { RainSampler } from '@/lib/rain/rainSampler';
-import type { NearestRain } from '@/lib/rain/surveyRain';
+import type { NearestRain } from '@/lib/rain/nearestRain';
 
 import { formatDecimalKm, formatWholeKm } from './format';
 
