@@ -85,18 +85,22 @@ export function classifyPixels(rgbaBytes: Uint8Array): RainGrid {
   validateStrip(pixels, classifyPixel);
 
   const grid = new Uint8Array(GRID_SIZE ** 2).fill(NO_DATA, 0, STRIP_ROW_COUNT * GRID_SIZE);
-  for (let row = STRIP_ROW_COUNT; row < GRID_SIZE; row++) {
+  // Each read of an import calls a getter, which would cost more than the rest of the inner loop.
+  const gridSize = GRID_SIZE;
+  const cellSizePx = CELL_SIZE_PX;
+  const maxLevel = MAX_LEVEL;
+  for (let row = STRIP_ROW_COUNT; row < gridSize; row++) {
     const rowPixelIndex = getPixelIndex(row, 0);
-    for (let column = 0; column < GRID_SIZE; column++) {
-      const pixelIndex = rowPixelIndex + column * CELL_SIZE_PX;
+    for (let column = 0; column < gridSize; column++) {
+      const pixelIndex = rowPixelIndex + column * cellSizePx;
       const pixel = pixels[pixelIndex];
       if (pixel === 0) continue;
 
       const pixelClass = classifyPixel(pixel);
-      if (pixelClass <= MAX_LEVEL) {
-        grid[row * GRID_SIZE + column] = pixelClass;
+      if (pixelClass <= maxLevel) {
+        grid[row * gridSize + column] = pixelClass;
       } else if (pixelClass === TEXT && row >= FIRST_CAPTION_ROW) {
-        grid[row * GRID_SIZE + column] = readCaptionCell(pixels, pixelIndex, classifyPixel);
+        grid[row * gridSize + column] = readCaptionCell(pixels, pixelIndex, classifyPixel);
       } else {
         throw createLayoutError(pixelIndex);
       }

@@ -31,12 +31,16 @@ function findNearestWetCell(grid: RainGrid, vantage: CellPosition): CellPosition
   let nearestCell: CellPosition | null = null;
   let minSquaredDistance = Infinity;
 
-  for (let row = 0; row < GRID_SIZE; row++) {
+  // Each read of an import calls a getter, which would cost more than the rest of the inner loop.
+  const gridSize = GRID_SIZE;
+  const dry = DRY;
+  const noData = NO_DATA;
+  for (let row = 0; row < gridSize; row++) {
     if (squaredRowDistances[row] >= minSquaredDistance) continue;
-    const rowIndex = row * GRID_SIZE;
-    for (let column = 0; column < GRID_SIZE; column++) {
+    const rowIndex = row * gridSize;
+    for (let column = 0; column < gridSize; column++) {
       const level = grid[rowIndex + column];
-      if (level === DRY || level === NO_DATA) continue;
+      if (level === dry || level === noData) continue;
       const squaredDistance = squaredColumnDistances[column] + squaredRowDistances[row];
       if (squaredDistance < minSquaredDistance) {
         minSquaredDistance = squaredDistance;
