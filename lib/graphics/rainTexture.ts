@@ -10,7 +10,9 @@ function createPixelTable(normalise: boolean): Uint32Array {
   const bytes = new Uint8Array((NO_DATA + 1) * BYTES_PER_PIXEL);
   for (const level of RAIN_LEVELS) {
     const { rgb, alpha } = getLevelColor(level, normalise);
-    bytes.set([...rgb, Math.round(alpha * 255)], level * BYTES_PER_PIXEL);
+    // Unpremultiplied, linear filtering would blend in the black of dry cells and darken the edges of rain.
+    const premultipliedRgba = [...rgb, 255].map((channel) => Math.round(channel * alpha));
+    bytes.set(premultipliedRgba, level * BYTES_PER_PIXEL);
   }
   return new Uint32Array(bytes.buffer);
 }

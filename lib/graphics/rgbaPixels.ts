@@ -1,20 +1,24 @@
 import { AlphaType, ColorType, type SkImage, Skia } from '@shopify/react-native-skia';
 
-const RGBA_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 export const BYTES_PER_PIXEL = 4;
 
 /** Returns unpremultiplied RGBA bytes in row-major order. */
 export function readRgbaBytes(image: SkImage): Uint8Array {
-  const pixels = image.readPixels(0, 0, { width: image.width(), height: image.height(), ...RGBA_FORMAT });
+  const pixels = image.readPixels(0, 0, {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
   if (!pixels) throw new Error('Skia could not read the pixels of the image');
   return new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
 }
 
-/** Creates a square image from unpremultiplied RGBA pixels. The caller disposes it. */
+/** Creates a square image from premultiplied RGBA pixels. The caller disposes it. */
 export function createRgbaImage(rgbaBuffer: ArrayBuffer, sizePx: number): SkImage {
   const data = Skia.Data.fromBytes(new Uint8Array(rgbaBuffer));
   const image = Skia.Image.MakeImage(
-    { width: sizePx, height: sizePx, ...RGBA_FORMAT },
+    { width: sizePx, height: sizePx, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
     data,
     sizePx * BYTES_PER_PIXEL,
   );
