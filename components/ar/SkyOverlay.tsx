@@ -7,6 +7,7 @@ import type { CameraAttitude } from '@/lib/attitude/types';
 import { createMatrix3 } from '@/lib/geo/matrix';
 import { getSkyUniforms, SKY_SHADER, SKY_TEXTURE_SAMPLING } from '@/lib/graphics/skyShader';
 import { useRainTexture } from '@/lib/hooks/useRainTexture';
+import type { RainGrid } from '@/lib/rain/rainGrid';
 import type { RainSampler } from '@/lib/rain/rainSampler';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
@@ -20,13 +21,18 @@ interface SkyOverlayProps {
   viewport: Viewport;
 }
 
+/** The canvas commits its children later than their parent, so only a child knows when a texture is unused. */
+function RainTexture({ grid, normalise }: { grid: RainGrid; normalise: boolean }): ReactNode {
+  const texture = useRainTexture(grid, normalise);
+  return <ImageShader image={texture} tx="decal" ty="decal" sampling={SKY_TEXTURE_SAMPLING} />;
+}
+
 export const SkyOverlay = memo(function SkyOverlay({
   sampler,
   attitude,
   viewport,
 }: SkyOverlayProps): ReactNode {
   const { virtualHeightM, opacityPct, normalise } = useSettingsStore();
-  const texture = useRainTexture(sampler.grid, normalise);
   const sceneUniforms = useMemo(
     () => getSkyUniforms({ groundToCell: sampler.groundToCell, viewport, virtualHeightM, opacityPct }),
     [opacityPct, sampler, viewport, virtualHeightM],
@@ -40,7 +46,7 @@ export const SkyOverlay = memo(function SkyOverlay({
     <Canvas testID="sky-overlay" colorSpace="srgb" pointerEvents="none" style={StyleSheet.absoluteFill}>
       <Fill>
         <Shader source={SKY_SHADER} uniforms={uniforms}>
-          <ImageShader image={texture} tx="decal" ty="decal" sampling={SKY_TEXTURE_SAMPLING} />
+          <RainTexture grid={sampler.grid} normalise={normalise} />
         </Shader>
       </Fill>
     </Canvas>
