@@ -23,11 +23,6 @@ interface RadarMapProps {
   isVisible: boolean;
 }
 
-function placeVantage(event: { nativeEvent: { coordinate: MapCoordinate } }): void {
-  playSelectionHaptic();
-  setManualVantage(fromMapCoordinate(event.nativeEvent.coordinate));
-}
-
 export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
   const router = useRouter();
   const vantage = useVantagePoint();
@@ -41,6 +36,12 @@ export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
     },
     [router],
   );
+
+  function placeVantage(event: { nativeEvent: { coordinate: MapCoordinate } }): void {
+    stopFollowing();
+    playSelectionHaptic();
+    setManualVantage(fromMapCoordinate(event.nativeEvent.coordinate));
+  }
 
   function handlePress(event: MapPressEvent): void {
     if (!vantage && event.nativeEvent.action !== 'marker-press') placeVantage(event);

@@ -1,6 +1,5 @@
-import { isRunningInExpoGo } from 'expo';
 import { CameraView } from 'expo-camera';
-import Constants from 'expo-constants';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView, { Circle, Marker, Overlay } from 'react-native-maps';
 
@@ -16,7 +15,9 @@ import { watchPosition } from './watchPosition';
 /** Google Maps crashes a standalone Android build that has no API key. Expo Go brings its own. */
 function canMountMap(): boolean {
   return (
-    Platform.OS !== 'android' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasGoogleMapsKey === true
+    Platform.OS !== 'android' ||
+    Constants.executionEnvironment === ExecutionEnvironment.StoreClient ||
+    Constants.expoConfig?.extra?.hasGoogleMapsKey === true
   );
 }
 
