@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import storedStateV1 from '@/tests/data/stored-state-v1.json';
+
+import { loadStoredState } from './loadStoredState';
+import { useOnboardingStore } from './onboardingStore';
+import { useOverlayStore } from './overlayStore';
+import { useSettingsStore } from './settingsStore';
+import { useVantageStore } from './vantageStore';
+
+const STORE_ENTRIES = [
+  ['rainward.settings', useSettingsStore],
+  ['rainward.vantage', useVantageStore],
+  ['rainward.overlays', useOverlayStore],
+  ['rainward.onboarding', useOnboardingStore],
+];
+
+beforeEach(async () => {
+  await AsyncStorage.multiSet(
+    Object.entries(storedStateV1).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+  jest.clearAllMocks();
+  await loadStoredState();
+});
+
+test.each(STORE_ENTRIES)('%s loads whole from format version 1', (key, store) => {
+  expect(store.getState()).toEqual(storedStateV1[key].state);
+});
+
+test.each(STORE_ENTRIES)('%s is written in format version 1', async (key, store) => {
+  await AsyncStorage.clear();
+
+  await store.setState({});
+
+  expect(JSON.parse(await AsyncStorage.getItem(key))).toEqual(storedStateV1[key]);
+});
+
+test('loading writes nothing', () => {
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});

@@ -1,0 +1,53 @@
+import { getDestination, MELBOURNE_RADAR } from '@/tests/support/geography';
+import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
+
+import { describeCentre } from './rainLabels';
+
+const FAR_SOUTH = getDestination(MELBOURNE_RADAR, 180, 120.2);
+
+function describeView({ vantage, headingDeg = 0, pitchDeg = 0, isCovered = true }) {
+  const sampler = buildSampler(buildGrid(HEAVY_RAIN_NORTH), { vantage });
+  return describeCentre({ sampler, isCovered, direction: { headingDeg, pitchDeg }, virtualHeightM: 3000 });
+}
+
+test('the label gives the ground distance, whatever the pitch', () => {
+  expect(describeView({ pitchDeg: 60 })).toEqual({ label: 'Rain 14.0 km', detail: null });
+});
+
+test('on painted rain, the detail gives the intensity and the line of sight', () => {
+  expect(describeView({ pitchDeg: 10 }).detail).toBe('Heavy rain · 17.3 km line of sight');
+});
+
+test('a dry heading says that there is no rain in view', () => {
+  expect(describeView({ headingDeg: 180 })).toEqual({ label: 'No rain in view', detail: null });
+});
+
+test('a dry heading says where coverage ends within 50 km', () => {
+  expect(describeView({ vantage: FAR_SOUTH, headingDeg: 180 }).detail).toBe(
+    'Radar coverage ends 8 km this way',
+  );
+});
+
+test('a vantage point under the copyright strip is told that coverage ends there', () => {
+  const vantage = getDestination(MELBOURNE_RADAR, 0, 124);
+
+  expect(describeView({ vantage, headingDeg: 90 }).detail).toBe('Radar coverage ends here');
+});
+
+test('rain beyond the search range is named in the detail', () => {
+  expect(describeView({ vantage: FAR_SOUTH })).toEqual({
+    label: 'No rain in view',
+    detail: 'Distant rain 135 km this way',
+  });
+});
+
+test('the label never says "No rain in view" with the crosshair on painted rain', () => {
+  expect(describeView({ vantage: FAR_SOUTH, pitchDeg: 1.2 }).label).toBe('Rain 143.2 km');
+});
+
+test('outside coverage, a dry heading is out of range', () => {
+  expect(describeView({ headingDeg: 180, isCovered: false })).toEqual({
+    label: 'Out of radar range',
+    detail: null,
+  });
+});
