@@ -51,3 +51,21 @@ export function dragVantageMarker(point) {
 export function touchMap(handlerName, point) {
   return performAction(() => screen.getByTestId('map').props[handlerName](toMapEvent(point)));
 }
+
+/** With the active radar, these fill the map. The oldest is Wollongong. */
+export const NINE_RADAR_IDS = [
+  'IDR03',
+  'IDR04',
+  'IDR06',
+  'IDR07',
+  'IDR08',
+  'IDR14',
+  'IDR16',
+  'IDR17',
+  'IDR19',
+];
+
+/** Returns `idle`, `overlaid` or `active`, from the image that the marker shows. */
+export function getMarkerState(radarId) {
+  return JSON.stringify(getMarker(radarId).image).match(/radar-(\w+)\.png/)[1];
+}

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
+
+import { bureau } from '../mocks/bureau';
+import { sensors } from '../mocks/sensors';
+import { advanceTime, launchApp, performAction, pointCamera, pressControl } from '../support/app';
+import { readOverlayPixel } from '../support/arView';
+import { buildGrid } from '../support/grids';
+
+/** One cell, 40 km away on bearing 88°: under 2° wide. */
+const SMALL_SHOWER_EAST = { level: 12, east: [40, 41], north: [1, 2] };
+
+describe('the nearest rain line', () => {
+  test('gives the distance and compass point', async () => {
+    await launchApp();
+
+    expect(screen.getByText('Nearest rain 6.0 km E')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [300, 'Turn right'],
+    [240, 'Turn left'],
+    [90, 'Straight ahead'],
+  ])('facing %d°, its arrow says "%s"', async (headingDeg, expectedLabel) => {
+    await launchApp();
+
+    await pointCamera({ headingDeg });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Rain overhead', buildGrid().fill(4)],
+    ['No rain on this radar', buildGrid()],
+  ])('can say "%s"', async (expectedText, grid) => {
+    bureau.setGrid(grid);
+
+    await launchApp();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+test('the heading strip marks the sector of a shower in its color', async () => {
+  bureau.setGrid(buildGrid(SMALL_SHOWER_EAST));
+
+  await launchApp();
+
+  const sectorStyles = screen
+    .getAllByTestId('rain-sector', { includeHiddenElements: true })
+    .map((sector) => StyleSheet.flatten(sector.props.style));
+  expect(sectorStyles).toMatchObject(
+    [85, 445].map((bearingDeg) => ({
+      left: bearingDeg * POINTS_PER_DEGREE,
+      backgroundColor: 'rgba(255, 0, 0, 1)',
+    })),
+  );
+});
+
+test('the label and the overlay find a small shower on its true bearing', async () => {
+  bureau.setGrid(buildGrid(SMALL_SHOWER_EAST));
+  await launchApp();
+
+  await pointCamera({ headingDeg: 88.2, pitchDeg: 4.26 });
+
+  expect(screen.getByText('Rain 40.0 km')).toBeOnTheScreen();
+  expect(readOverlayPixel().slice(0, 3)).toEqual([255, 0, 0]);
+});
+
+describe('without a magnetometer', () => {
+  beforeEach(async () => {
+    sensors.setHardware({ hasMagnetometer: false });
+    await launchApp();
+  });
+
+  test('the view says that the compass is not available', () => {
+    expect(screen.getByText(/^Compass not available/)).toBeOnTheScreen();
+  });
+
+  test('dragging left turns the view right', async () => {
+    await performAction(() =>
+      fireGestureHandler(getByGestureTestId('drag-to-rotate'), [
+        { translationX: 0 },
+        { translationX: 0 },
+        { translationX: -1000 },
+      ]),
+    );
+
+    expect(screen.getByLabelText('Facing E')).toBeOnTheScreen();
+  });
+});
+
+describe('with poor compass accuracy', () => {
+  beforeEach(async () => {
+    await launchApp();
+    sensors.emitCompassAccuracy(1);
+    await advanceTime(10_000);
+  });
+
+  test('the view prompts for a figure eight', () => {
+    expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
+  });
+
+  test('the prompt can be dismissed', async () => {
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText(/figure eight/)).toBeNull();
+  });
+});

@@ -1,0 +1,138 @@
+import { screen } from '@testing-library/react-native';
+
+import { bureau, DEFAULT_PNG } from '../mocks/bureau';
+import { location } from '../mocks/location';
+import { launchApp, MINUTE_MS, navigateTo, performAction, pressControl } from '../support/app';
+import { getRadarSummary } from '../support/arView';
+import { getTown } from '../support/geography';
+import { buildGrid } from '../support/grids';
+import { getCircles, getOverlayProductIds } from '../support/map';
+import { chooseOption } from '../support/settings';
+
+async function showRange(optionName) {
+  await chooseOption(optionName);
+  await navigateTo('/');
+}
+
+async function launchInTown(townName, settings) {
+  location.firstFix = getTown(townName);
+  await launchApp({ settings });
+}
+
+describe('choosing Large', () => {
+  test('measures with the geometry of the 256 km product', async () => {
+    await launchApp();
+
+    await showRange('Large');
+
+    expect(getRadarSummary()).toMatch('256 km');
+    expect(screen.getByText('Rain 28.0 km')).toBeOnTheScreen();
+  });
+
+  test('changes every map overlay and its circle', async () => {
+    await launchApp({ overlayRadarIds: ['IDR49'] });
+    await navigateTo('/map');
+
+    await chooseOption('Large');
+    await navigateTo('/map');
+
+    expect(getOverlayProductIds().sort()).toEqual(['IDR022', 'IDR492']);
+    expect(getCircles().map((circle) => circle.radius)).toEqual([256_000, 256_000]);
+  });
+
+  test('then Standard downloads no frame again', async () => {
+    await launchApp();
+    await showRange('Large');
+    bureau.requests = [];
+
+    await showRange('Standard');
+
+    expect(bureau.requests).toEqual(['IDR023']);
+  });
+
+  test('never shows a late response for the 128 km product', async () => {
+    const resolversByFileName = new Map();
+    bureau.handleFrame = (fileName) => new Promise((resolve) => resolversByFileName.set(fileName, resolve));
+    await launchApp();
+    await showRange('Large');
+
+    await performAction(() =>
+      resolversByFileName.get('IDR023.T.202701150300.png')(new Response(DEFAULT_PNG)),
+    );
+
+    expect(screen.getByText('Loading radar')).toBeOnTheScreen();
+  });
+});
+
+describe('outside coverage', () => {
+  test.each(['Bendigo', 'Port Macquarie'])('"Use 256 km" brings %s into range', async (townName) => {
+    await launchInTown(townName);
+    expect(screen.getByText('Out of radar range')).toBeOnTheScreen();
+
+    await pressControl('Use 256 km');
+
+    expect(screen.getByText('No rain in view')).toBeOnTheScreen();
+  });
+
+  test('"Use nearest radar" removes an override', async () => {
+    await launchApp({ settings: { radarOverrideId: 'IDR70' } });
+
+    await pressControl('Use nearest radar');
+
+    expect(getRadarSummary()).toMatch('Melbourne');
+  });
+
+  test('Birdsville is told how far away the nearest radar is', async () => {
+    await launchInTown('Birdsville');
+
+    expect(screen.getByText('Nearest radar is 569 km away')).toBeOnTheScreen();
+  });
+
+  test('no text says that there is no rain', async () => {
+    bureau.setGrid(buildGrid());
+
+    await launchInTown('Bendigo');
+
+    expect(screen.getByText('Out of radar range')).toBeOnTheScreen();
+    expect(screen.queryByText(/No rain/)).toBeNull();
+  });
+});
+
+test('Norfolk Island is covered by its own radar', async () => {
+  await launchInTown('Norfolk Island');
+
+  expect(getRadarSummary()).toMatch('Norfolk Island');
+  expect(screen.getByText(/^Rain \d/)).toBeOnTheScreen();
+});
+
+describe('in an outage', () => {
+  test.each([
+    ['only old frames', { ageMs: 90 * MINUTE_MS }],
+    ['no frames', { frameCount: 0 }],
+  ])('a listing with %s is "not reporting", not offline', async (_description, listing) => {
+    bureau.setListing(listing);
+
+    await launchApp();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Melbourne radar is not reporting');
+  });
+
+  test('both no-rain labels carry the time of the old frame', async () => {
+    bureau.setListing({ ageMs: 90 * MINUTE_MS });
+    bureau.setGrid(buildGrid());
+
+    await launchApp();
+
+    expect(screen.getByRole('summary')).toHaveTextContent(/No rain in view.*as of 12:30/);
+    expect(screen.getByText('No rain on this radar · as of 12:30')).toBeOnTheScreen();
+  });
+
+  test('the notice opens the map', async () => {
+    bureau.setListing({ frameCount: 0 });
+    await launchApp();
+
+    await pressControl('Choose another');
+
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+});

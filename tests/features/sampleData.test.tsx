@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { bureau } from '../mocks/bureau';
+import { location, locationPermission } from '../mocks/location';
+import {
+  advanceTime,
+  launchApp,
+  listCacheFiles,
+  MINUTE_MS,
+  navigateTo,
+  pressControl,
+  readStoredState,
+} from '../support/app';
+import { getRadarSummary } from '../support/arView';
+import { getTown } from '../support/geography';
+import { buildGrid } from '../support/grids';
+import { dragVantageMarker, getOverlays, pressRadarAction } from '../support/map';
+import { toggleSwitch } from '../support/settings';
+
+const launchInSampleMode = () => launchApp({ settings: { sampleData: true }, overlayRadarIds: ['IDR49'] });
+
+test('sample mode makes no request and caches no frame', async () => {
+  await launchInSampleMode();
+
+  await pressControl('Refresh');
+  await navigateTo('/map');
+  await advanceTime(7 * MINUTE_MS, MINUTE_MS);
+
+  expect([bureau.requests, listCacheFiles('frames')]).toEqual([[], []]);
+});
+
+test('sample mode works without location', async () => {
+  locationPermission.dialogAnswer = 'denied';
+  await launchInSampleMode();
+
+  await navigateTo('/');
+
+  expect(screen.getByText(/^Rain \d/)).toBeOnTheScreen();
+});
+
+test('a sample frame shows no age and no warning about it', async () => {
+  await launchInSampleMode();
+
+  expect(getRadarSummary()).toMatch(/, \d\d:\d\d$/);
+  expect(screen.queryByText(/as of|not reporting/)).toBeNull();
+});
+
+test('sample mode leaves the stored vantage point, override and overlays untouched', async () => {
+  await launchApp({ settings: { radarOverrideId: 'IDR71' }, overlayRadarIds: ['IDR49'] });
+  await navigateTo('/map');
+  await dragVantageMarker(getTown('Sydney'));
+  const readState = () => Promise.all(['settings', 'vantage', 'overlays'].map(readStoredState));
+  const expectedState = await readState();
+
+  await toggleSwitch('Sample data');
+  await navigateTo('/map');
+  await pressControl('SAMPLE DATA');
+
+  expect(await readState()).toEqual(expectedState);
+});
+
+test('the map shows only the sample overlay', async () => {
+  await launchInSampleMode();
+
+  await navigateTo('/map');
+
+  expect(getOverlays()).toMatchObject([{ uri: expect.stringContaining('sample') }]);
+});
+
+test.each([
+  ['a position', () => dragVantageMarker(getTown('Sydney'))],
+  ['the device position', () => pressControl('Use my location')],
+  ['a radar', () => pressRadarAction('IDR66', 'Make active')],
+])('choosing %s on the map ends sample mode', async (_choice, makeChoice) => {
+  await launchInSampleMode();
+  await navigateTo('/map');
+
+  await makeChoice();
+
+  expect(screen.queryByText('SAMPLE DATA')).toBeNull();
+  expect(getOverlays().map(({ uri }) => uri.includes('sample'))).toEqual([false, false]);
+});
+
+test('a dry radar offers sample data', async () => {
+  bureau.setGrid(buildGrid());
+  await launchApp();
+
+  await pressControl('Try sample data');
+
+  expect(screen.getByText('SAMPLE DATA')).toBeOnTheScreen();
+});
+
+test('turning sample data off while offline at the sample radar shows no data', async () => {
+  location.firstFix = getTown('Brisbane');
+  bureau.disconnect();
+  await launchInSampleMode();
+
+  await pressControl('SAMPLE DATA');
+  await advanceTime(7000);
+
+  expect(getRadarSummary()).toMatch('Mt Stapylton');
+  expect(screen.getByText('No radar data available')).toBeOnTheScreen();
+});

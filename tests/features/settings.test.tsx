@@ -1,0 +1,127 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { bureau } from '../mocks/bureau';
+import { advanceTime, launchApp, listCacheFiles, navigateTo, pressControl, restartApp } from '../support/app';
+import { getRadarSummary, readOverlayPixel } from '../support/arView';
+import { chooseOption, moveSlider, toggleSwitch } from '../support/settings';
+
+const clearCache = () => navigateTo('/settings').then(() => pressControl(/^Clear cached images/));
+
+beforeEach(() => launchApp());
+
+test.each([
+  ['Virtual height', { minimumValue: 500, maximumValue: 10_000, step: 500, value: 3000 }],
+  ['Overlay opacity', { minimumValue: 20, maximumValue: 100, value: 70 }],
+])('the %s slider has its limits and default', async (name, expectedProps) => {
+  await navigateTo('/settings');
+
+  expect(screen.getByRole('slider', { name }).props).toMatchObject(expectedProps);
+});
+
+test('the virtual height says how far it draws', async () => {
+  await moveSlider('Virtual height', 1000);
+
+  expect(screen.getByText('Shows rain up to 57 km away')).toBeOnTheScreen();
+});
+
+test('the opacity applies to the AR overlay', async () => {
+  await moveSlider('Overlay opacity', 20);
+
+  await navigateTo('/');
+
+  expect(readOverlayPixel({ x: 195, y: 320 })[3]).toBe(51);
+});
+
+test('changes survive a restart', async () => {
+  await chooseOption('Large');
+  await toggleSwitch('Normalise rain');
+
+  await restartApp();
+  await navigateTo('/settings');
+
+  expect(screen.getByRole('radio', { name: /^Large/ })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Normalise rain' })).toBeChecked();
+});
+
+describe('"Clear cached images"', () => {
+  test('deletes the frames and the map images', async () => {
+    await navigateTo('/map');
+
+    await clearCache();
+
+    expect([...listCacheFiles('frames'), ...listCacheFiles('map-images')]).toEqual([]);
+  });
+
+  test('shows the size before, and the result after', async () => {
+    const kilobyteCount = Math.ceil(
+      listCacheFiles('frames').reduce((byteCount, file) => byteCount + file.size, 0) / 1000,
+    );
+    await navigateTo('/settings');
+    expect(screen.getByText(`${kilobyteCount} kB saved for offline use`)).toBeOnTheScreen();
+
+    await clearCache();
+
+    expect(screen.getByText(`Cleared ${kilobyteCount} kB of radar images.`)).toBeOnTheScreen();
+    expect(screen.getByText('No images saved')).toBeOnTheScreen();
+  });
+
+  test('also drops the frames in memory', async () => {
+    bureau.disconnect();
+    await clearCache();
+
+    await navigateTo('/');
+    await advanceTime(7000);
+
+    expect(screen.getByText('No radar data available')).toBeOnTheScreen();
+  });
+});
+
+describe('the radar picker', () => {
+  async function searchPicker(query) {
+    await navigateTo('/settings');
+    await pressControl(/^Radar\./);
+    await fireEvent.changeText(screen.getByRole('searchbox'), query);
+  }
+
+  test('lists a radar under its state, with its distance', async () => {
+    await searchPicker('bairnsdale');
+
+    expect(screen.getByRole('heading', { name: 'Victoria' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Bairnsdale. 247 km away' })).toBeOnTheScreen();
+  });
+
+  test('has an empty state', async () => {
+    await searchPicker('Auckland');
+
+    expect(screen.getByText('No radars found')).toBeOnTheScreen();
+  });
+
+  test('sets the override', async () => {
+    await searchPicker('mount koonya');
+
+    await pressControl(/^Hobart/, 'radio');
+    await navigateTo('/');
+
+    expect(getRadarSummary()).toMatch('Hobart');
+  });
+
+  test('returns to the automatic choice', async () => {
+    await searchPicker('hobart');
+    await pressControl(/^Hobart/, 'radio');
+    await searchPicker('');
+
+    await pressControl(/^Automatic \(nearest\)/, 'radio');
+
+    expect(screen.getByText('Automatic · Melbourne')).toBeOnTheScreen();
+  });
+});
+
+test('About credits the Bureau and links to its copyright notice', async () => {
+  await navigateTo('/about');
+
+  await pressControl(/^Copyright notice/);
+
+  expect(screen.getByText('Radar data © Commonwealth of Australia, Bureau of Meteorology')).toBeOnTheScreen();
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.bom.gov.au/copyright');
+});
