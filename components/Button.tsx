@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.raised },
+  secondary: { borderWidth: 1, borderColor: colors.separator, backgroundColor: colors.raised },
 });

@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   icon: IconName;
   label: string;
+  detail?: string;
   badge?: string;
   isHighlighted?: boolean;
   /** Without it, the chip only reports a state. */
@@ -20,6 +21,7 @@ interface ChipProps {
 export function Chip({
   icon,
   label,
+  detail,
   badge,
   isHighlighted,
   onPress,
@@ -32,6 +34,11 @@ export function Chip({
       <AppText variant="smallLabel" color={isHighlighted ? 'onAccent' : 'text'}>
         {label}
       </AppText>
+      {detail && (
+        <AppText variant="caption" color="muted">
+          {detail}
+        </AppText>
+      )}
       {badge && (
         <View style={styles.badge}>
           <AppText variant="section" color="onAccent">

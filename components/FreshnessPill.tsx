@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.pill,
-    backgroundColor: colors.separator,
+    backgroundColor: colors.background,
   },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -20,7 +20,7 @@ function MissingVantageMessage(): ReactNode {
   if (locationSource === 'manual') {
     return (
       <StateMessage
-        icon="pin-outline"
+        icon="location-outline"
         title="Where are you?"
         description="Place your vantage point to see the rain from there."
       >

@@ -66,11 +66,12 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
             attitude={sharedAttitude}
             labelStore={labelStore}
             sectorLevels={scene?.sectorLevels}
+            hasCompass={hasCompass}
           />
         }
         summary={feed && <RadarSummary feed={feed} frame={playback.frame} />}
         notice={notice && <NoticeBanner notice={notice} />}
-        chips={<ModeChips hasCompass={hasCompass} />}
+        chips={<ModeChips />}
         stateCard={<ArStateCard feed={feed} />}
         rain={
           scene && {

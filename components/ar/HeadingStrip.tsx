@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { colors } from '@/constants/theme';
+import { AppText } from '@/components/AppText';
+import { colors, spacing } from '@/constants/theme';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { getCompassPoint } from '@/lib/geo/angles';
 import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
@@ -14,6 +15,7 @@ interface HeadingStripProps {
   attitude: SharedValue<CameraAttitude | null>;
   labelStore: AttitudeLabelStore;
   sectorLevels: Uint8Array | undefined;
+  hasCompass: boolean;
 }
 
 /** The fixed mark that the scale slides under. It carries the heading for screen readers. */
@@ -32,6 +34,7 @@ export const HeadingStrip = memo(function HeadingStrip({
   attitude,
   labelStore,
   sectorLevels,
+  hasCompass,
 }: HeadingStripProps): ReactNode {
   const slideStyle = useAnimatedStyle(() => {
     const headingDeg = attitude.get()?.headingDeg;
@@ -42,19 +45,30 @@ export const HeadingStrip = memo(function HeadingStrip({
   });
 
   return (
-    <View style={styles.strip}>
-      <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
-        <HeadingScale />
-        {sectorLevels && <RainBand sectorLevels={sectorLevels} />}
-      </Animated.View>
-      <HeadingPointer labelStore={labelStore} />
-    </View>
+    <>
+      <View style={styles.strip}>
+        <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
+          <HeadingScale />
+          {sectorLevels && <RainBand sectorLevels={sectorLevels} />}
+        </Animated.View>
+        <HeadingPointer labelStore={labelStore} />
+      </View>
+      {!hasCompass && (
+        <View style={styles.compassWarning}>
+          <AppText variant="caption" color="warning">
+            Compass not available
+          </AppText>
+          <AppText variant="caption">Drag to turn</AppText>
+        </View>
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   strip: { height: 40, overflow: 'hidden' },
   scale: { position: 'absolute', top: 0, bottom: 0, left: '50%', width: 360 * POINTS_PER_DEGREE },
+  compassWarning: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: 2 },
   pointerArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   pointer: {
     width: 5,

@@ -4,17 +4,22 @@ import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/Chip';
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
 import { SampleBadge } from '@/components/SampleBadge';
+import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
+import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
+import { formatAge } from '@/lib/text/format';
 
 /** Lasting modes are chips, so that they neither hide a notice nor are hidden by one. */
-export function ModeChips({ hasCompass }: { hasCompass: boolean }): ReactNode {
+export function ModeChips(): ReactNode {
   const router = useRouter();
-  const { sampleData, locationSource } = useSettingsStore();
+  const isSample = useSettingsStore((settings) => settings.sampleData);
+  const { locationSource, position, isAwaitingFix } = useLocationConditions();
+  const nowMs = useMinuteClock(true);
 
   return (
     <ChipRow>
-      {sampleData && <SampleBadge />}
-      {!sampleData && locationSource === 'manual' && (
+      {isSample && <SampleBadge />}
+      {!isSample && locationSource === 'manual' && (
         <Chip
           icon={LOCATION_SOURCE_ICONS.manual}
           label="Manual location"
@@ -22,7 +27,9 @@ export function ModeChips({ hasCompass }: { hasCompass: boolean }): ReactNode {
           onPress={() => router.navigate('/map')}
         />
       )}
-      {!hasCompass && <Chip icon="swap-horizontal" label="Compass not available · drag to turn" />}
+      {!isSample && position && isAwaitingFix && (
+        <Chip icon="time-outline" label="Last known location" detail={formatAge(position.updatedAt, nowMs)} />
+      )}
     </ChipRow>
   );
 }

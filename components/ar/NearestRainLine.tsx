@@ -56,7 +56,7 @@ export function NearestRainLine({ scene, labelStore, isCurrent }: NearestRainLin
     return (
       <View style={styles.line}>
         <Icon name="rainy-outline" color="muted" />
-        <AppText variant="smallLabel">{describeNearestRain(nearestRain)}</AppText>
+        <AppText variant="smallLabel">{describeNearestRain(nearestRain, isCovered)}</AppText>
         {nearestRain.distanceKm > 0 && (
           <TurnArrow bearingDeg={nearestRain.bearingDeg} labelStore={labelStore} />
         )}

@@ -8,15 +8,14 @@ import {
   CAMERA_FAILED_NOTICE,
   getApproximatePositionNotice,
   getFeedNotice,
-  getOldPositionNotice,
   getRangeFallbackNotice,
+  LOCATION_OFF_NOTICE,
   type Notice,
   STALLED_SENSORS_NOTICE,
 } from '@/lib/text/notices';
 
 import type { AttitudeStatus } from './useCameraAttitude';
 import { useLocationConditions } from './useLocationConditions';
-import { useMinuteClock } from './useMinuteClock';
 
 interface ArConditions {
   feed: RadarFeed | null;
@@ -28,7 +27,6 @@ interface ArConditions {
 /** Returns the most serious notice that the user has not dismissed. */
 export function useArNotice({ feed, frame, attitudeStatus, hasCameraFailed }: ArConditions): Notice | null {
   const location = useLocationConditions();
-  const nowMs = useMinuteClock(true);
   const isLive = useSettingsStore((settings) => !settings.sampleData);
   const rangePreference = useSettingsStore((settings) => settings.rangePreference);
   const isCameraDenied = useDeviceStore((state) => state.isCameraGranted === false);
@@ -38,7 +36,7 @@ export function useArNotice({ feed, frame, attitudeStatus, hasCameraFailed }: Ar
   const notices = [
     attitudeStatus === 'stalled' ? STALLED_SENSORS_NOTICE : null,
     feed ? getFeedNotice(feed, frame) : null,
-    isLive ? getOldPositionNotice(location, nowMs) : null,
+    isLive && location.position && location.areServicesOff ? LOCATION_OFF_NOTICE : null,
     attitudeStatus === 'uncalibrated' ? CALIBRATION_NOTICE : null,
     isLive ? getApproximatePositionNotice(location) : null,
     isCameraDenied ? CAMERA_DENIED_NOTICE : null,

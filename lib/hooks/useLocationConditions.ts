@@ -6,11 +6,16 @@ import { useSavedVantagePoint } from './useVantagePoint';
 
 export function useLocationConditions(): LocationConditions {
   const { locationAccess, fixStatus } = useDeviceStore();
+  const locationSource = useSettingsStore((settings) => settings.locationSource);
+  const position = useSavedVantagePoint();
+  const isAwaitingFix = locationSource !== 'manual' && fixStatus !== 'fresh';
+
   return {
-    locationSource: useSettingsStore((settings) => settings.locationSource),
-    position: useSavedVantagePoint(),
-    hasFreshFix: fixStatus === 'fresh',
-    areServicesOff: locationAccess?.areServicesEnabled === false,
+    locationSource,
+    position,
+    isAwaitingFix,
+    // Android's quick settings turn location on without a return to the foreground; a fresh fix shows it.
+    areServicesOff: isAwaitingFix && locationAccess?.areServicesEnabled === false,
     isPermissionApproximate: locationAccess?.isApproximate === true,
   };
 }

@@ -1,5 +1,5 @@
 import { getRadar } from '@/lib/radar/catalogue';
-import { addOverlay, MAX_OVERLAY_COUNT, removeOverlay, setOverlayVisibility } from '@/lib/radar/overlays';
+import { addOverlay, removeOverlay, setOverlayVisibility } from '@/lib/radar/overlays';
 
 import { useActiveRadarStore } from './activeRadarStore';
 import { createPersistedStore } from './createPersistedStore';
@@ -22,7 +22,7 @@ export function showRadarOverlay(radarId: string): void {
   useOverlayStore.setState({ overlays });
   updateSettings({ sampleData: false });
   if (evictedOverlay) {
-    showToast(`Removed ${getRadar(evictedOverlay.radarId).name}. The map holds ${MAX_OVERLAY_COUNT} radars.`);
+    showToast(`Removed ${getRadar(evictedOverlay.radarId).name} to make room.`);
   }
 }
 

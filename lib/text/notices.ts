@@ -3,7 +3,7 @@ import type { RadarFeed } from '@/lib/radar/radarFeed';
 import type { RadarFrame } from '@/lib/radar/radarSource';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
-import { formatAge, formatClockTime } from './format';
+import { formatClockTime } from './format';
 
 const MAX_PRECISE_ACCURACY_M = 5000;
 
@@ -19,7 +19,8 @@ export interface Notice {
 export interface LocationConditions {
   locationSource: LocationSource;
   position: Position | null;
-  hasFreshFix: boolean;
+  /** In GPS or Network mode, `position` is missing or is only the last known one. */
+  isAwaitingFix: boolean;
   areServicesOff: boolean;
   isPermissionApproximate: boolean;
 }
@@ -35,6 +36,12 @@ export const CALIBRATION_NOTICE: Notice = {
   topic: 'calibration',
   message: 'Move your device in a figure eight to calibrate the compass',
   isDismissible: true,
+};
+
+export const LOCATION_OFF_NOTICE: Notice = {
+  topic: 'location',
+  message: 'Location is turned off',
+  action: { label: 'Turn on', destination: 'locationSettings' },
 };
 
 export const CAMERA_DENIED_NOTICE: Notice = {
@@ -73,19 +80,6 @@ export function getRangeFallbackNotice(
   return {
     topic: 'radar',
     message: `${radar.name} has no ${rangePreference} km range. Showing ${rangeKm} km.`,
-  };
-}
-
-/** Says that the vantage point may no longer be where the user is. */
-export function getOldPositionNotice(conditions: LocationConditions, nowMs: number): Notice | null {
-  const { locationSource, position, hasFreshFix, areServicesOff } = conditions;
-  if (locationSource === 'manual' || !position || hasFreshFix) return null;
-  const message = `Using last known location (${formatAge(position.updatedAt, nowMs)})`;
-  if (!areServicesOff) return { topic: 'location', message };
-  return {
-    topic: 'location',
-    message: `Location is turned off. ${message}`,
-    action: { label: 'Turn on', destination: 'locationSettings' },
   };
 }
 

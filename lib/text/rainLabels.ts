@@ -53,8 +53,9 @@ export function describeCentre({
   return { label: 'No rain in view', detail: describeDryHeading(sampler, direction.headingDeg) };
 }
 
-export function describeNearestRain({ distanceKm, bearingDeg }: NearestRain): string {
-  return distanceKm === 0
-    ? 'Rain overhead'
-    : `Nearest rain ${formatDecimalKm(distanceKm)} ${getCompassPoint(bearingDeg)}`;
+export function describeNearestRain({ distanceKm, bearingDeg }: NearestRain, isCovered: boolean): string {
+  if (distanceKm === 0) return 'Rain overhead';
+  // Outside coverage, "nearest" would claim that the area in between is dry.
+  const subject = isCovered ? 'Nearest rain' : 'Rain on this radar';
+  return `${subject} ${formatDecimalKm(distanceKm)} ${getCompassPoint(bearingDeg)}`;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Accuracy } from 'expo-location';
 
+import { bureau } from '../mocks/bureau';
 import { location } from '../mocks/location';
 import {
   advanceTime,
@@ -107,14 +108,14 @@ test('Settings shows the accuracy and age of the position', async () => {
 });
 
 describe('before a fresh fix', () => {
-  test('rain shows from the saved position, with a notice', async () => {
+  test('rain shows from the saved position, with its age', async () => {
     await launchApp();
     location.firstFix = null;
 
     await restartApp(31 * MINUTE_MS);
 
     expect(screen.getByText('Rain 14.0 km')).toBeOnTheScreen();
-    expect(screen.getByRole('alert')).toHaveTextContent('Using last known location (30 min ago)');
+    expect(screen.getByText('Last known location').parent).toHaveTextContent(/30 min ago/);
   });
 
   describe('with only the last known position of the system', () => {
@@ -124,16 +125,25 @@ describe('before a fresh fix', () => {
       await launchApp();
     });
 
-    test('the radar is selected from it, with a notice', () => {
+    test('the radar is selected from it, and its age is shown', () => {
       expect(getRadarSummary()).toMatch('Sydney');
-      expect(screen.getByRole('alert')).toHaveTextContent('Using last known location (5 h ago)');
+      expect(screen.getByText('Last known location').parent).toHaveTextContent(/5 h ago/);
     });
 
-    test('a fresh fix replaces it and removes the notice', async () => {
+    test('the offline banner does not hide that the position is old', async () => {
+      bureau.disconnect();
+
+      await pressControl('Refresh');
+
+      expect(screen.getByRole('alert')).toHaveTextContent(/^Offline/);
+      expect(screen.getByText('Last known location')).toBeOnTheScreen();
+    });
+
+    test('a fresh fix replaces it and removes the chip', async () => {
       await moveDevice(DEFAULT_POSITION);
 
       expect(getRadarSummary()).toMatch('Melbourne');
-      expect(screen.queryByRole('alert')).toBeNull();
+      expect(screen.queryByText('Last known location')).toBeNull();
     });
   });
 

@@ -88,6 +88,12 @@ describe('outside coverage', () => {
     expect(screen.getByText('Nearest radar is 569 km away')).toBeOnTheScreen();
   });
 
+  test('rain on the radar is not called the nearest rain', async () => {
+    await launchInTown('Bendigo');
+
+    expect(screen.getByText(/^Rain on this radar \d+\.\d km SE?$/)).toBeOnTheScreen();
+  });
+
   test('no text says that there is no rain', async () => {
     bureau.setGrid(buildGrid());
 
