@@ -74,6 +74,13 @@ export const AR_SCENARIOS: Scenario[] = [
   { name: 'ar-camera-failed', expectedText: 'line of sight', fakeOptions: { camera: 'failing' } },
   { name: 'ar-calibration', expectedText: 'line of sight', fakeOptions: { compass: 'uncalibrated' } },
   { name: 'ar-no-compass', expectedText: 'line of sight', fakeOptions: { compass: 'unavailable' } },
+  {
+    name: 'large-text-ar',
+    expectedText: 'as of',
+    devices: PHONES,
+    fontScale: 1.3,
+    fakeOptions: { frameAgeMin: 91 },
+  },
   { name: 'ar-sensors-stalled', expectedText: 'Motion sensors', fakeOptions: { compass: 'stalled' } },
   {
     name: 'ar-several-notices',

@@ -58,6 +58,9 @@ export async function captureScenario(
     );
     await scenario.preparePage?.(page);
     await page.goto(ORIGIN + (scenario.path ?? '/'));
+    await page.addStyleTag({
+      content: `[dir=auto]:not([aria-hidden], [role=tab] *) { zoom: ${scenario.fontScale ?? 1} }`,
+    });
     await scenario.performSteps?.(page);
     await page.getByText(scenario.expectedText).filter({ visible: true }).first().waitFor();
     await page.waitForTimeout(SETTLE_DELAY_MS);

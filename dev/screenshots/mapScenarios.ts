@@ -20,8 +20,8 @@ function openOverlays(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^Overlays [1-9]/ }).click();
 }
 
-function openRadarSheet(page: Page): Promise<void> {
-  return page.getByLabel('Brisbane (Marburg) radar').dispatchEvent('click');
+function openRadarSheet(page: Page, markerLabel: string = 'Brisbane (Marburg)'): Promise<void> {
+  return page.getByLabel(markerLabel).dispatchEvent('click');
 }
 
 /** The map with ten overlays, its two sheets and the eviction toast. */
@@ -86,8 +86,35 @@ export const MAP_SCENARIOS: Scenario[] = [
   },
   { name: 'map-unavailable', path: '/map', expectedText: 'isn’t available', fakeOptions: { hasMap: false } },
   { name: 'map-overlays-empty', path: '/map', expectedText: 'Current', performSteps: openOverlays },
-  { name: 'map-active-radar-sheet', path: '/radar/IDR66', expectedText: 'your nearest radar' },
+  {
+    name: 'map-active-radar-sheet',
+    path: '/map',
+    expectedText: 'your nearest radar',
+    performSteps: (page) => openRadarSheet(page, 'Active radar'),
+  },
   { ...OFFLINE_MAP, name: 'map-offline', expectedText: 'Offline' },
+  {
+    ...OFFLINE_MAP,
+    name: 'large-text-map',
+    expectedText: 'Offline',
+    devices: ['smallPhone'],
+    fontScale: 1.3,
+  },
+  {
+    name: 'large-text-overlays-sheet',
+    path: '/map',
+    expectedText: 'Current',
+    overlayRadarIds: ['IDR08', 'IDR108'],
+    fontScale: 2,
+    performSteps: openOverlays,
+  },
+  {
+    name: 'large-text-radar-sheet',
+    path: '/map',
+    expectedText: 'km away',
+    fontScale: 2,
+    performSteps: openRadarSheet,
+  },
   {
     ...OFFLINE_MAP,
     name: 'map-offline-overlays-sheet',

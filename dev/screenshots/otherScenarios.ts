@@ -31,6 +31,14 @@ export const OTHER_SCENARIOS: Scenario[] = [
     expectedText: 'No radars found',
     performSteps: (page) => fillSearchField(page, 'Auckland'),
   },
+  {
+    name: 'large-text-settings',
+    path: '/settings',
+    expectedText: 'Accurate to',
+    fontScale: 2,
+    performSteps: (page) => page.getByText('Overlay opacity').scrollIntoViewIfNeeded(),
+  },
+  { name: 'large-text-about', path: '/about', expectedText: 'Commonwealth', fontScale: 2 },
   { name: 'about', path: '/about', expectedText: 'Commonwealth' },
   { name: 'not-found', path: '/missing', expectedText: 'Page not found' },
   {

@@ -29,6 +29,8 @@ export interface Scenario {
   settings?: Partial<Settings>;
   overlayRadarIds?: string[];
   isFirstLaunch?: boolean;
+  /** Imitates the system's large text. The browser ignores `maxFontSizeMultiplier`, so give the capped scale. */
+  fontScale?: number;
   /** Runs before the page loads. */
   preparePage?: (page: Page) => Promise<unknown>;
   /** Runs after the page loads. */
