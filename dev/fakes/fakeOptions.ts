@@ -8,7 +8,7 @@ const regionSchema = z.object({
   longitudeDelta: z.number(),
 });
 
-/** docs/development.md describes each option. */
+/** `pose` has a magnetic heading. A null `position` never delivers a fix. */
 export const fakeOptionsSchema = z.strictObject({
   latencyMs: z.number().default(300),
   networkError: z.boolean().default(false),
