@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { StateMessage } from '@/components/StateMessage';
 import { useDependencies } from '@/lib/dependencies';
 import { useIsMapVisible } from '@/lib/hooks/useIsMapVisible';
+import { useMapLayers } from '@/lib/hooks/useMapLayers';
 
 import { RadarMap } from './RadarMap';
 
@@ -13,12 +14,10 @@ export function MapScreen(): ReactNode {
   const router = useRouter();
   const { map } = useDependencies();
   const isVisible = useIsMapVisible();
+  const layers = useMapLayers(isVisible && map !== null);
 
-  // Native tabs mount every tab at launch. The map waits for its first visit, then keeps its position.
-  const [hasBeenVisible, setHasBeenVisible] = useState(false);
-  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
-
-  if (map) return hasBeenVisible && <RadarMap map={map} isVisible={isVisible} />;
+  // Android detaches a hidden tab, and a reattached map restores each overlay to its first image.
+  if (map) return isVisible && <RadarMap map={map} layers={layers} />;
   return (
     <ScrollScreen isStandalone>
       <StateMessage

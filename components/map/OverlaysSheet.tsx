@@ -8,7 +8,7 @@ import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
 import { useOverlayFeeds } from '@/lib/hooks/useOverlayFeeds';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
-import { focusMapOnProduct } from '@/lib/stores/mapFocusStore';
+import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';
 import { clearInactiveOverlays } from '@/lib/stores/overlayStore';
 
 import { OverlayRow } from './OverlayRow';

@@ -32,6 +32,8 @@ function RainImage({ map, product, imageUri }: RainImageProps): ReactNode {
   const { boundsNE, boundsSW } = getSquareBounds(product.radar, product.rangeKm);
   return (
     <map.Overlay
+      // Neither platform cancels an image load, so an older load could finish last on a reused view.
+      key={shownUri}
       image={{ uri: shownUri }}
       bounds={[
         [boundsNE.lat, boundsNE.lon],

@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { fromMapCoordinate, type MapCoordinate, toMapCoordinate } from '@/lib/geo/mapRegion';
 import { useMapCamera } from '@/lib/hooks/useMapCamera';
-import { useMapLayers } from '@/lib/hooks/useMapLayers';
+import type { MapLayer } from '@/lib/hooks/useMapLayers';
 import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
 import { RADARS } from '@/lib/radar/catalogue';
 import { getRadarDisplayState } from '@/lib/radar/overlays';
@@ -20,14 +20,17 @@ import { RadarMarker } from './RadarMarker';
 
 interface RadarMapProps {
   map: MapComponents;
-  isVisible: boolean;
+  layers: MapLayer[];
 }
 
-export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
+export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
   const router = useRouter();
   const vantage = useVantagePoint();
-  const layers = useMapLayers(isVisible);
-  const { mapRef, initialRegion, followVantage, stopFollowing } = useMapCamera(isVisible);
+  const { mapViewProps, followVantage, stopFollowing } = useMapCamera();
+  // The order is fixed because Android resets a reordered circle to its first color and radius.
+  const visibleLayers = layers
+    .filter((layer) => layer.visible)
+    .sort((first, second) => first.radarId.localeCompare(second.radarId));
 
   const openRadarSheet = useCallback(
     (radarId: string) => {
@@ -51,10 +54,10 @@ export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
     <>
       <View style={styles.fill} onTouchStart={stopFollowing}>
         <map.MapView
-          ref={mapRef}
+          {...mapViewProps}
           testID="map"
           style={styles.fill}
-          initialRegion={initialRegion}
+
           userInterfaceStyle="dark"
           rotateEnabled={false}
           pitchEnabled={false}
@@ -64,11 +67,9 @@ export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
           onPress={handlePress}
           onLongPress={placeVantage}
         >
-          {layers
-            .filter((layer) => layer.visible)
-            .map((layer) => (
-              <RadarLayer key={layer.radarId} map={map} layer={layer} />
-            ))}
+          {visibleLayers.map((layer) => (
+            <RadarLayer key={layer.radarId} map={map} layer={layer} />
+          ))}
           {RADARS.map((radar) => (
             <RadarMarker
               key={radar.id}
@@ -81,7 +82,7 @@ export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
           {vantage && (
             <map.Marker
               identifier="vantage"
-              accessibilityLabel="Your vantage point"
+              title="Your vantage point"
               coordinate={toMapCoordinate(vantage)}
               pinColor={colors.mapBlue}
               zIndex={1}

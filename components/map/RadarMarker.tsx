@@ -5,7 +5,6 @@ import type { MapComponents } from '@/lib/dependencies';
 import { toMapCoordinate } from '@/lib/geo/mapRegion';
 import type { Radar } from '@/lib/radar/catalogue';
 import type { RadarDisplayState } from '@/lib/radar/overlays';
-import { RADAR_STATE_LABELS } from '@/lib/text/radarLabels';
 
 // Images, because Android draws a grey pinColor as red and does not redraw a marker's child views.
 const IMAGE_BY_STATE: Record<RadarDisplayState, ImageRequireSource> = {
@@ -32,8 +31,8 @@ export const RadarMarker = memo(function RadarMarker({
   return (
     <map.Marker
       identifier={radar.id}
-      accessibilityRole="button"
-      accessibilityLabel={`${radar.name} radar. ${RADAR_STATE_LABELS[state]}`}
+      // Native markers ignore accessibilityLabel; screen readers read the title.
+      title={`${radar.name} radar`}
       coordinate={toMapCoordinate(radar)}
       image={IMAGE_BY_STATE[state]}
       anchor={CENTRE_ANCHOR}

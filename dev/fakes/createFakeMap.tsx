@@ -32,11 +32,11 @@ function usePoint({ latitude, longitude }: MapCoordinate): { x: number; y: numbe
   };
 }
 
-function Marker({ coordinate, image, accessibilityLabel, onPress }: MapMarkerProps): ReactNode {
+function Marker({ coordinate, image, title, onPress }: MapMarkerProps): ReactNode {
   const { x, y } = usePoint(coordinate);
   return (
     <Pressable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={title}
       onPress={() => onPress?.({ nativeEvent: { coordinate } } as MarkerPressEvent)}
       style={{
         position: 'absolute',
@@ -82,6 +82,7 @@ export function createFakeMap({ mapRegion }: FakeOptions): MapComponents {
     initialRegion,
     onPress,
     onLongPress,
+    onMapReady,
     children,
   }: MapViewProps & { ref?: Ref<MapHandle> }): ReactNode {
     const [centre, setCentre] = useState(mapRegion ?? initialRegion ?? AUSTRALIA_REGION);
@@ -104,7 +105,13 @@ export function createFakeMap({ mapRegion }: FakeOptions): MapComponents {
     }
 
     return (
-      <View style={styles.map} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <View
+        style={styles.map}
+        onLayout={(event) => {
+          setSize(event.nativeEvent.layout);
+          onMapReady?.();
+        }}
+      >
         <Pressable
           style={StyleSheet.absoluteFill}
           onPress={(event) => onPress?.(toMapEvent(event))}

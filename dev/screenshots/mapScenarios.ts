@@ -90,7 +90,7 @@ export const MAP_SCENARIOS: Scenario[] = [
     name: 'map-active-radar-sheet',
     path: '/map',
     expectedText: 'your nearest radar',
-    performSteps: (page) => openRadarSheet(page, 'Active radar'),
+    performSteps: (page) => openRadarSheet(page, 'Brisbane (Mt Stapylton)'),
   },
   { ...OFFLINE_MAP, name: 'map-offline', expectedText: 'Offline' },
   {

@@ -3,22 +3,32 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 import type { MapHandle } from '@/lib/dependencies';
 import { getSquareBounds } from '@/lib/geo/bounds';
 import { AUSTRALIA_REGION, getRegionAround, type MapRegion } from '@/lib/geo/mapRegion';
+import type { LatLon } from '@/lib/geo/sphere';
 import { getSelectionPoint } from '@/lib/radar/selectRadar';
-import { useMapFocusStore } from '@/lib/stores/mapFocusStore';
+import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
 
 import { useActiveProduct } from './useActiveProduct';
 import { useVantagePoint } from './useVantagePoint';
 
-export interface MapCamera {
-  mapRef: RefObject<MapHandle | null>;
-  initialRegion: MapRegion;
+interface MapCamera {
+  mapViewProps: {
+    ref: RefObject<MapHandle | null>;
+    initialRegion: MapRegion;
+    onMapReady: () => void;
+    onRegionChangeComplete: (region: MapRegion) => void;
+  };
   /** Centres the map on the vantage point, now and whenever that moves over 5 km. */
   followVantage: () => void;
-  /** Leaves the map where the user puts it, until the map is next hidden. */
   stopFollowing: () => void;
 }
 
-export function useMapCamera(isMapVisible: boolean): MapCamera {
+function hasVantageMoved(vantage: LatLon | null): boolean {
+  const { lastVantage } = useMapCameraStore.getState();
+  return getSelectionPoint(lastVantage, vantage) !== lastVantage;
+}
+
+/** Opens the map where the user left it, or on the vantage point if that has moved since. */
+export function useMapCamera(): MapCamera {
   const vantage = useVantagePoint();
   const product = useActiveProduct();
   const vantageRegion =
@@ -27,41 +37,50 @@ export function useMapCamera(isMapVisible: boolean): MapCamera {
       : AUSTRALIA_REGION;
 
   const mapRef = useRef<MapHandle>(null);
-  const [initialRegion] = useState(vantageRegion);
   const isFollowing = useRef(true);
-  const trackedPoint = useRef(vantage);
+  const [initialRegion] = useState(() =>
+    hasVantageMoved(vantage) ? vantageRegion : (useMapCameraStore.getState().lastRegion ?? vantageRegion),
+  );
+  const [targetRegion, setTargetRegion] = useState<MapRegion | null>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
 
-  function followVantage(): void {
-    isFollowing.current = true;
-    if (vantage) mapRef.current?.animateToRegion(vantageRegion);
-  }
+  // Android drops animateToRegion until the map is ready.
+  useEffect(() => {
+    if (isMapReady && targetRegion) mapRef.current?.animateToRegion(targetRegion);
+  }, [isMapReady, targetRegion]);
 
   const handleVantageMove = useEffectEvent(() => {
-    if (isFollowing.current) followVantage();
+    useMapCameraStore.setState({ lastVantage: vantage });
+    if (!isFollowing.current) return;
+    useMapCameraStore.setState({ lastRegion: vantageRegion });
+    mapRef.current?.animateToRegion(vantageRegion);
   });
 
   useEffect(() => {
-    if (!isMapVisible) {
-      isFollowing.current = true;
-    } else if (getSelectionPoint(trackedPoint.current, vantage) !== trackedPoint.current) {
-      trackedPoint.current = vantage;
-      handleVantageMove();
-    }
-  }, [isMapVisible, vantage]);
+    if (isMapReady && hasVantageMoved(vantage)) handleVantageMove();
+  }, [isMapReady, vantage]);
 
   useEffect(
     () =>
-      useMapFocusStore.subscribe(({ region }) => {
+      useMapCameraStore.subscribe(({ focusedRegion }, previousState) => {
+        if (focusedRegion === previousState.focusedRegion) return;
         isFollowing.current = false;
-        if (region) mapRef.current?.animateToRegion(region);
+        setTargetRegion(focusedRegion);
       }),
     [],
   );
 
   return {
-    mapRef,
-    initialRegion,
-    followVantage,
+    mapViewProps: {
+      ref: mapRef,
+      initialRegion,
+      onMapReady: () => setIsMapReady(true),
+      onRegionChangeComplete: (lastRegion) => useMapCameraStore.setState({ lastRegion }),
+    },
+    followVantage() {
+      isFollowing.current = true;
+      if (vantage) setTargetRegion(vantageRegion);
+    },
     stopFollowing() {
       isFollowing.current = false;
     },

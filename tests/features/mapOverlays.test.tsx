@@ -149,6 +149,14 @@ describe('with one slow, one stale and one empty radar', () => {
 });
 
 describe('the radar sheet', () => {
+  test('"Make active" does not reorder the native layers', async () => {
+    await openMap(['IDR02', 'IDR49']);
+
+    await pressRadarAction('IDR49', 'Make active');
+
+    expect(getOverlayProductIds()).toEqual(['IDR023', 'IDR493']);
+  });
+
   test('"Show on map" adds a blue overlay that survives a restart', async () => {
     await openMap([]);
     await pressRadarAction('IDR49', 'Show on map');

@@ -6,7 +6,7 @@ import MapView from 'react-native-maps';
 import { AUSTRALIA_REGION } from '@/lib/geo/mapRegion';
 
 import { locationPermission } from '../mocks/location';
-import { launchApp, navigateTo, pressControl, restartApp } from '../support/app';
+import { launchApp, moveDevice, navigateTo, pressControl, restartApp } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { DEFAULT_POSITION, getDestination, getTown, MELBOURNE_RADAR } from '../support/geography';
 import { dragVantageMarker, getMarker, getMarkers, getMarkerState, tapRadar, touchMap } from '../support/map';
@@ -55,9 +55,35 @@ describe('with a device position', () => {
   });
 
   test('moving the vantage point leaves the map where the user has it', async () => {
+    MapView.prototype.animateToRegion.mockClear();
+
     await dragVantageMarker(getTown('Sydney'));
 
     expect(MapView.prototype.animateToRegion).not.toHaveBeenCalled();
+  });
+
+  test('the native map is unmounted while its tab is hidden', async () => {
+    await navigateTo('/settings');
+
+    expect(screen.queryByTestId('map', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the map reopens where the user left it', async () => {
+    screen.getByTestId('map').props.onRegionChangeComplete({ nativeEvent: { region: AUSTRALIA_REGION } });
+
+    await navigateTo('/settings');
+    await navigateTo('/map');
+
+    expect(screen.getByTestId('map').props.initialRegion).toEqual(AUSTRALIA_REGION);
+  });
+
+  test('the map reopens on a vantage point that moved while it was hidden', async () => {
+    await navigateTo('/settings');
+
+    await moveDevice(getTown('Sydney'));
+    await navigateTo('/map');
+
+    expect(screen.getByTestId('map').props.initialRegion).toMatchObject(toCoordinate(getTown('Sydney')));
   });
 
   test('a manual vantage point survives a restart', async () => {
