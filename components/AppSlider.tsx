@@ -1,28 +1,55 @@
-import Slider, { type SliderProps } from '@react-native-community/slider';
+import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
 
-interface AppSliderProps extends Omit<SliderProps, 'ref'> {
+import { getAdjustableProps } from './getAdjustableProps';
+
+interface AppSliderProps {
   accessibilityLabel: string;
   /** What a screen reader says for the current value. */
   valueText: string;
+  value: number;
+  minimumValue: number;
+  maximumValue: number;
+  step: number;
+  disabled?: boolean;
+  onSlidingStart?: () => void;
+  onValueChange: (value: number) => void;
+  style: StyleProp<ViewStyle>;
 }
 
-export function AppSlider({ valueText, style, ...sliderProps }: AppSliderProps): ReactNode {
+export function AppSlider({
+  accessibilityLabel,
+  valueText,
+  style,
+  ...sliderProps
+}: AppSliderProps): ReactNode {
+  const { value, minimumValue, maximumValue, step, disabled, onValueChange } = sliderProps;
+
+  function adjustValue(direction: number): void {
+    if (!disabled) onValueChange(Math.min(Math.max(value + direction * step, minimumValue), maximumValue));
+  }
+
+  // VoiceOver cannot adjust the library's own view, so the wrapper is the accessibility element.
   return (
-    <Slider
-      accessible
-      role="slider"
-      accessibilityValue={{ text: valueText }}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={sliderProps.disabled ? colors.track : colors.accent}
-      tapToSeek
-      style={[styles.slider, style]}
-      {...sliderProps}
-    />
+    <View
+      {...getAdjustableProps(accessibilityLabel, adjustValue)}
+      aria-valuetext={valueText}
+      aria-disabled={disabled}
+      style={style}
+    >
+      <Slider
+        importantForAccessibility="no"
+        minimumTrackTintColor={disabled ? colors.track : colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={disabled ? colors.track : colors.accent}
+        tapToSeek
+        style={styles.slider}
+        {...sliderProps}
+      />
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useDependencies } from '@/lib/dependencies';
@@ -27,6 +27,10 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   const { permissions } = useDependencies();
   const { topic, message, action, isDismissible } = notice;
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   const openByDestination: Record<NoticeDestination, () => void> = {
     map: () => router.navigate('/map'),
     overlays: () => router.navigate('/overlays'),
@@ -37,7 +41,7 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   return (
     <Panel style={styles.banner}>
       <Icon name={ICON_BY_TOPIC[topic]} color="warning" />
-      <AppText variant="caption" role="alert" aria-live="polite" style={styles.message}>
+      <AppText variant="caption" role="alert" style={styles.message}>
         {message}
       </AppText>
       {action && <TextButton label={action.label} onPress={openByDestination[action.destination]} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 import { toDegrees } from '@/lib/geo/angles';
 import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
 
@@ -24,13 +25,7 @@ export function DragToRotate({ viewport, onRotate }: DragToRotateProps): ReactNo
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        accessibilityLabel="Turn the view"
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onRotate(nativeEvent.actionName === 'increment' ? SCREEN_READER_STEP_DEG : -SCREEN_READER_STEP_DEG)
-        }
+        {...getAdjustableProps('Turn the view', (direction) => onRotate(direction * SCREEN_READER_STEP_DEG))}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

@@ -5,7 +5,7 @@ import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
 
 import { bureau } from '../mocks/bureau';
 import { location } from '../mocks/location';
-import { advanceTime, launchApp, MINUTE_MS, pointCamera, restartApp } from '../support/app';
+import { advanceTime, getSlider, launchApp, MINUTE_MS, pointCamera, restartApp } from '../support/app';
 import { getRadarSummary, readOverlayPixel } from '../support/arView';
 import { getTown } from '../support/geography';
 
@@ -80,7 +80,7 @@ describe('acceptance check 3: playing six frames', () => {
   });
 
   test('dragging the slider pauses on the chosen frame', async () => {
-    await fireEvent(screen.getByRole('slider', { name: 'Radar image time' }), 'valueChange', 2);
+    await fireEvent(getSlider('Radar image time'), 'valueChange', 2);
     await advanceTime(2000);
 
     expect(screen.getByText('13:45 · 17 min ago')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { bureau } from '../mocks/bureau';
 import { cameraPermission } from '../mocks/camera';
@@ -37,6 +37,10 @@ describe('with the camera denied', () => {
   test('the overlay draws without a camera', () => {
     expect(screen.queryByTestId('camera')).toBeNull();
     expect(findPaintedRows()).not.toEqual([]);
+  });
+
+  test('a screen reader announces the banner', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Camera access is off');
   });
 
   test('the banner opens system settings', async () => {

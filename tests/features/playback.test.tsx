@@ -3,12 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
 import { bureau, DEFAULT_PNG, getNewestFileName } from '../mocks/bureau';
-import { advanceTime, launchApp, MINUTE_MS, navigateTo } from '../support/app';
+import { advanceTime, getSlider, launchApp, MINUTE_MS, navigateTo } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
-const seekFrame = (frameIndex) =>
-  fireEvent(screen.getByRole('slider', { name: 'Radar image time' }), 'valueChange', frameIndex);
+const seekFrame = (frameIndex) => fireEvent(getSlider('Radar image time'), 'valueChange', frameIndex);
 const waitForRefresh = () => advanceTime(6 * MINUTE_MS, MINUTE_MS);
 
 test('one frame disables play', async () => {

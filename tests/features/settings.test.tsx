@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { bureau } from '../mocks/bureau';
-import { advanceTime, launchApp, listCacheFiles, navigateTo, pressControl, restartApp } from '../support/app';
+import {
+  advanceTime,
+  getSlider,
+  launchApp,
+  listCacheFiles,
+  navigateTo,
+  pressControl,
+  restartApp,
+} from '../support/app';
 import { getRadarSummary, readOverlayPixel } from '../support/arView';
 import { chooseOption, moveSlider, toggleSwitch } from '../support/settings';
 
@@ -16,7 +24,16 @@ test.each([
 ])('the %s slider has its limits and default', async (name, expectedProps) => {
   await navigateTo('/settings');
 
-  expect(screen.getByRole('slider', { name }).props).toMatchObject(expectedProps);
+  expect(getSlider(name).props).toMatchObject(expectedProps);
+});
+
+test('a screen reader steps a slider', async () => {
+  await navigateTo('/settings');
+  const slider = screen.getByRole('adjustable', { name: 'Virtual height' });
+
+  await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(slider).toHaveAccessibilityValue({ text: '2,500 m' });
 });
 
 test('the virtual height says how far it draws', async () => {

@@ -13,6 +13,7 @@ import { createNativeDependencies } from '@/lib/native/createNativeDependencies'
 import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
+import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
 import { useToastStore } from '@/lib/stores/toastStore';
 
 import { appState } from '../mocks/appState';
@@ -90,7 +91,13 @@ export async function performAction(action) {
 
 /** Starts the real routes with the shipped native adapters, as a new process would. */
 export async function renderApp() {
-  for (const store of [useActiveRadarStore, useDeviceStore, useDismissedNoticeStore, useToastStore]) {
+  for (const store of [
+    useActiveRadarStore,
+    useDeviceStore,
+    useDismissedNoticeStore,
+    useMapCameraStore,
+    useToastStore,
+  ]) {
     store.setState(store.getInitialState(), true);
   }
   await render(
@@ -104,6 +111,11 @@ export async function renderApp() {
 export async function pressControl(name, role = 'button') {
   await fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await performAction(() => undefined);
+}
+
+/** Returns the native slider inside the labelled wrapper. */
+export function getSlider(name) {
+  return screen.getByRole('adjustable', { name }).queryAll((node) => node.type === 'RNCSlider')[0];
 }
 
 export function writeStoredState(name, state) {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 
-import { navigateTo, pressControl } from './app';
+import { getSlider, navigateTo, pressControl } from './app';
 
 export async function chooseOption(name) {
   await navigateTo('/settings');
@@ -14,5 +14,5 @@ export async function toggleSwitch(name) {
 
 export async function moveSlider(name, value) {
   await navigateTo('/settings');
-  await fireEvent(screen.getByRole('slider', { name }), 'valueChange', value);
+  await fireEvent(getSlider(name), 'valueChange', value);
 }
