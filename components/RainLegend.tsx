@@ -43,7 +43,7 @@ export function RainLegend({ isCompact }: RainLegendProps): ReactNode {
             key={name}
             variant={isCompact ? 'footnote' : 'caption'}
             isCentred
-            style={!isCompact && styles.fill}
+            style={!isCompact && styles.bandName}
           >
             {name}
           </AppText>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   },
   band: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  names: { flexDirection: 'row', justifyContent: 'space-between' },
+  names: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  bandName: { minWidth: '24%', paddingHorizontal: 2 },
 });
