@@ -28,6 +28,9 @@ function findMaxLevel(grid: RainGrid, { apex, firstEdge, secondEdge }: Wedge): n
   let secondTop = getColumnOffset(secondEdge, top - apex.row);
   let maxLevel = DRY;
 
+  // Each read of an import calls a getter, so the loops read local copies.
+  const gridSize = GRID_SIZE;
+  const noData = NO_DATA;
   for (let row = Math.floor(top); row < bottom; row++) {
     // Within one row the wedge is a convex polygon, so its corners give its first and last column.
     const bottomOffset = (row + 1 < bottom ? row + 1 : bottom) - apex.row;
@@ -39,11 +42,11 @@ function findMaxLevel(grid: RainGrid, { apex, firstEdge, secondEdge }: Wedge): n
     firstTop = firstBottom;
     secondTop = secondBottom;
 
-    const rowIndex = row * GRID_SIZE;
-    const endIndex = rowIndex + Math.min(GRID_SIZE, Math.ceil(right));
+    const rowIndex = row * gridSize;
+    const endIndex = rowIndex + Math.min(gridSize, Math.ceil(right));
     for (let index = rowIndex + Math.max(0, Math.floor(left)); index < endIndex; index++) {
       const level = grid[index];
-      if (level > maxLevel && level !== NO_DATA) maxLevel = level;
+      if (level > maxLevel && level !== noData) maxLevel = level;
     }
   }
   return maxLevel;
