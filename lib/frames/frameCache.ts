@@ -5,6 +5,8 @@ import { getFrameFileName, parseFrameFileName } from '@/lib/radar/frameFileName'
 import type { RadarFrame } from '@/lib/radar/radarSource';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 
+import { tryDeleteFile } from './tryDeleteFile';
+
 export type FrameDependencies = Pick<AppDependencies, 'radarSource' | 'frameStore'>;
 
 /** Deletes every file that is not an unexpired frame, and returns the frames that remain. */
@@ -13,7 +15,7 @@ export function pruneFrameCache(frameStore: FileStore, nowMs: number): RadarFram
   for (const fileName of frameStore.listFileNames()) {
     const frame = parseFrameFileName(fileName);
     if (frame && !isExpired(frame, nowMs)) frames.push(frame);
-    else frameStore.deleteFile(fileName);
+    else tryDeleteFile(frameStore, fileName);
   }
   return frames;
 }
@@ -24,7 +26,7 @@ async function readCachedGrid(frameStore: FileStore, fileName: string): Promise<
   try {
     return decodeFrame(await frameStore.readFile(fileName));
   } catch {
-    frameStore.deleteFile(fileName);
+    tryDeleteFile(frameStore, fileName);
     return null;
   }
 }

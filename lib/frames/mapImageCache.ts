@@ -8,6 +8,7 @@ import type { DecodedFrame } from '@/lib/radar/radarFeed';
 import type { RadarFrame } from '@/lib/radar/radarSource';
 
 import { QUERY_NAMES } from './queryClient';
+import { tryDeleteFile } from './tryDeleteFile';
 
 /** The native maps cache an image by its URI, so the name holds everything that affects the pixels. */
 export function getMapImageFileName(frame: RadarFrame, { normalise, opacityPct }: RainAppearance): string {
@@ -43,7 +44,11 @@ export function getMapImageQuery(
 }
 
 export function pruneMapImages(store: FileStore, retainedFileNames: string[]): void {
-  for (const fileName of store.listFileNames()) {
-    if (!retainedFileNames.includes(fileName)) store.deleteFile(fileName);
+  try {
+    for (const fileName of store.listFileNames()) {
+      if (!retainedFileNames.includes(fileName)) tryDeleteFile(store, fileName);
+    }
+  } catch {
+    // The system can delete the directory while it is being listed.
   }
 }
