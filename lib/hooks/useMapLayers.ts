@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -11,6 +11,16 @@ import { type OverlayFeed, useOverlayFeeds } from './useOverlayFeeds';
 export interface MapLayer extends OverlayFeed {
   /** Null while there is no frame, or its image is being rendered. */
   imageUri: string | null;
+}
+
+/** A frame that is not drawn must not look like a dry one, so a layer without an image is never `current`. */
+function buildMapLayer(overlay: OverlayFeed, imageQuery: UseQueryResult<string> | undefined): MapLayer {
+  const { feed } = overlay;
+  const layer = { ...overlay, imageUri: null };
+  if (!imageQuery) return layer;
+  if (imageQuery.isSuccess) return { ...layer, imageUri: imageQuery.data };
+  if (imageQuery.isError) return { ...layer, feed: { ...feed, frames: [], status: 'noData' } };
+  return feed.status === 'current' ? { ...layer, feed: { ...feed, status: 'loading' } } : layer;
 }
 
 /** Loads and renders each overlay's newest frame while the map is visible, and deletes superseded images. */
@@ -40,11 +50,5 @@ export function useMapLayers(isMapVisible: boolean): MapLayer[] {
   const imageQueryByRadarId = new Map(
     requests.map(({ overlay }, index) => [overlay.radarId, imageQueries[index]]),
   );
-  return overlays.map((overlay) => {
-    const imageQuery = imageQueryByRadarId.get(overlay.radarId);
-    // A frame that could not be drawn must not look like a dry one.
-    if (imageQuery?.isError)
-      return { ...overlay, feed: { ...overlay.feed, frames: [], status: 'noData' }, imageUri: null };
-    return { ...overlay, imageUri: imageQuery?.data ?? null };
-  });
+  return overlays.map((overlay) => buildMapLayer(overlay, imageQueryByRadarId.get(overlay.radarId)));
 }
