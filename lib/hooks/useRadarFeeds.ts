@@ -1,7 +1,12 @@
 import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDependencies } from '@/lib/dependencies';
-import { getCachedFramesQuery, getFrameListQuery, getRainGridQuery } from '@/lib/frames/frameQueries';
+import {
+  getCachedFramesQuery,
+  getFrameListQuery,
+  getRainGridQuery,
+  hasRainGridFailed,
+} from '@/lib/frames/frameQueries';
 import { refreshFrames } from '@/lib/frames/queryClient';
 import { buildRadarFeed, type ListingState, type RadarFeed, selectFramesToLoad } from '@/lib/radar/radarFeed';
 import type { RadarFrame } from '@/lib/radar/radarSource';
@@ -28,6 +33,7 @@ function getListingState(query: UseQueryResult<RadarFrame[]>): ListingState {
 /** Returns one feed for each of `products`, in the same order. The products load independently. */
 export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled }: FeedOptions): RadarFeed[] {
   const dependencies = useDependencies();
+  const queryClient = useQueryClient();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const nowMs = useMinuteClock(isEnabled);
 
@@ -45,7 +51,12 @@ export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled 
       listingQueries[index].data ?? [],
       cachedFrames.filter((frame) => frame.productId === product.productId),
     ];
-    return selectFramesToLoad(frameLists, frameCount, nowMs).map((frame) => ({ product, frame }));
+    // A feed of one frame loads the previous frame too if the newest fails.
+    const hasNewestFailed = selectFramesToLoad(frameLists, 1, nowMs).some((frame) =>
+      hasRainGridFailed(queryClient, frame),
+    );
+    const loadCount = hasNewestFailed ? Math.max(frameCount, 2) : frameCount;
+    return selectFramesToLoad(frameLists, loadCount, nowMs).map((frame) => ({ product, frame }));
   });
   const gridQueries = useQueries({
     queries: requests.map(({ product, frame }) => ({
