@@ -21,7 +21,7 @@ export interface RadarFeed {
   status: FeedStatus;
   /** The frame that needs no "as of": fresh, with no newer frame known to exist. */
   currentFrame: DecodedFrame | null;
-  /** The listing succeeded but named no fresh frame. */
+  /** A recent listing succeeded but named no fresh frame. */
   isNotReporting: boolean;
   isRefreshing: boolean;
 }
@@ -78,6 +78,13 @@ function haveListedFramesFailed({ listing, frameStates }: FeedInput): boolean {
   return listedStates.length > 0 && listedStates.every((state) => !state.decodedFrame && !state.isLoading);
 }
 
+function isNotReporting({ listing: { result, hasFailed }, nowMs }: FeedInput): boolean {
+  if (result === null || hasFailed) return false;
+  // A listing from before a long suspension says nothing about the radar now.
+  if (isStale({ timestamp: new Date(result.receivedAtMs).toISOString() }, nowMs)) return false;
+  return !result.frames.some((frame) => isFresh(frame, result.receivedAtMs));
+}
+
 function getStatus(
   input: FeedInput,
   newestFrame: DecodedFrame | undefined,
@@ -97,17 +104,13 @@ export function buildRadarFeed(input: FeedInput): RadarFeed {
   );
   const newestKnownFrame = frameStates.at(0)?.decodedFrame;
   const isRefreshing = listing.isLoading || frameStates.some((state) => state.isLoading);
-  const { result } = listing;
 
   return {
     product,
     frames,
     status: getStatus(input, frames.at(-1), isRefreshing),
     currentFrame: newestKnownFrame && isFresh(newestKnownFrame, nowMs) ? newestKnownFrame : null,
-    isNotReporting:
-      result !== null &&
-      !listing.hasFailed &&
-      !result.frames.some((frame) => isFresh(frame, result.receivedAtMs)),
+    isNotReporting: isNotReporting(input),
     isRefreshing,
   };
 }
