@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { bureau, getNewestFileName } from '../mocks/bureau';
+import { launchApp, listCacheFiles, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
+import { buildGrid } from '../support/grids';
+import { getOverlays } from '../support/map';
+import { exhaustRetries, IMAGE_FAULTS, refuseRequest, REQUEST_FAULTS } from './networkFaults';
+import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
+
+function refuseNewestFrame(productId) {
+  const { handleFrame } = bureau;
+  const newestFileName = getNewestFileName(productId);
+  bureau.handleFrame = (fileName) =>
+    fileName === newestFileName ? refuseRequest(404) : handleFrame(fileName);
+}
+
+describe('when every frame fails over an empty cache', () => {
+  test.each([...REQUEST_FAULTS, ...IMAGE_FAULTS])(
+    '%s shows and caches nothing until Retry succeeds',
+    async (_fault, handleRequest) => {
+      bureau.setListing({ frameCount: 2 });
+      bureau.handleFrame = handleRequest;
+      await launchApp();
+      expect(listCacheFiles('frames')).toEqual([]);
+      await exhaustRetries();
+      expectNoDataState();
+
+      bureau.restoreService();
+      await pressControl('Retry');
+
+      expectCurrentRain();
+    },
+  );
+});
+
+describe('when only the newest frame fails', () => {
+  test('the previous frame shows with its time until a refresh succeeds', async () => {
+    refuseNewestFrame('IDR023');
+    await launchApp();
+    await exhaustRetries();
+    expect(screen.getByText('as of 13:55')).toBeOnTheScreen();
+
+    bureau.restoreService();
+    await pressControl('Refresh');
+
+    expectCurrentRain();
+  });
+
+  test('a dry previous frame is not reported as dry now', async () => {
+    bureau.setGrid(buildGrid());
+    refuseNewestFrame('IDR023');
+
+    await launchApp();
+    await exhaustRetries();
+
+    expect(screen.getByRole('summary')).toHaveTextContent(/No rain in view.*as of 13:55/);
+    expect(screen.getByText('No rain on this radar · as of 13:55')).toBeOnTheScreen();
+  });
+
+  test('a map overlay shows the previous frame until a refresh succeeds', async () => {
+    refuseNewestFrame('IDR493');
+    await launchApp({ overlayRadarIds: ['IDR49'] });
+    await navigateTo('/map');
+    await exhaustRetries();
+    expect(getOverlays().at(-1).uri).toMatch('IDR493.T.202701150255');
+
+    bureau.restoreService();
+    await pressControl('Refresh');
+
+    expect(getOverlays().at(-1).uri).toMatch('IDR493.T.202701150300');
+  });
+});
+
+describe('when every listed frame fails over an older cache', () => {
+  beforeEach(async () => {
+    await launchApp();
+    bureau.handleFrame = () => refuseRequest(403);
+    await restartApp(90 * MINUTE_MS);
+  });
+
+  test('the AR View shows the cached rain as offline until a refresh succeeds', async () => {
+    await exhaustRetries();
+    expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
+    expect(screen.getByRole('summary')).toHaveTextContent(/Rain 14.0 km.*as of 14:00/);
+
+    bureau.restoreService();
+    await pressControl('Refresh');
+
+    expectCurrentRain();
+  });
+
+  test('the map shows the cached rain as offline', async () => {
+    await navigateTo('/map');
+    await exhaustRetries();
+
+    expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
+    expect(readMapState()).toEqual({ imageTime: '0300', isMarkedCurrent: false });
+  });
+});

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { bureau } from '../mocks/bureau';
+import { sensors } from '../mocks/sensors';
+import { advanceTime, launchApp, performAction, phone, pointCamera } from '../support/app';
+import { findPaintedRows, readOverlayPixel } from '../support/arView';
+import { buildGrid } from '../support/grids';
+
+const HEAVY_RAIN_RGB = [255, 255, 0];
+const STALL_MESSAGE = 'Motion sensors aren’t responding, so the rain is hidden';
+
+const readCrosshairRgb = () => readOverlayPixel().slice(0, 3);
+
+function emitNanRotation() {
+  const rotation = { alpha: NaN, beta: 1, gamma: 0, timestamp: Date.now() / 1000 };
+  sensors.emitDeviceMotion({ rotation, orientation: 0 });
+}
+
+const INVALID_SAMPLES = [
+  ['a NaN angle', emitNanRotation],
+  ['no rotation', () => sensors.emitDeviceMotion({ orientation: 0 })],
+];
+
+describe('with the crosshair on the rain to the north', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pointCamera({ headingDeg: 0, pitchDeg: 8 });
+  });
+
+  test.each(INVALID_SAMPLES)('one sample with %s leaves the rain where it is', async (_fault, emitSample) => {
+    await performAction(emitSample);
+
+    expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
+    expect(screen.getByText('Rain 14.0 km')).toBeOnTheScreen();
+  });
+
+  test.each([...INVALID_SAMPLES, ['no more samples', () => undefined]])(
+    'a stream with %s replaces the overlay and the centre label with a notice',
+    async (_fault, emitSample) => {
+      phone.pose = null;
+      setInterval(emitSample, 20);
+
+      await advanceTime(1500);
+
+      expect(screen.getByText(STALL_MESSAGE)).toBeOnTheScreen();
+      expect(screen.queryByRole('summary')).toBeNull();
+      expect(findPaintedRows()).toEqual([]);
+    },
+  );
+
+  test('a stream that stopped recovers at the new heading', async () => {
+    phone.pose = null;
+    await advanceTime(1500);
+
+    await pointCamera({ headingDeg: 90, pitchDeg: 20 });
+
+    expect(screen.queryByText(STALL_MESSAGE)).toBeNull();
+    expect(screen.getByText('Rain 6.0 km')).toBeOnTheScreen();
+    expect(readOverlayPixel()[3]).toBeGreaterThan(0);
+  });
+
+  test.each([
+    ['true', () => phone.pose.headingDeg],
+    ['magnetic', () => 0],
+  ])('turning from 359° to 0° %s keeps the rain under the crosshair', async (_north, getNorthDeg) => {
+    const northDeg = getNorthDeg();
+    const headingsDeg = [359, 0, 1, 0, 359].flatMap((headingDeg) => Array(15).fill(headingDeg));
+
+    for (const headingDeg of headingsDeg) {
+      phone.pose = { headingDeg: northDeg + headingDeg, pitchDeg: 8 };
+      sensors.emitPose(phone.pose);
+      await advanceTime(20);
+      expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
+      expect(screen.getByLabelText('Facing N')).toBeOnTheScreen();
+    }
+  });
+});
+
+describe('at the zenith', () => {
+  test('rain overhead is painted and measured', async () => {
+    bureau.setGrid(buildGrid({ level: 8, east: [-3, 3], north: [-3, 3] }));
+    await launchApp();
+
+    await pointCamera({ headingDeg: 0, pitchDeg: 90 });
+
+    expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
+    expect(screen.getByText('Heavy rain · 3.0 km line of sight')).toBeOnTheScreen();
+  });
+
+  test.each([90, 92])('a pitch of %d° keeps the heading that the user faces', async (pitchDeg) => {
+    await launchApp();
+
+    await pointCamera({ headingDeg: 90, pitchDeg });
+
+    expect(screen.getByLabelText('Facing E')).toBeOnTheScreen();
+    expect(screen.getByText('Rain 6.0 km')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,107 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import {
+  launchApp,
+  navigateTo,
+  pressControl,
+  readStoredState,
+  renderApp,
+  restartApp,
+  writeStoredState,
+} from '../support/app';
+import { getRadarSummary } from '../support/arView';
+import { getOverlayProductIds } from '../support/map';
+import { moveSlider, toggleSwitch } from '../support/settings';
+import { expectCurrentRain } from './screenState';
+
+const SETTINGS_KEY = 'rainward.settings';
+
+const getItem = AsyncStorage.getItem.getMockImplementation();
+const setItem = AsyncStorage.setItem.getMockImplementation();
+
+function restoreStorage() {
+  AsyncStorage.getItem.mockImplementation(getItem);
+  AsyncStorage.setItem.mockImplementation(setItem);
+}
+
+afterEach(restoreStorage);
+
+describe('a setting that cannot be saved', () => {
+  beforeEach(async () => {
+    await launchApp();
+    AsyncStorage.setItem.mockRejectedValue(new Error('database or disk is full'));
+    await toggleSwitch('Normalise rain');
+  });
+
+  test('shows the failure', () => {
+    expect(screen.getByText('Couldn’t save your changes. Your storage may be full.')).toBeOnTheScreen();
+  });
+
+  test('is stored by the next save that succeeds', async () => {
+    restoreStorage();
+
+    await moveSlider('Overlay opacity', 40);
+
+    expect(await readStoredState('settings')).toMatchObject({ normalise: true, opacityPct: 40 });
+  });
+});
+
+describe('corrupt stored settings', () => {
+  test.each([
+    ['truncated JSON', '{"state":{"rangePreference":2'],
+    ['JSON of another shape', '[256]'],
+  ])('of %s fall back to the defaults and keep the overlays', async (_fault, storedText) => {
+    await launchApp({ settings: { rangePreference: 256 }, overlayRadarIds: ['IDR49'] });
+    await AsyncStorage.setItem(SETTINGS_KEY, storedText);
+
+    await restartApp();
+    await navigateTo('/map');
+
+    expect(getOverlayProductIds()).toEqual(['IDR023', 'IDR493']);
+  });
+
+  test('with some invalid fields keep the valid ones', async () => {
+    await launchApp({ settings: { radarOverrideId: 'IDR00', virtualHeightM: 'high', rangePreference: 256 } });
+
+    expect(getRadarSummary()).toMatch(/^Melbourne.*256 km, 14:00/);
+  });
+});
+
+describe('unreadable stored settings', () => {
+  let consoleErrorSpy;
+
+  beforeEach(async () => {
+    // React logs the error that the boundary catches.
+    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
+    await writeStoredState('settings', { opacityPct: 35 });
+    await writeStoredState('onboarding', { hasCompletedGate: true });
+    AsyncStorage.setItem.mockClear();
+    AsyncStorage.getItem.mockImplementation((key) =>
+      key === SETTINGS_KEY ? Promise.reject(new Error('database is locked')) : getItem(key),
+    );
+    await renderApp();
+  });
+
+  afterEach(() => consoleErrorSpy.mockRestore());
+
+  test('show the error screen, also after a failed "Try again"', async () => {
+    await pressControl('Try again');
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('cause no write', () => {
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+  });
+
+  test('load on "Try again" once they are readable', async () => {
+    restoreStorage();
+
+    await pressControl('Try again');
+
+    expectCurrentRain();
+    await navigateTo('/settings');
+    expect(screen.getByText('35%')).toBeOnTheScreen();
+  });
+});
