@@ -24,12 +24,22 @@ function parseEnvelope(json: string | null): StorageValue<unknown> | null {
   }
 }
 
+/** The position is saved every 100 m, so a run of failures under one key is reported once. */
+const failingKeys = new Set<string>();
+
+async function writeEnvelope(key: string, envelope: StorageValue<unknown>): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, JSON.stringify(envelope));
+    failingKeys.delete(key);
+  } catch {
+    if (!failingKeys.has(key)) showToast('Rainward can’t save changes. Your storage may be full.');
+    failingKeys.add(key);
+  }
+}
+
 const storage: PersistStorage<unknown> = {
   getItem: async (key) => parseEnvelope(await AsyncStorage.getItem(key)),
-  setItem: (key, envelope) =>
-    AsyncStorage.setItem(key, JSON.stringify(envelope)).catch(() =>
-      showToast('Couldn’t save your changes. Your storage may be full.'),
-    ),
+  setItem: writeEnvelope,
   removeItem: (key) => AsyncStorage.removeItem(key),
 };
 

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   launchApp,
+  moveDevice,
   navigateTo,
   pressControl,
   readStoredState,
@@ -11,6 +13,7 @@ import {
   writeStoredState,
 } from '../support/app';
 import { getRadarSummary } from '../support/arView';
+import { DEFAULT_POSITION } from '../support/geography';
 import { getOverlayProductIds } from '../support/map';
 import { moveSlider, toggleSwitch } from '../support/settings';
 import { expectCurrentRain } from './screenState';
@@ -35,7 +38,7 @@ describe('a setting that cannot be saved', () => {
   });
 
   test('shows the failure', () => {
-    expect(screen.getByText('Couldn’t save your changes. Your storage may be full.')).toBeOnTheScreen();
+    expect(screen.getByText('Rainward can’t save changes. Your storage may be full.')).toBeOnTheScreen();
   });
 
   test('is stored by the next save that succeeds', async () => {
@@ -104,4 +107,16 @@ describe('unreadable stored settings', () => {
     await navigateTo('/settings');
     expect(screen.getByText('35%')).toBeOnTheScreen();
   });
+});
+
+test('position fixes that cannot be saved are reported once, not at every fix', async () => {
+  await launchApp();
+  AsyncStorage.setItem.mockRejectedValue(new Error('database or disk is full'));
+  await moveDevice(DEFAULT_POSITION);
+  expect(screen.getByText(/can’t save/)).toBeOnTheScreen();
+  await advanceTime(5000);
+
+  await moveDevice(DEFAULT_POSITION);
+
+  expect(screen.queryByText(/can’t save/)).toBeNull();
 });
