@@ -1,4 +1,4 @@
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
@@ -46,12 +46,6 @@ export function getFrameListQuery(
     refetchInterval: REFRESH_INTERVAL_MS,
     ...RETRY_OPTIONS,
   };
-}
-
-/** Stays true while a refresh requests `frame` again, until it has loaded. */
-export function hasRainGridFailed(queryClient: QueryClient, frame: RadarFrame): boolean {
-  const state = queryClient.getQueryState([QUERY_NAMES.rainGrid, frame]);
-  return state !== undefined && state.errorUpdatedAt > state.dataUpdatedAt;
 }
 
 export function getRainGridQuery(

@@ -1,14 +1,15 @@
 import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDependencies } from '@/lib/dependencies';
-import {
-  getCachedFramesQuery,
-  getFrameListQuery,
-  getRainGridQuery,
-  hasRainGridFailed,
-} from '@/lib/frames/frameQueries';
+import { getCachedFramesQuery, getFrameListQuery, getRainGridQuery } from '@/lib/frames/frameQueries';
 import { refreshFrames } from '@/lib/frames/queryClient';
-import { buildRadarFeed, type ListingState, type RadarFeed, selectFramesToLoad } from '@/lib/radar/radarFeed';
+import {
+  buildRadarFeed,
+  type FrameState,
+  type ListingState,
+  type RadarFeed,
+  selectFramesToLoad,
+} from '@/lib/radar/radarFeed';
 import type { RadarFrame } from '@/lib/radar/radarSource';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
@@ -21,19 +22,46 @@ interface FeedOptions {
   isEnabled: boolean;
 }
 
+interface FrameRequest {
+  product: RadarProduct;
+  frame: RadarFrame;
+  isEnabled: boolean;
+}
+
+function hasLatestAttemptFailed(query: UseQueryResult): boolean {
+  // A new fetch resets failureCount, so the timestamps carry a failure until a request succeeds.
+  return query.failureCount > 0 || query.errorUpdatedAt > query.dataUpdatedAt;
+}
+
 function getListingState(query: UseQueryResult<RadarFrame[]>): ListingState {
   return {
     result: query.data ? { frames: query.data, receivedAtMs: query.dataUpdatedAt } : null,
-    // A new fetch resets failureCount, so the timestamps carry a failure until a request succeeds.
-    hasFailed: query.failureCount > 0 || query.errorUpdatedAt > query.dataUpdatedAt,
+    hasFailed: hasLatestAttemptFailed(query),
     isLoading: query.isPending || query.isFetching,
   };
+}
+
+/** Loads the requested frames, and returns a function from a product to the states of its frames. */
+function useFrameStates(requests: FrameRequest[]): (product: RadarProduct) => FrameState[] {
+  const dependencies = useDependencies();
+  const queries = useQueries({
+    queries: requests.map(({ product, frame, isEnabled }) => ({
+      ...getRainGridQuery(dependencies, product, frame),
+      enabled: isEnabled,
+    })),
+  });
+  const frameStates = queries.map((query, index) => ({
+    frame: requests[index].frame,
+    decodedFrame: query.data ?? null,
+    hasFailed: hasLatestAttemptFailed(query),
+    isLoading: query.isPending,
+  }));
+  return ({ productId }) => frameStates.filter(({ frame }) => frame.productId === productId);
 }
 
 /** Returns one feed for each of `products`, in the same order. The products load independently. */
 export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled }: FeedOptions): RadarFeed[] {
   const dependencies = useDependencies();
-  const queryClient = useQueryClient();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const nowMs = useMinuteClock(isEnabled);
 
@@ -46,35 +74,39 @@ export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled 
     })),
   });
 
-  const requests = products.flatMap((product, index) => {
+  function selectFrames(productIndex: number, countPerList: number): RadarFrame[] {
     const frameLists = [
-      listingQueries[index].data ?? [],
-      cachedFrames.filter((frame) => frame.productId === product.productId),
+      listingQueries[productIndex].data ?? [],
+      cachedFrames.filter((frame) => frame.productId === products[productIndex].productId),
     ];
-    // A feed of one frame loads the previous frame too if the newest fails.
-    const hasNewestFailed = selectFramesToLoad(frameLists, 1, nowMs).some((frame) =>
-      hasRainGridFailed(queryClient, frame),
-    );
-    const loadCount = hasNewestFailed ? Math.max(frameCount, 2) : frameCount;
-    return selectFramesToLoad(frameLists, loadCount, nowMs).map((frame) => ({ product, frame }));
-  });
-  const gridQueries = useQueries({
-    queries: requests.map(({ product, frame }) => ({
-      ...getRainGridQuery(dependencies, product, frame),
-      enabled: isEnabled,
-    })),
-  });
-  const frameStates = gridQueries.map((query, index) => ({
-    frame: requests[index].frame,
-    decodedFrame: query.data ?? null,
-    isLoading: query.isPending,
-  }));
+    return selectFramesToLoad(frameLists, countPerList, nowMs);
+  }
+
+  // The newest frame loads first, so that no older frame delays it on the network or in the decoder.
+  const getNewestStates = useFrameStates(
+    products.flatMap((product, index) =>
+      selectFrames(index, 1).map((frame) => ({ product, frame, isEnabled })),
+    ),
+  );
+  const getFrameStates = useFrameStates(
+    products.flatMap((product, index) => {
+      const hasNewestLoaded = getNewestStates(product).some((state) => state.decodedFrame);
+      const hasNewestFailed = getNewestStates(product).some((state) => state.hasFailed);
+      // A feed of one frame falls back to the frame before.
+      const frames = selectFrames(index, hasNewestFailed ? Math.max(frameCount, 2) : frameCount);
+      return frames.map((frame) => ({
+        product,
+        frame,
+        isEnabled: isEnabled && (hasNewestLoaded || hasNewestFailed),
+      }));
+    }),
+  );
 
   return products.map((product, index) =>
     buildRadarFeed({
       product,
       listing: getListingState(listingQueries[index]),
-      frameStates: frameStates.filter(({ frame }) => frame.productId === product.productId),
+      frameStates: getFrameStates(product),
       frameCount,
       nowMs,
     }),

@@ -26,18 +26,20 @@ export interface RadarFeed {
   isRefreshing: boolean;
 }
 
-export interface ListingState {
-  /** From the last successful request, or null before it. */
-  result: { frames: RadarFrame[]; receivedAtMs: number } | null;
+interface RequestState {
   /** The latest attempt failed, even if a retry is under way. */
   hasFailed: boolean;
   isLoading: boolean;
 }
 
-export interface FrameState {
+export interface ListingState extends RequestState {
+  /** From the last successful request, or null before it. */
+  result: { frames: RadarFrame[]; receivedAtMs: number } | null;
+}
+
+export interface FrameState extends RequestState {
   frame: RadarFrame;
   decodedFrame: DecodedFrame | null;
-  isLoading: boolean;
 }
 
 export interface FeedInput {
@@ -75,7 +77,7 @@ function haveListedFramesFailed({ listing, frameStates }: FeedInput): boolean {
   const listedStates = frameStates.filter(({ frame }) =>
     listing.result?.frames.some(({ timestamp }) => timestamp === frame.timestamp),
   );
-  return listedStates.length > 0 && listedStates.every((state) => !state.decodedFrame && !state.isLoading);
+  return listedStates.length > 0 && listedStates.every((state) => state.hasFailed);
 }
 
 function isNotReporting({ listing: { result, hasFailed }, nowMs }: FeedInput): boolean {

@@ -177,7 +177,7 @@ test.each([
 
     await pressControl(/^Clear cached images/);
     await navigateTo('/');
-    await advanceTime(DELAY_MS);
+    await advanceTime(2.5 * DELAY_MS);
 
     expectCurrentRain();
     expect(listCacheFiles('frames').map((file) => file.size)).toEqual(Array(6).fill(DEFAULT_PNG.length));

@@ -22,6 +22,8 @@ describe('when every frame fails over an empty cache', () => {
       bureau.handleFrame = handleRequest;
       await launchApp();
       expect(listCacheFiles('frames')).toEqual([]);
+      // The older frame starts after the first timeout of the newest.
+      await advanceTime(15_000, 15_000);
       await exhaustRetries();
       expectNoDataState();
 

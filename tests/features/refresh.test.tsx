@@ -37,6 +37,14 @@ test('the newest frame is drawn before the others arrive', async () => {
   expect(screen.getByText('Rain 14.0 km')).toBeOnTheScreen();
 });
 
+test('no older frame is requested while the newest is downloading', async () => {
+  bureau.handleFrame = () => new Promise(() => undefined);
+
+  await launchApp();
+
+  expect(bureau.requests).toEqual(['IDR023', getNewestFileName('IDR023')]);
+});
+
 test('while loading, no label says that there is no rain', async () => {
   bureau.handleFrame = () => new Promise(() => undefined);
 
