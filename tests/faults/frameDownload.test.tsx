@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { bureau, getNewestFileName } from '../mocks/bureau';
-import { launchApp, listCacheFiles, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
+import {
+  advanceTime,
+  launchApp,
+  listCacheFiles,
+  MINUTE_MS,
+  navigateTo,
+  pressControl,
+  restartApp,
+} from '../support/app';
 import { buildGrid } from '../support/grids';
 import { getOverlays } from '../support/map';
 import { exhaustRetries, IMAGE_FAULTS, refuseRequest, REQUEST_FAULTS } from './networkFaults';
