@@ -1,5 +1,6 @@
 import { AUSTRALIA_BOUNDS, isWithinBounds } from '@/lib/geo/bounds';
-import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
+import type { LatLon } from '@/lib/geo/sphere';
+import { getGroundToCellMatrix, isCellCovered, projectToCell } from '@/lib/rain/gridProjection';
 
 import { RADARS } from './catalogue';
 import {
@@ -18,15 +19,18 @@ export interface CoverageRemedy {
 
 const WIDEST_COVERAGE: RadarPreferences = { radarOverrideId: null, rangePreference: LARGE_RANGE_KM };
 
-/** In order of preference: a nearer radar gives a finer image than a larger range does. */
-const COVERAGE_REMEDIES: readonly CoverageRemedy[] = [
-  { label: 'Use nearest radar', changes: { radarOverrideId: null } },
-  { label: `Use ${LARGE_RANGE_KM} km`, changes: { rangePreference: LARGE_RANGE_KM } },
-  { label: `Use nearest radar at ${LARGE_RANGE_KM} km`, changes: WIDEST_COVERAGE },
-];
+const USE_NEAREST_RADAR: CoverageRemedy = { label: 'Use nearest radar', changes: { radarOverrideId: null } };
+const USE_LARGE_RANGE: CoverageRemedy = {
+  label: `Use ${LARGE_RANGE_KM} km`,
+  changes: { rangePreference: LARGE_RANGE_KM },
+};
+const USE_WIDEST_COVERAGE: CoverageRemedy = {
+  label: `Use nearest radar at ${LARGE_RANGE_KM} km`,
+  changes: WIDEST_COVERAGE,
+};
 
 export function isCovered(point: LatLon, product: RadarProduct): boolean {
-  return getDistanceKm(point, product.radar) <= product.rangeKm;
+  return isCellCovered(projectToCell(getGroundToCellMatrix(point, product), 0, 0));
 }
 
 function isCoveredWith(point: LatLon, preferences: RadarPreferences): boolean {
@@ -36,13 +40,16 @@ function isCoveredWith(point: LatLon, preferences: RadarPreferences): boolean {
 
 /** Returns the smallest change to `preferences` that covers `point`, or null if no change does. */
 export function findCoverageRemedy(point: LatLon, preferences: RadarPreferences): CoverageRemedy | null {
-  const applicableRemedies = COVERAGE_REMEDIES.filter(
-    ({ changes }) =>
-      changes.radarOverrideId !== preferences.radarOverrideId &&
-      changes.rangePreference !== preferences.rangePreference,
-  );
+  const hasOverride = preferences.radarOverrideId !== null;
+  const isStandardRange = preferences.rangePreference !== LARGE_RANGE_KM;
+  // In order of preference: a nearer radar gives a finer image than a larger range does.
+  const remedies = [
+    hasOverride ? USE_NEAREST_RADAR : null,
+    isStandardRange ? USE_LARGE_RANGE : null,
+    hasOverride && isStandardRange ? USE_WIDEST_COVERAGE : null,
+  ];
   return (
-    applicableRemedies.find(({ changes }) => isCoveredWith(point, { ...preferences, ...changes })) ?? null
+    remedies.find((remedy) => remedy && isCoveredWith(point, { ...preferences, ...remedy.changes })) ?? null
   );
 }
 

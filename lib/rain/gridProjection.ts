@@ -4,6 +4,7 @@ import { getEnuRotation } from '@/lib/geo/gnomonic';
 import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
 import { EARTH_RADIUS_KM, type LatLon } from '@/lib/geo/sphere';
 
+import { STRIP_ROW_COUNT } from './imageLayout';
 import { GRID_SIZE } from './rainGrid';
 
 /** A grid spans ± `rangeKm` on the plane tangent to the Earth at `radar`. */
@@ -18,7 +19,12 @@ export interface CellPosition {
   row: number;
 }
 
-export const GRID_CENTRE = GRID_SIZE / 2;
+const GRID_CENTRE = GRID_SIZE / 2;
+
+/** Coverage is the circle of the product's range, less the part under the copyright strip. */
+export function isCellCovered({ column, row }: CellPosition): boolean {
+  return row >= STRIP_ROW_COUNT && Math.hypot(column - GRID_CENTRE, row - GRID_CENTRE) <= GRID_CENTRE;
+}
 
 /**
  * Returns the homography from (eastKm, northKm, 1) on the plane tangent at `origin` to (column, row, 1).

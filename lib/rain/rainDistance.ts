@@ -1,7 +1,6 @@
 import { toRadians } from '@/lib/geo/angles';
 
-import { type CellPosition, GRID_CENTRE } from './gridProjection';
-import { STRIP_ROW_COUNT } from './imageLayout';
+import { type CellPosition, isCellCovered } from './gridProjection';
 import { isRain } from './rainGrid';
 import { createGroundRay, type RainSampler, readCell } from './rainSampler';
 import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from './skyProjection';
@@ -46,8 +45,7 @@ export function findCoverageEndKm(sampler: RainSampler, bearingDeg: number): num
     sampler,
     bearingDeg,
     COVERAGE_WARNING_DISTANCE_KM,
-    ({ column, row }) =>
-      row < STRIP_ROW_COUNT || Math.hypot(column - GRID_CENTRE, row - GRID_CENTRE) > GRID_CENTRE,
+    (position) => !isCellCovered(position),
   );
 }
 

@@ -4,7 +4,7 @@ import { bureau, DEFAULT_PNG } from '../mocks/bureau';
 import { location } from '../mocks/location';
 import { launchApp, MINUTE_MS, navigateTo, performAction, pressControl } from '../support/app';
 import { getRadarSummary } from '../support/arView';
-import { getTown } from '../support/geography';
+import { getDestination, getTown, MELBOURNE_RADAR } from '../support/geography';
 import { buildGrid } from '../support/grids';
 import { getCircles, getOverlayProductIds } from '../support/map';
 import { chooseOption } from '../support/settings';
@@ -72,6 +72,15 @@ describe('outside coverage', () => {
     await pressControl('Use 256 km');
 
     expect(screen.getByText('No rain in view')).toBeOnTheScreen();
+  });
+
+  test('a point under the copyright strip is out of range, not dry', async () => {
+    location.firstFix = getDestination(MELBOURNE_RADAR, 0, 124);
+
+    await launchApp();
+
+    expect(screen.getByRole('button', { name: 'Use 256 km' })).toBeOnTheScreen();
+    expect(screen.queryByText(/No rain/)).toBeNull();
   });
 
   test('"Use nearest radar" removes an override', async () => {
