@@ -29,11 +29,14 @@ export function useMapLayers(isMapVisible: boolean): MapLayer[] {
   const appearance = useSettingsStore(useShallow(({ normalise, opacityPct }) => ({ normalise, opacityPct })));
   const overlays = useOverlayFeeds({ isEnabled: isMapVisible });
 
-  const requests = overlays.flatMap((overlay) => overlay.feed.frames.map((frame) => ({ overlay, frame })));
+  // A hidden map holds no URI, because the system can delete the file before the map returns.
+  const requests = (isMapVisible ? overlays : []).flatMap((overlay) =>
+    overlay.feed.frames.map((frame) => ({ overlay, frame })),
+  );
   const imageQueries = useQueries({
     queries: requests.map(({ overlay, frame }) => ({
       ...getMapImageQuery(mapImageStore, frame, appearance),
-      enabled: isMapVisible && overlay.visible,
+      enabled: overlay.visible,
     })),
   });
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { DecodedFrame } from '@/lib/radar/radarFeed';
+import type { RadarFrame } from '@/lib/radar/radarSource';
 
 const FRAME_DURATION_MS = 500;
 
@@ -17,18 +18,20 @@ export interface Playback {
 
 /** `frames` is ordered oldest first. */
 export function usePlayback(frames: DecodedFrame[]): Playback {
-  // Null follows the newest frame. A timestamp, unlike an index, still names the same frame after a refresh.
-  const [selectedTimestamp, setSelectedTimestamp] = useState<string | null>(null);
+  // Null follows the newest frame. An index would name another frame after a refresh.
+  const [selectedFrame, setSelectedFrame] = useState<RadarFrame | null>(null);
   const [isPlayRequested, setIsPlayRequested] = useState(false);
 
   const newestIndex = frames.length - 1;
-  const selectedIndex = frames.findIndex((frame) => frame.timestamp === selectedTimestamp);
+  const selectedIndex = frames.findIndex(
+    (frame) => frame.timestamp === selectedFrame?.timestamp && frame.productId === selectedFrame.productId,
+  );
   const frameIndex = selectedIndex >= 0 ? selectedIndex : Math.max(0, newestIndex);
   const canPlay = frames.length > 1;
   const isPlaying = isPlayRequested && canPlay;
 
   function selectFrame(index: number): void {
-    setSelectedTimestamp(index < newestIndex ? frames[index].timestamp : null);
+    setSelectedFrame(index < newestIndex ? frames[index] : null);
   }
 
   const advanceFrame = useEffectEvent(() => selectFrame((frameIndex + 1) % frames.length));

@@ -75,11 +75,11 @@ export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled 
   });
 
   function selectFrames(productIndex: number, countPerList: number): RadarFrame[] {
-    const frameLists = [
-      listingQueries[productIndex].data ?? [],
-      cachedFrames.filter((frame) => frame.productId === products[productIndex].productId),
-    ];
-    return selectFramesToLoad(frameLists, countPerList, nowMs);
+    const listedFrames = listingQueries[productIndex].data ?? [];
+    const productFrames = cachedFrames.filter(
+      (frame) => frame.productId === products[productIndex].productId,
+    );
+    return selectFramesToLoad({ listedFrames, cachedFrames: productFrames }, countPerList, nowMs);
   }
 
   // The newest frame loads first, so that no older frame delays it on the network or in the decoder.
@@ -90,7 +90,7 @@ export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled 
   );
   const getFrameStates = useFrameStates(
     products.flatMap((product, index) => {
-      const hasNewestLoaded = getNewestStates(product).some((state) => state.decodedFrame);
+      const hasNewestLoaded = Boolean(getNewestStates(product).at(0)?.decodedFrame);
       const hasNewestFailed = getNewestStates(product).some((state) => state.hasFailed);
       // A feed of one frame falls back to the frame before.
       const frames = selectFrames(index, hasNewestFailed ? Math.max(frameCount, 2) : frameCount);

@@ -60,11 +60,15 @@ function isFresh(frame: RadarFrame, nowMs: number): boolean {
  * The cached frames are kept beside the listed ones so that they stay on screen until those have loaded.
  */
 export function selectFramesToLoad(
-  frameLists: RadarFrame[][],
+  { listedFrames, cachedFrames }: { listedFrames: RadarFrame[]; cachedFrames: RadarFrame[] },
   frameCount: number,
   nowMs: number,
 ): RadarFrame[] {
-  const frames = frameLists
+  // A misdated frame in the cache would outrank every real one for hours, so a listing overrules it.
+  const plausibleFrames = cachedFrames.filter(
+    (frame) => listedFrames.length === 0 || Date.parse(frame.timestamp) <= nowMs,
+  );
+  const frames = [listedFrames, plausibleFrames]
     .flatMap((frameList) => selectLoopFrames(frameList, frameCount))
     .filter((frame) => frame.isSample || !isExpired(frame, nowMs));
   const frameByTimestamp = new Map(frames.map((frame) => [frame.timestamp, frame]));

@@ -110,6 +110,18 @@ test('the map image is written again after the system deletes the cache director
   expect(new File(getOverlays()[0].uri).exists).toBe(true);
 });
 
+test('the map is not given the URI of an image that the system has deleted', async () => {
+  await openMap();
+  await enterBackground();
+  new Directory(Paths.cache).list().forEach((entry) => entry.delete());
+  const writeSpy = jest.spyOn(File.prototype, 'write').mockReturnValue(new Promise(() => undefined));
+
+  await enterForeground();
+  writeSpy.mockRestore();
+
+  expect(getOverlays()).toEqual([]);
+});
+
 test.each(['frames', 'map-images'])('a leftover temporary file in %s is deleted', async (directoryName) => {
   const temporaryFile = new File(Paths.cache, directoryName, `${NEWEST_FILE_NAME}.99.tmp`);
   temporaryFile.create({ intermediates: true });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
 import { bureau, DEFAULT_PNG, getNewestFileName } from '../mocks/bureau';
-import { advanceTime, getSlider, launchApp, MINUTE_MS, navigateTo } from '../support/app';
+import { advanceTime, getSlider, launchApp, MINUTE_MS, navigateTo, pressControl } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
@@ -49,6 +49,15 @@ test.each([
   await waitForRefresh();
 
   expect(getRadarSummary()).toMatch(expectedTime);
+});
+
+test('another radar opens on its newest frame', async () => {
+  await launchApp({ settings: { radarOverrideId: 'IDR70' } });
+  await seekFrame(0);
+
+  await pressControl('Use nearest radar');
+
+  expect(getRadarSummary()).toMatch('14:00');
 });
 
 test('returning to the view shows the newest frame', async () => {

@@ -87,13 +87,23 @@ test('the age keeps counting between refreshes', async () => {
 test.each([
   [19, colors.text],
   [21, colors.warning],
-])('the freshness pill of a frame %d minutes old has the color %s', async (ageMin, expectedColor) => {
+])('the freshness pill of a frame %d minutes old has the color %s', async (ageMinutes, expectedColor) => {
   await launchApp();
   bureau.disconnect();
 
-  await restartApp((ageMin - 2) * MINUTE_MS);
+  await restartApp((ageMinutes - 2) * MINUTE_MS);
 
-  expect(screen.getByText(`14:00 · ${ageMin} min ago`)).toHaveStyle({ color: expectedColor });
+  expect(screen.getByText(`14:00 · ${ageMinutes} min ago`)).toHaveStyle({ color: expectedColor });
+});
+
+test('a cached frame dated in the future gives way to a correct listing', async () => {
+  bureau.setListing({ frameCount: 1, ageMs: -660 * MINUTE_MS });
+  await launchApp();
+
+  bureau.restoreService();
+  await pressControl('Refresh');
+
+  expect(screen.getByText('14:00 · 2 min ago')).toBeOnTheScreen();
 });
 
 test('a refresh deletes the files that are over 3 hours old', async () => {
