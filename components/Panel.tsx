@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radii } from '@/constants/theme';
 
-/** A translucent ground that keeps text legible over the camera or the map. */
+/** A translucent background that keeps text legible over the camera or the map. */
 export function Panel({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[styles.panel, style]} {...viewProps} />;
 }

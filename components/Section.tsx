@@ -11,19 +11,15 @@ interface SectionProps {
   children: ReactNode;
 }
 
-export function SectionTitle({ title }: { title: string }): ReactNode {
-  return (
-    <AppText variant="section" color="muted" role="heading" style={styles.outsideText}>
-      {title}
-    </AppText>
-  );
-}
-
 /** A grouped card with a separator between its children. */
 export function Section({ title, footer, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      {title && <SectionTitle title={title} />}
+      {title && (
+        <AppText variant="section" color="muted" role="heading" style={styles.outsideText}>
+          {title}
+        </AppText>
+      )}
       <View style={styles.card}>
         {Children.map(
           children,

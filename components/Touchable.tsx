@@ -1,8 +1,9 @@
-import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, sizes } from '@/constants/theme';
+
+import { playSelectionHaptic } from './playSelectionHaptic';
 
 interface TouchableProps extends Pick<
   PressableProps,
@@ -13,10 +14,6 @@ interface TouchableProps extends Pick<
   hasHaptic?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-export function playSelectionHaptic(): void {
-  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
 
 /** The base of every control: labelled, at least 44 pt in each direction, and dimmed while pressed. */

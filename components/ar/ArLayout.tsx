@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '@/components/Chip';
 import { FloatingControls, FloatingTextScope } from '@/components/FloatingControls';
 import { Panel } from '@/components/Panel';
 import { sizes, spacing } from '@/constants/theme';
@@ -16,7 +17,7 @@ interface ArLayoutProps {
   headingStrip: ReactNode;
   summary: ReactNode;
   notice: ReactNode;
-  chips: ReactNode;
+  chip: ReactNode;
   /** Shown while `rain` is null. */
   stateCard: ReactNode;
   rain: {
@@ -32,7 +33,7 @@ export function ArLayout({
   headingStrip,
   summary,
   notice,
-  chips,
+  chip,
   stateCard,
   rain,
 }: ArLayoutProps): ReactNode {
@@ -62,7 +63,9 @@ export function ArLayout({
           </Panel>
           <View style={[styles.messages, isSideBySide && styles.messageRow]}>
             {notice && <View style={isSideBySide && styles.besideCrosshair}>{notice}</View>}
-            <View style={[styles.chips, isSideBySide && styles.besideCrosshair]}>{chips}</View>
+            <View style={[styles.chipArea, isSideBySide && styles.besideCrosshair]}>
+              <ChipRow>{chip}</ChipRow>
+            </View>
           </View>
         </View>
         {rain ? (
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
   messages: { gap: 2, marginTop: 6, pointerEvents: 'box-none' },
   messageRow: { flexDirection: 'row', justifyContent: 'space-between' },
   besideCrosshair: { width: '45%' },
-  chips: { pointerEvents: 'box-none' },
+  chipArea: { pointerEvents: 'box-none' },
   centre: {
     position: 'absolute',
     top: '50%',

@@ -18,11 +18,11 @@ import { CentreLabel } from './CentreLabel';
 import { CoverageHelp } from './CoverageHelp';
 import { DragToRotate } from './DragToRotate';
 import { HeadingStrip } from './HeadingStrip';
-import { ModeChips } from './ModeChips';
 import { NearestRainLine } from './NearestRainLine';
 import { PlaybackBar } from './PlaybackBar';
 import { RadarSummary } from './RadarSummary';
 import { SkyOverlay } from './SkyOverlay';
+import { VantageChip } from './VantageChip';
 
 interface ArViewProps {
   /** Null until there is a radar to show. */
@@ -71,7 +71,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
         }
         summary={feed && <RadarSummary feed={feed} frame={playback.frame} />}
         notice={notice && <NoticeBanner notice={notice} />}
-        chips={<ModeChips />}
+        chip={<VantageChip />}
         stateCard={<ArStateCard feed={feed} />}
         rain={
           scene && {

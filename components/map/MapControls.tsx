@@ -7,6 +7,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { DataCredit } from '@/components/DataCredit';
 import { FloatingControls } from '@/components/FloatingControls';
 import { IconButton } from '@/components/IconButton';
+import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { Panel } from '@/components/Panel';
@@ -14,6 +15,7 @@ import { RainLegend } from '@/components/RainLegend';
 import { SampleBadge } from '@/components/SampleBadge';
 import { sizes, spacing } from '@/constants/theme';
 import { useChooseLocationSource } from '@/lib/hooks/useChooseLocationSource';
+import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
 import type { MapLayer } from '@/lib/hooks/useMapLayers';
 import { useRefreshFeeds } from '@/lib/hooks/useRadarFeeds';
 import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
@@ -33,8 +35,7 @@ interface MapControlsProps {
 
 function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
   const router = useRouter();
-  const { sampleData, locationSource, radarOverrideId } = useSettingsStore();
-  if (sampleData) return <SampleBadge />;
+  const { locationSource, radarOverrideId } = useSettingsStore();
 
   return (
     <>
@@ -48,6 +49,7 @@ function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
         icon={LOCATION_SOURCE_ICONS[locationSource]}
         label={`${LOCATION_SOURCE_LABELS[locationSource]} location`}
       />
+      <LastKnownLocationChip />
       {radarOverrideId !== null && (
         <Chip icon="radio-outline" label="Use nearest radar" onPress={() => chooseRadar(null)} />
       )}
@@ -57,11 +59,13 @@ function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
 
 export function MapControls({ layers, onFollowVantage }: MapControlsProps): ReactNode {
   const vantage = useVantagePoint();
+  const location = useLocationConditions();
+  const isSample = useSettingsStore((settings) => settings.sampleData);
   const lastDeviceLocationSource = useVantageStore((state) => state.lastDeviceLocationSource);
   const chooseLocationSource = useChooseLocationSource();
   const refreshFeeds = useRefreshFeeds();
   const feeds = layers.filter((layer) => layer.visible).map((layer) => layer.feed);
-  const notice = getMapNotice(vantage, feeds);
+  const notice = isSample ? null : getMapNotice(location, feeds);
 
   function returnToDeviceLocation(): void {
     onFollowVantage();
@@ -72,7 +76,7 @@ export function MapControls({ layers, onFollowVantage }: MapControlsProps): Reac
     <FloatingControls>
       <View style={styles.top}>
         <ChipRow>
-          <MapChips overlayCount={layers.length} />
+          {isSample ? <SampleBadge onTurnOff={onFollowVantage} /> : <MapChips overlayCount={layers.length} />}
         </ChipRow>
         {notice && <NoticeBanner notice={notice} />}
       </View>

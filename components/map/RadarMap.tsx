@@ -3,7 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapPressEvent } from 'react-native-maps';
 
-import { playSelectionHaptic } from '@/components/Touchable';
+import { playSelectionHaptic } from '@/components/playSelectionHaptic';
 import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { fromMapCoordinate, type MapCoordinate, toMapCoordinate } from '@/lib/geo/mapRegion';

@@ -1,3 +1,4 @@
+import type { AttitudeStatus } from '@/lib/attitude/attitudeTracker';
 import type { DecodedFrame, RadarFeed } from '@/lib/radar/radarFeed';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
@@ -14,7 +15,6 @@ import {
   STALLED_SENSORS_NOTICE,
 } from '@/lib/text/notices';
 
-import type { AttitudeStatus } from './useCameraAttitude';
 import { useLocationConditions } from './useLocationConditions';
 
 interface ArConditions {

@@ -5,8 +5,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAttitudeTracker, INITIAL_STATUS, type AttitudeStatus } from '@/lib/attitude/attitudeTracker';
 import type { CameraAttitude, WatchAttitude } from '@/lib/attitude/types';
 
-export type { AttitudeStatus };
-
 const LABEL_INTERVAL_MS = 200;
 
 interface LabelState {

@@ -27,7 +27,7 @@ function hasVantageMoved(vantage: LatLon | null): boolean {
   return getSelectionPoint(lastVantage, vantage) !== lastVantage;
 }
 
-/** Opens the map where the user left it, or on the vantage point if that has moved since. */
+/** Opens the map where the user left it, or on the vantage point if that or the radar has changed since. */
 export function useMapCamera(): MapCamera {
   const vantage = useVantagePoint();
   const product = useActiveProduct();
@@ -38,11 +38,15 @@ export function useMapCamera(): MapCamera {
 
   const mapRef = useRef<MapHandle>(null);
   const isFollowing = useRef(true);
-  const [initialRegion] = useState(() =>
-    hasVantageMoved(vantage) ? vantageRegion : (useMapCameraStore.getState().lastRegion ?? vantageRegion),
-  );
+  const [initialRegion] = useState(() => {
+    const { lastRegion, lastProductId } = useMapCameraStore.getState();
+    const isUnchanged = !hasVantageMoved(vantage) && product?.productId === lastProductId;
+    return lastRegion && isUnchanged ? lastRegion : vantageRegion;
+  });
   const [targetRegion, setTargetRegion] = useState<MapRegion | null>(null);
   const [isMapReady, setIsMapReady] = useState(false);
+
+  useEffect(() => useMapCameraStore.setState({ lastProductId: product?.productId }), [product]);
 
   // Android drops animateToRegion until the map is ready.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/lib/dependencies';
 import type { Position } from '@/lib/geo/position';
@@ -10,6 +10,7 @@ import { recordDevicePosition, useVantageStore } from '@/lib/stores/vantageStore
 import { useIsForeground } from './useIsForeground';
 
 const FIX_TIMEOUT_MS = 10_000;
+const RESTART_DELAY_MS = 10_000;
 const MAX_FRESH_FIX_AGE_MS = millisecondsInMinute;
 
 function isFreshFix(position: Position | null): boolean {
@@ -17,7 +18,6 @@ function isFreshFix(position: Position | null): boolean {
 }
 
 function handlePosition(position: Position): void {
-  if (useSettingsStore.getState().locationSource === 'manual') return;
   recordDevicePosition(position);
   if (isFreshFix(position)) useDeviceStore.setState({ fixStatus: 'fresh' });
 }
@@ -34,6 +34,7 @@ export function usePositionWatch(): void {
     isForeground && !sampleData && locationSource !== 'manual' ? locationSource : null,
   );
   const locationAccess = useDeviceStore((state) => state.locationAccess);
+  const [hasWatchFailed, setHasWatchFailed] = useState(false);
 
   useEffect(() => {
     if (!source) return;
@@ -46,7 +47,19 @@ export function usePositionWatch(): void {
   }, [source]);
 
   useEffect(() => {
-    if (!source || !locationAccess?.isGranted) return;
-    return watchPosition(source, { onPosition: handlePosition, onError: markFixOverdue });
-  }, [locationAccess, source, watchPosition]);
+    if (!source || !locationAccess?.isGranted || hasWatchFailed) return;
+    return watchPosition(source, {
+      onPosition: handlePosition,
+      onError() {
+        markFixOverdue();
+        setHasWatchFailed(true);
+      },
+    });
+  }, [hasWatchFailed, locationAccess, source, watchPosition]);
+
+  useEffect(() => {
+    if (!hasWatchFailed || !source) return;
+    const timer = setTimeout(() => setHasWatchFailed(false), RESTART_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasWatchFailed, source]);
 }

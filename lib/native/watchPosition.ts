@@ -24,7 +24,8 @@ export function watchPosition(source: DeviceLocationSource, listener: PositionLi
     if (!isStopped) listener.onError();
   }
 
-  Location.getLastKnownPositionAsync().then(handleLocation, handleError);
+  // Only the watch reports errors: it can succeed without a last known position.
+  Location.getLastKnownPositionAsync().then(handleLocation, () => undefined);
   const subscriptionPromise = Location.watchPositionAsync(
     {
       accuracy: ACCURACY_BY_SOURCE[source],

@@ -10,6 +10,8 @@ interface MapCameraState {
   lastRegion: MapRegion | null;
   /** The vantage point that the map last saw, to within 5 km. */
   lastVantage: LatLon | null;
+  /** The active product that the map last saw. */
+  lastProductId: string | undefined;
   /** Lets a sheet move the map that lies under it. */
   focusedRegion: MapRegion | null;
 }
@@ -17,6 +19,7 @@ interface MapCameraState {
 export const useMapCameraStore = create<MapCameraState>(() => ({
   lastRegion: null,
   lastVantage: null,
+  lastProductId: undefined,
   focusedRegion: null,
 }));
 

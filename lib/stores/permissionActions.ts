@@ -16,8 +16,8 @@ function recordCameraAccess(isCameraGranted: boolean): void {
 
 async function syncCameraAccess(permissions: Permissions): Promise<void> {
   const isGranted = await permissions.getCameraAccess();
-  const hasLapsed = !isGranted && useOnboardingStore.getState().wasCameraGranted;
-  recordCameraAccess(hasLapsed ? await permissions.requestCameraAccess() : isGranted);
+  const hasGrantExpired = !isGranted && useOnboardingStore.getState().wasCameraGranted;
+  recordCameraAccess(hasGrantExpired ? await permissions.requestCameraAccess() : isGranted);
 }
 
 async function syncLocationAccess(permissions: Permissions): Promise<void> {
@@ -29,10 +29,10 @@ async function syncLocationAccess(permissions: Permissions): Promise<void> {
   if (locationSource !== 'manual' && !locationAccess.isGranted && locationAccess.areServicesEnabled) {
     // Android reports an expired "Only this time" with canAskAgain false, so only a request can tell.
     locationAccess = await permissions.requestLocationAccess();
-    switchToDeviceSource(locationSource, locationAccess);
+    switchToDeviceSource(locationSource, { isAvailable: locationAccess.isGranted });
     if (!locationAccess.isGranted) showToast('Location access is off, so your location is now Manual.');
-  } else if (isAwaitingPermission && locationAccess.isGranted) {
-    switchToDeviceSource(lastDeviceLocationSource, locationAccess);
+  } else if (isAwaitingPermission && locationAccess.isGranted && locationAccess.areServicesEnabled) {
+    switchToDeviceSource(lastDeviceLocationSource, { isAvailable: true });
   }
   useDeviceStore.setState({ locationAccess });
 }
@@ -45,7 +45,8 @@ export async function syncPermissions(permissions: Permissions): Promise<void> {
 
 export async function completePermissionsGate(permissions: Permissions): Promise<void> {
   recordCameraAccess(await permissions.requestCameraAccess());
-  switchToDeviceSource('gps', await permissions.requestLocationAccess());
+  const { isGranted } = await permissions.requestLocationAccess();
+  switchToDeviceSource('gps', { isAvailable: isGranted });
   useOnboardingStore.setState({ hasCompletedGate: true });
 }
 
@@ -55,11 +56,17 @@ export async function chooseDeviceSource(
   source: DeviceLocationSource,
 ): Promise<void> {
   const previousAccess = await permissions.getLocationAccess();
+  if (!previousAccess.areServicesEnabled) {
+    // The permission is unknown until the services are on, so a device mode is kept and Manual waits.
+    switchToDeviceSource(source, { isAvailable: useSettingsStore.getState().locationSource !== 'manual' });
+    return permissions.openLocationSettings();
+  }
+
   const locationAccess = previousAccess.isGranted
     ? previousAccess
     : await permissions.requestLocationAccess();
   useDeviceStore.setState({ locationAccess });
-  switchToDeviceSource(source, locationAccess);
+  switchToDeviceSource(source, { isAvailable: locationAccess.isGranted });
 
   if (locationAccess.isGranted) updateSettings({ sampleData: false });
   else if (!previousAccess.canAskAgain && !locationAccess.canAskAgain) await permissions.openAppSettings();

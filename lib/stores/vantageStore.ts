@@ -36,13 +36,13 @@ export function switchToManual({ isAwaitingPermission }: { isAwaitingPermission:
   updateSettings({ locationSource: 'manual' });
 }
 
-/** Without permission, the mode is Manual until `source` is allowed. */
+/** Unless `isAvailable`, the mode is Manual until `source` can be used. */
 export function switchToDeviceSource(
   source: DeviceLocationSource,
-  { isGranted }: { isGranted: boolean },
+  { isAvailable }: { isAvailable: boolean },
 ): void {
   useVantageStore.setState({ lastDeviceLocationSource: source, isAwaitingPermission: false });
-  if (isGranted) updateSettings({ locationSource: source });
+  if (isAvailable) updateSettings({ locationSource: source });
   else switchToManual({ isAwaitingPermission: true });
 }
 

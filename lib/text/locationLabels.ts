@@ -19,7 +19,7 @@ export function describePosition(
       ? `Placed ${formatAge(position.updatedAt, nowMs)}`
       : 'Place your vantage point on the map';
   }
-  if (!position) return areServicesOff ? 'Location is turned off' : 'Finding your location';
+  if (!position) return areServicesOff ? 'Location is turned off' : 'No position yet';
   return joinDetails(
     areServicesOff && 'Location is turned off',
     position.accuracyM !== null && `Accurate to ${formatAccuracy(position.accuracyM)}`,

@@ -1,8 +1,13 @@
-import type { LatLon } from '@/lib/geo/sphere';
 import { isOutsideRadarNetwork } from '@/lib/radar/coverage';
 import type { RadarFeed } from '@/lib/radar/radarFeed';
 
-import { describeOutage, getOfflineNotice, type Notice } from './notices';
+import {
+  describeOutage,
+  getOfflineNotice,
+  LOCATION_OFF_NOTICE,
+  type LocationConditions,
+  type Notice,
+} from './notices';
 
 function describeFailingFeeds(failingFeeds: RadarFeed[]): Notice {
   if (failingFeeds.every((feed) => feed.status === 'offline')) {
@@ -20,12 +25,18 @@ function describeFailingFeeds(failingFeeds: RadarFeed[]): Notice {
   return { topic: 'radar', message };
 }
 
-/** Returns the most serious notice for a map that displays `feeds`. */
-export function getMapNotice(vantage: LatLon | null, feeds: RadarFeed[]): Notice | null {
-  if (!vantage) return { topic: 'location', message: 'Tap the map to place your vantage point' };
+function describeMissingVantage({ isAwaitingFix, areServicesOff }: LocationConditions): string {
+  return isAwaitingFix && !areServicesOff
+    ? 'Finding your location. Tap the map to place it by hand.'
+    : 'Tap the map to place your vantage point';
+}
+
+/** Returns the most serious notice for a map that displays the live `feeds`. */
+export function getMapNotice(location: LocationConditions, feeds: RadarFeed[]): Notice | null {
+  if (!location.position) return { topic: 'location', message: describeMissingVantage(location) };
 
   const failingFeeds = feeds.filter((feed) => feed.status !== 'current' && feed.status !== 'loading');
-  if (isOutsideRadarNetwork(vantage)) return { topic: 'location', message: 'No radar coverage' };
-  if (failingFeeds.length === 0) return null;
+  if (isOutsideRadarNetwork(location.position)) return { topic: 'location', message: 'No radar coverage' };
+  if (failingFeeds.length === 0) return location.areServicesOff ? LOCATION_OFF_NOTICE : null;
   return { ...describeFailingFeeds(failingFeeds), action: { label: 'Details', destination: 'overlays' } };
 }

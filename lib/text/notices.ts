@@ -85,8 +85,8 @@ export function getRangeFallbackNotice(
 
 export function getApproximatePositionNotice(conditions: LocationConditions): Notice | null {
   const { locationSource, position, isPermissionApproximate } = conditions;
-  if (locationSource !== 'gps' || !position) return null;
+  if (locationSource === 'manual' || !position) return null;
   const notice: Notice = { topic: 'location', message: 'Location approximate', isDismissible: true };
   if (isPermissionApproximate) return { ...notice, action: OPEN_APP_SETTINGS };
-  return (position.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M ? notice : null;
+  return locationSource === 'gps' && (position.accuracyM ?? 0) > MAX_PRECISE_ACCURACY_M ? notice : null;
 }

@@ -6,7 +6,6 @@ import { location } from '../mocks/location';
 import {
   advanceTime,
   enterBackground,
-  enterForeground,
   launchApp,
   MINUTE_MS,
   moveDevice,
@@ -46,12 +45,11 @@ describe('the position watch', () => {
     expect(location.watches).toEqual([]);
   });
 
-  test('restarts in the foreground after an error', async () => {
+  test('restarts 10 s after an error', async () => {
     const [failedWatch] = location.watches;
     await performAction(() => failedWatch.onError('Location is unavailable'));
 
-    await enterBackground();
-    await enterForeground();
+    await advanceTime(10_000);
 
     expect(location.watches).toHaveLength(1);
     expect(location.watches[0]).not.toBe(failedWatch);
@@ -130,6 +128,12 @@ describe('before a fresh fix', () => {
       expect(screen.getByText('Last known location').parent).toHaveTextContent(/5 h ago/);
     });
 
+    test('the map also says that the position is old', async () => {
+      await navigateTo('/map');
+
+      expect(screen.getByText('Last known location')).toBeOnTheScreen();
+    });
+
     test('the offline banner does not hide that the position is old', async () => {
       bureau.disconnect();
 
@@ -151,6 +155,10 @@ describe('before a fresh fix', () => {
     beforeEach(async () => {
       location.firstFix = null;
       await launchApp();
+    });
+
+    test('the view says that it is finding the location', () => {
+      expect(screen.getByText('Finding your location')).toBeOnTheScreen();
     });
 
     test('the map is offered after 10 s', async () => {

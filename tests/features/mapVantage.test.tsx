@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
@@ -86,6 +86,25 @@ describe('with a device position', () => {
     expect(screen.getByTestId('map').props.initialRegion).toMatchObject(toCoordinate(getTown('Sydney')));
   });
 
+  test('the map reopens with the coverage of a product that changed while it was hidden', async () => {
+    await chooseOption('Large');
+    await navigateTo('/map');
+
+    const region = screen.getByTestId('map').props.initialRegion;
+    expect(region.longitude + region.longitudeDelta / 2).toBeGreaterThan(
+      getDestination(MELBOURNE_RADAR, 90, 256).lon,
+    );
+  });
+
+  test('after a touch, the map stops following the device', async () => {
+    MapView.prototype.animateToRegion.mockClear();
+    await fireEvent(screen.getByTestId('map').parent, 'touchStart');
+
+    await moveDevice(getTown('Sydney'));
+
+    expect(MapView.prototype.animateToRegion).not.toHaveBeenCalled();
+  });
+
   test('a manual vantage point survives a restart', async () => {
     await dragVantageMarker(getTown('Sydney'));
 
@@ -125,6 +144,17 @@ test('without a vantage point the map opens on all of Australia', async () => {
   await launchApp();
 
   expect(screen.getByTestId('map').props.initialRegion).toEqual(AUSTRALIA_REGION);
+});
+
+test('a tap on a radar marker does not place a missing vantage point', async () => {
+  locationPermission.dialogAnswer = 'denied';
+  await launchApp();
+
+  await fireEvent(screen.getByTestId('map'), 'press', {
+    nativeEvent: { action: 'marker-press', coordinate: toCoordinate(MELBOURNE_RADAR) },
+  });
+
+  expect(getMarker('vantage')).toBeUndefined();
 });
 
 test('the "Use nearest radar" chip removes the override, and itself', async () => {

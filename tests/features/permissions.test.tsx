@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { bureau } from '../mocks/bureau';
 import { cameraPermission } from '../mocks/camera';
@@ -114,6 +114,10 @@ describe('revoking location in system settings', () => {
     expect(screen.getByText('Rain 14.0 km')).toBeOnTheScreen();
   });
 
+  test('tells the user about the change', () => {
+    expect(screen.getByText(/your location is now Manual/)).toBeOnTheScreen();
+  });
+
   test('then granting it restores the previous source', async () => {
     await setLocationStatus('granted');
 
@@ -172,6 +176,16 @@ describe('choosing GPS without permission', () => {
   });
 });
 
+test('with location denied and no point placed, the AR View leads to the map', async () => {
+  locationPermission.dialogAnswer = 'denied';
+  await launchApp();
+  await navigateTo('/');
+
+  await pressControl('Place on map');
+
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+});
+
 test('an approximate-only permission shows "Location approximate" with a link to system settings', async () => {
   location.isApproximate = true;
 
@@ -189,6 +203,21 @@ describe('with location services turned off', () => {
   });
 
   test('the notice says so over the last known position', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('Location is turned off');
+  });
+
+  test('"Turn on" opens the system settings for location', async () => {
+    await pressControl('Turn on');
+
+    expect(Platform.OS === 'android' ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('"Use my location" keeps GPS mode and the notice on the map', async () => {
+    await navigateTo('/map');
+
+    await pressControl('Use my location');
+
+    expect(await readLocationSource()).toBe('gps');
     expect(screen.getByRole('alert')).toHaveTextContent('Location is turned off');
   });
 

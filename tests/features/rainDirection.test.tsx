@@ -6,7 +6,15 @@ import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
 
 import { bureau } from '../mocks/bureau';
 import { sensors } from '../mocks/sensors';
-import { advanceTime, launchApp, performAction, pointCamera, pressControl } from '../support/app';
+import {
+  advanceTime,
+  enterBackground,
+  enterForeground,
+  launchApp,
+  performAction,
+  pointCamera,
+  pressControl,
+} from '../support/app';
 import { readOverlayPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
@@ -101,6 +109,17 @@ describe('with poor compass accuracy', () => {
   });
 
   test('the view prompts for a figure eight', () => {
+    expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
+  });
+
+  test('a dismissed prompt returns after the app has been in the background', async () => {
+    await pressControl('Dismiss');
+    await enterBackground();
+    await enterForeground();
+
+    sensors.emitCompassAccuracy(1);
+    await advanceTime(10_000);
+
     expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
   });
 

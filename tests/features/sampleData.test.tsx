@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import MapView from 'react-native-maps';
 
 import { bureau } from '../mocks/bureau';
 import { location, locationPermission } from '../mocks/location';
@@ -12,7 +13,7 @@ import {
   readStoredState,
 } from '../support/app';
 import { getRadarSummary } from '../support/arView';
-import { getTown } from '../support/geography';
+import { DEFAULT_POSITION, getTown } from '../support/geography';
 import { buildGrid } from '../support/grids';
 import { dragVantageMarker, getOverlays, pressRadarAction } from '../support/map';
 import { toggleSwitch } from '../support/settings';
@@ -79,6 +80,17 @@ test.each([
 
   expect(screen.queryByText('SAMPLE DATA')).toBeNull();
   expect(getOverlays().map(({ uri }) => uri.includes('sample'))).toEqual([false, false]);
+});
+
+test('the badge on the map returns the map to the vantage point', async () => {
+  await launchApp();
+  await toggleSwitch('Sample data');
+  await navigateTo('/map');
+  await fireEvent(screen.getByTestId('map').parent, 'touchStart');
+
+  await pressControl('SAMPLE DATA');
+
+  expect(MapView.prototype.animateToRegion.mock.lastCall[0].latitude).toBe(DEFAULT_POSITION.lat);
 });
 
 test('a dry radar offers sample data', async () => {
