@@ -42,6 +42,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a file also transforms the app, which takes a minute on a cold cache.
   testTimeout: 180_000,
+  // Each suite loads React Native and Skia, and a worker's heap grows with every suite that it runs.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -2,12 +2,12 @@ import { parseArgs } from 'node:util';
 
 import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/radar/bomRadarSource';
 import { RADARS } from '@/lib/radar/catalogue';
+import { LOOP_FRAME_COUNT } from '@/lib/radar/frameAge';
 import type { RadarFrame, RadarSource } from '@/lib/radar/radarSource';
 import { validateFramePng } from '@/lib/radar/validateFramePng';
 import { version } from '@/package.json';
 
 const USAGE = 'Usage: npm run check:bom -- <productId> [--base-url URL]';
-const CHECKED_FRAME_COUNT = 6;
 
 function parseArguments(): { productId: string; baseUrl: string } {
   const { positionals, values } = parseArgs({
@@ -53,7 +53,7 @@ async function checkProduct(): Promise<void> {
   const frames = await source.listFrames(productId);
   if (frames.length === 0)
     throw new Error(`The listing of ${productId} has no frames; the radar may be offline`);
-  for (const frame of frames.slice(-CHECKED_FRAME_COUNT)) await checkFrame(source, frame);
+  for (const frame of frames.slice(-LOOP_FRAME_COUNT)) await checkFrame(source, frame);
 }
 
 checkProduct().catch((error: unknown) => reportFailure(formatError(error)));

@@ -15,11 +15,11 @@ const STATIONARY_SAMPLE_INTERVAL_MS = 250;
 export function createFakeWatchPosition({
   position,
   positionAccuracyM,
-  positionAgeMin,
+  positionAgeMinutes,
 }: FakeOptions): WatchPosition {
   return (_source, listener) => {
     const timer = setTimeout(() => {
-      const updatedAt = subMinutes(new Date(), positionAgeMin).toISOString();
+      const updatedAt = subMinutes(new Date(), positionAgeMinutes).toISOString();
       if (position) listener.onPosition({ ...position, accuracyM: positionAccuracyM, updatedAt });
     }, FIX_DELAY_MS);
     return () => clearTimeout(timer);

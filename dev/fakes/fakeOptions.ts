@@ -13,7 +13,7 @@ export const fakeOptionsSchema = z.strictObject({
   latencyMs: z.number().default(300),
   networkError: z.boolean().default(false),
   httpStatus: z.number().default(200),
-  frameAgeMin: z.number().default(3),
+  frameAgeMinutes: z.number().default(3),
   hasCachedFrames: z.boolean().default(false),
   /** Base64 PNGs, oldest first. With this option, any other product lists no frames. */
   pngsByProductId: z.record(z.string(), z.array(z.string())).optional(),
@@ -21,7 +21,7 @@ export const fakeOptionsSchema = z.strictObject({
 
   position: z.object({ lat: z.number(), lon: z.number() }).nullable().default({ lat: -27.72, lon: 153.24 }),
   positionAccuracyM: z.number().default(12),
-  positionAgeMin: z.number().default(0),
+  positionAgeMinutes: z.number().default(0),
   locationAccess: z.enum(['granted', 'approximate', 'denied', 'servicesOff']).default('granted'),
   camera: z.enum(['granted', 'denied', 'failing']).default('granted'),
 

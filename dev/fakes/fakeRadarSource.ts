@@ -7,11 +7,11 @@ import { sampleRadarSource } from '@/lib/radar/sampleRadarSource';
 
 import type { FakeOptions } from './fakeOptions';
 
-const FRAME_INTERVAL_MIN = 5;
+const FRAME_INTERVAL_MINUTES = 5;
 
-/** Serves the sample images, or `pngsByProductId`, as live frames that end `frameAgeMin` before its creation. */
-export function createFakeRadarSource({ frameAgeMin, pngsByProductId }: FakeOptions): RadarSource {
-  const newestDate = subMinutes(startOfMinute(new Date()), frameAgeMin);
+/** Serves the sample images, or `pngsByProductId`, as live frames that end `frameAgeMinutes` before its creation. */
+export function createFakeRadarSource({ frameAgeMinutes, pngsByProductId }: FakeOptions): RadarSource {
+  const newestDate = subMinutes(startOfMinute(new Date()), frameAgeMinutes);
 
   async function loadPngsByTimestamp(productId: string): Promise<Map<string, Uint8Array>> {
     const pngs = pngsByProductId
@@ -21,7 +21,7 @@ export function createFakeRadarSource({ frameAgeMin, pngsByProductId }: FakeOpti
         );
     return new Map(
       pngs.map((png, index) => [
-        subMinutes(newestDate, (pngs.length - 1 - index) * FRAME_INTERVAL_MIN).toISOString(),
+        subMinutes(newestDate, (pngs.length - 1 - index) * FRAME_INTERVAL_MINUTES).toISOString(),
         png,
       ]),
     );

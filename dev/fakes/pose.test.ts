@@ -1,4 +1,4 @@
-import { getRotationErrorDeg } from '@/lib/attitude/testUtils';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
 
 import { getPoseQuaternion } from './pose';

@@ -11,7 +11,7 @@ const BIRDSVILLE = { lat: -25.8989, lon: 139.3517 };
 
 export const AR_SCENARIOS: Scenario[] = [
   { name: 'ar', expectedText: 'line of sight', devices: ALL_DEVICES },
-  { name: 'ar-sample', expectedText: 'line of sight', settings: { sampleData: true } },
+  { name: 'ar-sample', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
   {
     name: 'ar-playing',
     expectedText: 'as of',
@@ -47,9 +47,9 @@ export const AR_SCENARIOS: Scenario[] = [
   {
     name: 'ar-offline',
     expectedText: 'Offline',
-    fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMin: 34 },
+    fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMinutes: 34 },
   },
-  { name: 'ar-not-reporting', expectedText: 'as of', fakeOptions: { frameAgeMin: 91 } },
+  { name: 'ar-not-reporting', expectedText: 'as of', fakeOptions: { frameAgeMinutes: 91 } },
   { name: 'ar-not-reporting-empty', expectedText: 'Retry', fakeOptions: { pngsByProductId: {} } },
   {
     name: 'ar-out-of-range',
@@ -63,23 +63,31 @@ export const AR_SCENARIOS: Scenario[] = [
     settings: { radarOverrideId: 'IDR28' },
   },
   { name: 'ar-out-of-all-ranges', expectedText: 'Nearest radar is', fakeOptions: { position: BIRDSVILLE } },
-  { name: 'ar-last-known-location', expectedText: 'line of sight', fakeOptions: { positionAgeMin: 300 } },
+  {
+    name: 'ar-last-known-location',
+    expectedText: 'Last known location',
+    fakeOptions: { positionAgeMinutes: 300 },
+  },
   {
     name: 'ar-location-off-with-position',
-    expectedText: 'line of sight',
-    fakeOptions: { positionAgeMin: 300, locationAccess: 'servicesOff' },
+    expectedText: 'Last known location',
+    fakeOptions: { positionAgeMinutes: 300, locationAccess: 'servicesOff' },
   },
-  { name: 'ar-approximate', expectedText: 'line of sight', fakeOptions: { locationAccess: 'approximate' } },
-  { name: 'ar-camera-denied', expectedText: 'line of sight', fakeOptions: { camera: 'denied' } },
-  { name: 'ar-camera-failed', expectedText: 'line of sight', fakeOptions: { camera: 'failing' } },
-  { name: 'ar-calibration', expectedText: 'line of sight', fakeOptions: { compass: 'uncalibrated' } },
-  { name: 'ar-no-compass', expectedText: 'line of sight', fakeOptions: { compass: 'unavailable' } },
+  {
+    name: 'ar-approximate',
+    expectedText: 'Location approximate',
+    fakeOptions: { locationAccess: 'approximate' },
+  },
+  { name: 'ar-camera-denied', expectedText: 'Camera access is off', fakeOptions: { camera: 'denied' } },
+  { name: 'ar-camera-failed', expectedText: 'didn’t start', fakeOptions: { camera: 'failing' } },
+  { name: 'ar-calibration', expectedText: 'figure eight', fakeOptions: { compass: 'uncalibrated' } },
+  { name: 'ar-no-compass', expectedText: 'Compass not available', fakeOptions: { compass: 'unavailable' } },
   {
     name: 'large-text-ar',
     expectedText: 'as of',
     devices: PHONES,
     fontScale: 1.3,
-    fakeOptions: { frameAgeMin: 91 },
+    fakeOptions: { frameAgeMinutes: 91 },
   },
   { name: 'ar-sensors-stalled', expectedText: 'Motion sensors', fakeOptions: { compass: 'stalled' } },
   {
@@ -90,7 +98,7 @@ export const AR_SCENARIOS: Scenario[] = [
     fakeOptions: {
       networkError: true,
       hasCachedFrames: true,
-      frameAgeMin: 34,
+      frameAgeMinutes: 34,
       camera: 'denied',
       compass: 'unavailable',
     },

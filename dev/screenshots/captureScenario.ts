@@ -9,7 +9,7 @@ import { type DeviceName, DEVICES, type Scenario } from './scenario';
 const ORIGIN = 'http://localhost';
 
 /** Covers the fake latency of a listing and a frame, and the drawing that follows them. */
-const SETTLE_DELAY_MS = 1500;
+const SETTLE_DELAY_MS = 2000;
 
 export interface CaptureContext {
   browser: Browser;

@@ -53,7 +53,7 @@ export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInp
 const OFFLINE_MAP = {
   path: '/map',
   devices: PHONE_AND_TABLET,
-  fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMin: 34 },
+  fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMinutes: 34 },
 };
 
 export const MAP_SCENARIOS: Scenario[] = [
@@ -64,6 +64,18 @@ export const MAP_SCENARIOS: Scenario[] = [
     path: '/map',
     expectedText: 'Use nearest radar',
     settings: { radarOverrideId: 'IDR50' },
+  },
+  {
+    name: 'map-location-off',
+    path: '/map',
+    expectedText: 'Last known location',
+    fakeOptions: { positionAgeMinutes: 300, locationAccess: 'servicesOff' },
+  },
+  {
+    name: 'map-finding-location',
+    path: '/map',
+    expectedText: 'Finding your location',
+    fakeOptions: { position: null },
   },
   { name: 'map-sample', path: '/map', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
   {
@@ -82,7 +94,7 @@ export const MAP_SCENARIOS: Scenario[] = [
     name: 'map-not-reporting',
     path: '/map',
     expectedText: 'not reporting',
-    fakeOptions: { frameAgeMin: 91 },
+    fakeOptions: { frameAgeMinutes: 91 },
   },
   { name: 'map-unavailable', path: '/map', expectedText: 'isn’t available', fakeOptions: { hasMap: false } },
   { name: 'map-overlays-empty', path: '/map', expectedText: 'Current', performSteps: openOverlays },

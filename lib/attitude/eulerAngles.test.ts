@@ -4,7 +4,7 @@ import { toRadians } from '@/lib/geo/angles';
 import { conventions, realIosSample, vectors } from '@/tests/data/attitude-vectors.json';
 
 import { convertEulerAngles, isReliableRotation } from './eulerAngles';
-import { getRotationErrorDeg } from './testUtils';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 describe.each(['ios', 'android'] as const)('%s', (platform) => {
   test.each(vectors)('convertEulerAngles matches vector $name', (vector) => {

@@ -5,7 +5,7 @@ import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
 
 import { addHeadingOffset, getCameraAttitude } from './cameraAttitude';
 import { getCompassQuaternion, getTiltQuaternion } from './sensorVectors';
-import { getRotationErrorDeg } from './testUtils';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 const toVector = ({ x, y, z }) => [x, y, z];
 

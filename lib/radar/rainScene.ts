@@ -17,7 +17,7 @@ function createRainScene(frame: DecodedFrame, vantage: LatLon): RainScene {
   return { frame, sampler, isCovered: isCovered(vantage, frame.product), ...surveyRain(sampler) };
 }
 
-/** Returns a function that surveys each frame once, so that playback does not stall the sensor thread. */
+/** Returns a function that surveys each frame once, so that playback does not delay the sensor samples. */
 export function createRainSceneCache(vantage: LatLon): (frame: DecodedFrame) => RainScene {
   const sceneByFrame = new WeakMap<DecodedFrame, RainScene>();
   return (frame) => {

@@ -74,7 +74,7 @@ async function visitRadars(radars) {
   }
 }
 
-async function watchMap() {
+async function runMapRefreshes() {
   await navigateTo('/map');
   for (let refreshIndex = 0; refreshIndex < MAP_REFRESH_COUNT; refreshIndex++) {
     await advanceTime(REFRESH_INTERVAL_MS, REFRESH_INTERVAL_MS);
@@ -90,7 +90,7 @@ test(
 
     for (let radarIndex = 0; radarIndex < RADARS.length; radarIndex += VISIT_COUNT) {
       await visitRadars(RADARS.slice(radarIndex, radarIndex + VISIT_COUNT));
-      await watchMap();
+      await runMapRefreshes();
     }
 
     expect(differenceInHours(Date.now(), START_TIME)).toBe(12);

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { sensors } from '../mocks/sensors';
-import { launchApp, navigateTo, phone, pointCamera } from '../support/app';
+import { launchApp, navigateTo, simulatedDevice, pointCamera } from '../support/app';
 import { DEFAULT_POSITION, getDestination, getTown } from '../support/geography';
 import { dragVantageMarker, pressRadarAction } from '../support/map';
 import { recordRenders } from './commits';
@@ -12,11 +12,11 @@ const LABEL_NAMES = ['CentreLabel', 'HeadingPointer', 'TurnArrow'];
 describe('sensor samples', () => {
   async function emitSamples(sampleCount, getPose) {
     for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-      phone.pose = getPose(sampleIndex);
+      simulatedDevice.pose = getPose(sampleIndex);
       // One `act` for each sample, so that React cannot batch the renders of several samples.
       await act(async () => {
         await jest.advanceTimersByTimeAsync(1000 / SAMPLE_RATE_HZ);
-        sensors.emitPose(phone.pose);
+        sensors.emitPose(simulatedDevice.pose);
       });
     }
   }
@@ -52,7 +52,7 @@ describe('sensor samples', () => {
 
   test('a label whose text keeps changing renders five times a second', async () => {
     await pointCamera({ headingDeg: 0, pitchDeg: 6 });
-    const { headingDeg } = phone.pose;
+    const { headingDeg } = simulatedDevice.pose;
 
     const renders = await recordSampleRenders(SAMPLE_RATE_HZ, (sampleIndex) => ({
       headingDeg,

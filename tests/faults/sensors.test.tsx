@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { bureau } from '../mocks/bureau';
 import { sensors } from '../mocks/sensors';
-import { advanceTime, launchApp, performAction, phone, pointCamera } from '../support/app';
+import { advanceTime, launchApp, performAction, simulatedDevice, pointCamera } from '../support/app';
 import { findPaintedRows, readOverlayPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
@@ -37,7 +37,7 @@ describe('with the crosshair on the rain to the north', () => {
   test.each([...INVALID_SAMPLES, ['no more samples', () => undefined]])(
     'a stream with %s replaces the overlay and the centre label with a notice',
     async (_fault, emitSample) => {
-      phone.pose = null;
+      simulatedDevice.pose = null;
       setInterval(emitSample, 20);
 
       await advanceTime(1500);
@@ -49,7 +49,7 @@ describe('with the crosshair on the rain to the north', () => {
   );
 
   test('a stream that stopped recovers at the new heading', async () => {
-    phone.pose = null;
+    simulatedDevice.pose = null;
     await advanceTime(1500);
 
     await pointCamera({ headingDeg: 90, pitchDeg: 20 });
@@ -60,15 +60,15 @@ describe('with the crosshair on the rain to the north', () => {
   });
 
   test.each([
-    ['true', () => phone.pose.headingDeg],
+    ['true', () => simulatedDevice.pose.headingDeg],
     ['magnetic', () => 0],
   ])('turning from 359° to 0° %s keeps the rain under the crosshair', async (_north, getNorthDeg) => {
     const northDeg = getNorthDeg();
     const headingsDeg = [359, 0, 1, 0, 359].flatMap((headingDeg) => Array(15).fill(headingDeg));
 
     for (const headingDeg of headingsDeg) {
-      phone.pose = { headingDeg: northDeg + headingDeg, pitchDeg: 8 };
-      sensors.emitPose(phone.pose);
+      simulatedDevice.pose = { headingDeg: northDeg + headingDeg, pitchDeg: 8 };
+      sensors.emitPose(simulatedDevice.pose);
       await advanceTime(20);
       expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
       expect(screen.getByLabelText('Facing N')).toBeOnTheScreen();

@@ -35,7 +35,7 @@ const routeContext = requireContext(path.resolve('app'));
 const initialisedViews = new WeakSet();
 
 /** The simulated phone repeats `pose`, with a magnetic heading. Null stops the stream. */
-export const phone = { pose: null };
+export const simulatedDevice = { pose: null };
 
 function toMagneticPose({ headingDeg, pitchDeg = 0 }) {
   return { headingDeg: headingDeg - getDeclinationDeg(DEFAULT_POSITION, START_TIME), pitchDeg };
@@ -49,8 +49,8 @@ beforeEach(async () => {
   new Directory(Paths.cache).list().forEach((entry) => entry.delete());
   [appState, bureau, cameraPermission, sensors].forEach((mock) => mock.reset());
   location.reset(DEFAULT_POSITION);
-  phone.pose = toMagneticPose({ headingDeg: 0 });
-  setInterval(() => phone.pose && sensors.emitPose(phone.pose), IDLE_SAMPLE_INTERVAL_MS);
+  simulatedDevice.pose = toMagneticPose({ headingDeg: 0 });
+  setInterval(() => simulatedDevice.pose && sensors.emitPose(simulatedDevice.pose), IDLE_SAMPLE_INTERVAL_MS);
 });
 
 afterEach(() => jest.clearAllTimers());
@@ -67,7 +67,7 @@ async function initialiseNativeViews() {
 }
 
 /** Lets chains of renders, effects and immediate responses finish. It takes 15 ms of simulated time. */
-export async function settleApp() {
+async function settleApp() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step++) {
     await act(() => jest.advanceTimersByTimeAsync(1));
     await initialiseNativeViews();
@@ -160,8 +160,8 @@ export function moveDevice(fix) {
 
 /** Turns the phone to a true heading and holds it there for 800 ms. */
 export async function pointCamera(truePose) {
-  phone.pose = toMagneticPose(truePose);
-  const timer = setInterval(() => sensors.emitPose(phone.pose), 20);
+  simulatedDevice.pose = toMagneticPose(truePose);
+  const timer = setInterval(() => sensors.emitPose(simulatedDevice.pose), 20);
   await advanceTime(800);
   clearInterval(timer);
 }

@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import { toDegrees } from '@/lib/geo/angles';
 
-import type { Quaternion } from './types';
+import type { Quaternion } from '@/lib/attitude/types';
 
 const DEVICE_AXES = [
   [1, 0, 0],
