@@ -11,7 +11,6 @@ import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { Panel } from '@/components/Panel';
-import { RainLegend } from '@/components/RainLegend';
 import { SampleBadge } from '@/components/SampleBadge';
 import { sizes, spacing } from '@/constants/theme';
 import { useChooseLocationSource } from '@/lib/hooks/useChooseLocationSource';
@@ -24,6 +23,8 @@ import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { useVantageStore } from '@/lib/stores/vantageStore';
 import { LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
 import { getMapNotice } from '@/lib/text/mapNotice';
+
+import { MapLegend } from './MapLegend';
 
 /** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
 const PROVIDER_LOGO_HEIGHT = 28;
@@ -83,7 +84,7 @@ export function MapControls({ layers, onFollowVantage }: MapControlsProps): Reac
       <View style={styles.bottom}>
         <Panel style={styles.legend}>
           {vantage && <AppText variant="caption">Touch and hold to move your pin</AppText>}
-          <RainLegend isCompact />
+          <MapLegend />
           <DataCredit />
         </Panel>
         <View style={styles.buttons}>

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppIdentity } from '@/components/AppIdentity';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { RainLegend } from '@/components/RainLegend';
+import { IntensityBand } from '@/components/IntensityBand';
 import { ButtonRow } from '@/components/Row';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME } from '@/constants/app';
 import { spacing } from '@/constants/theme';
+import { INTENSITY_NAMES } from '@/lib/rain/palette';
 
 export function AboutScreen(): ReactNode {
   return (
@@ -18,7 +19,12 @@ export function AboutScreen(): ReactNode {
       <AppIdentity caption={`Version ${APP_VERSION}`} />
       <Section title="Rain colours">
         <View style={styles.padded}>
-          <RainLegend />
+          {INTENSITY_NAMES.map((name) => (
+            <View key={name} style={styles.legendRow}>
+              <AppText style={styles.legendName}>{name}</AppText>
+              <IntensityBand name={name} />
+            </View>
+          ))}
         </View>
       </Section>
       <Section title="Radar data">
@@ -47,4 +53,6 @@ export function AboutScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   padded: { padding: spacing.row },
+  legendRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  legendName: { flex: 1 },
 });

@@ -49,3 +49,6 @@ export function getIntensityName(level: number): string {
   if (level <= 10) return 'Heavy';
   return 'Very heavy';
 }
+
+/** From lightest to heaviest. */
+export const INTENSITY_NAMES: readonly string[] = [...new Set(RAIN_LEVELS.map(getIntensityName))];
