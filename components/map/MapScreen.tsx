@@ -14,7 +14,7 @@ export function MapScreen(): ReactNode {
   const router = useRouter();
   const { map } = useDependencies();
   const isVisible = useIsMapVisible();
-  const layers = useMapLayers(isVisible && map !== null);
+  const layers = useMapLayers(isVisible && map ? 'load' : 'idle');
 
   // Android detaches a hidden tab, and a reattached map restores each overlay to its first image.
   if (map) return isVisible && <RadarMap map={map} layers={layers} />;

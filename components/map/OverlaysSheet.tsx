@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/Section';
 import { StateMessage } from '@/components/StateMessage';
 import { TextButton } from '@/components/TextButton';
+import { useMapLayers } from '@/lib/hooks/useMapLayers';
 import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
-import { useOverlayFeeds } from '@/lib/hooks/useOverlayFeeds';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';
@@ -18,7 +18,7 @@ export function OverlaysSheet(): ReactNode {
   const router = useRouter();
   const nowMs = useMinuteClock(true);
   // The map under the sheet makes the requests.
-  const overlays = useOverlayFeeds({ isEnabled: false });
+  const overlays = useMapLayers('observe');
   const hasInactiveOverlays = overlays.some((overlay) => !overlay.isActive);
 
   function showOnMap(product: RadarProduct): void {

@@ -17,31 +17,33 @@ export interface MapLayer extends OverlayFeed {
 function buildMapLayer(overlay: OverlayFeed, imageQuery: UseQueryResult<string> | undefined): MapLayer {
   const { feed } = overlay;
   const layer = { ...overlay, imageUri: null };
-  if (!imageQuery) return layer;
+  if (!imageQuery || !overlay.visible) return layer;
   if (imageQuery.isSuccess) return { ...layer, imageUri: imageQuery.data };
   if (imageQuery.isError) return { ...layer, feed: { ...feed, frames: [], status: 'noData' } };
   return feed.status === 'current' ? { ...layer, feed: { ...feed, status: 'loading' } } : layer;
 }
 
-/** Loads and renders each overlay's newest frame while the map is visible, and deletes superseded images. */
-export function useMapLayers(isMapVisible: boolean): MapLayer[] {
+/**
+ * In `load` mode, loads and renders each overlay's newest frame, and deletes superseded images.
+ * `observe` follows the caller that loads. `idle` holds no image, because the system can delete its file.
+ */
+export function useMapLayers(mode: 'load' | 'observe' | 'idle'): MapLayer[] {
   const { mapImageStore } = useDependencies();
   const appearance = useSettingsStore(useShallow(({ normalise, opacityPct }) => ({ normalise, opacityPct })));
-  const overlays = useOverlayFeeds({ isEnabled: isMapVisible });
+  const overlays = useOverlayFeeds({ isEnabled: mode === 'load' });
 
-  // A hidden map holds no URI, because the system can delete the file before the map returns.
-  const requests = (isMapVisible ? overlays : []).flatMap((overlay) =>
+  const requests = (mode === 'idle' ? [] : overlays).flatMap((overlay) =>
     overlay.feed.frames.map((frame) => ({ overlay, frame })),
   );
   const imageQueries = useQueries({
     queries: requests.map(({ overlay, frame }) => ({
       ...getMapImageQuery(mapImageStore, frame, appearance),
-      enabled: overlay.visible,
+      enabled: mode === 'load' && overlay.visible,
     })),
   });
 
   const canPrune =
-    isMapVisible &&
+    mode === 'load' &&
     imageQueries.every((query) => !query.isFetching) &&
     overlays.every(({ feed }) => feed.status !== 'loading');
   // One string, so that the effect compares the names by value.

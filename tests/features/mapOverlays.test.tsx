@@ -218,3 +218,12 @@ describe('the overlay list', () => {
     });
   });
 });
+
+test('the list does not call an overlay current when its image failed to render', async () => {
+  surfaceSpy.mockReturnValueOnce(null);
+  await openMap([]);
+
+  await openOverlayList();
+
+  expect(screen.getByText('No data')).toBeOnTheScreen();
+});
