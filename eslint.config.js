@@ -1,7 +1,7 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
-const PURE_DIRECTORIES = ['lib/geo', 'lib/attitude', 'lib/rain', 'lib/radar', 'lib/text'];
+const PURE_DIRECTORIES = require('./pureDirectories');
 
 /** Highest layer first. A layer imports only from itself and the layers after it. */
 const LAYERS = [
@@ -35,6 +35,18 @@ const hermesMessage = 'Hermes does not implement this built-in.';
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage']),
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,7 +1,15 @@
 // A fixed time zone with daylight saving, so that the expected clock times hold on every machine.
 process.env.TZ = 'Australia/Sydney';
 
-const PURE_DIRECTORIES = ['lib/geo', 'lib/attitude', 'lib/rain', 'lib/radar', 'lib/text', 'scripts'];
+const NODE_TEST_DIRECTORIES = [...require('./pureDirectories'), 'scripts'];
+/** Each has its own command, and is not part of `npm test`. */
+const SEPARATE_SUITES = ['recorded', 'soak'];
+const IOS_IGNORED_PATHS = [
+  'node_modules',
+  ...SEPARATE_SUITES.map((name) => `tests/${name}`),
+  ...NODE_TEST_DIRECTORIES,
+].map((directory) => `<rootDir>/${directory}/`);
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -31,10 +39,6 @@ function createNativeProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/tests/setup/mockNativeModules.ts',
     ],
-    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['node_modules', 'tests/recorded', ...PURE_DIRECTORIES].map(
-      (directory) => `<rootDir>/${directory}/`,
-    ),
     transformIgnorePatterns,
   };
 }
@@ -47,18 +51,25 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: PURE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
       // The `@/` path alias of tsconfig.json. The Expo presets read it from there.
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       transformIgnorePatterns,
     },
-    createNativeProject('ios'),
-    createNativeProject('android'),
     {
       ...createNativeProject('ios'),
-      displayName: 'recorded',
-      testMatch: ['<rootDir>/tests/recorded/*.test.ts'],
-      testPathIgnorePatterns: [],
+      testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: IOS_IGNORED_PATHS,
     },
+    // Only the suites whose behaviour depends on the platform run on both presets.
+    {
+      ...createNativeProject('android'),
+      testMatch: ['<rootDir>/{tests/acceptance,tests/platform,lib/native}/**/*.test.{ts,tsx}'],
+    },
+    ...SEPARATE_SUITES.map((name) => ({
+      ...createNativeProject('ios'),
+      displayName: name,
+      testMatch: [`<rootDir>/tests/${name}/*.test.{ts,tsx}`],
+    })),
   ],
 };

@@ -7,15 +7,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { NAVIGATION_THEME } from '@/components/navigation/navigationOptions';
 import { RootStack } from '@/components/navigation/RootStack';
-import { useAppQueryClient } from '@/lib/hooks/useAppQueryClient';
-import { useStoredState } from '@/lib/hooks/useStoredState';
+import { useAppQueryClient } from '@/lib/hooks/app/useAppQueryClient';
+import { useIsHydrated } from '@/lib/hooks/app/useIsHydrated';
 
-export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
 export default function RootLayout(): ReactNode {
   const queryClient = useAppQueryClient();
-  const isStoredStateLoaded = useStoredState();
-  if (!isStoredStateLoaded) return null;
+  const isHydrated = useIsHydrated();
+  if (!isHydrated) return null;
 
   return (
     <GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PermissionsGate } from '@/components/PermissionsGate';
+import { PermissionsGate } from '@/components/navigation/PermissionsGate';
 import { useOnboardingStore } from '@/lib/stores/onboardingStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
-
-import { AppText } from './AppText';
 
 /** The app's mark and name. */
 export function AppIdentity({ caption }: { caption: string }): ReactNode {

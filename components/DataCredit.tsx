@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { BUREAU_NAME } from '@/constants/app';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
-
-import { AppText } from './AppText';
 
 /** Replaces the copyright strip that the app removes from the Bureau's images. */
 export function DataCredit(): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
-import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
+import { Chip } from '@/components/ui/Chip';
+import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
 import { formatAge } from '@/lib/text/format';
-
-import { Chip } from './Chip';
 
 /** Says how old the vantage point is, until a fresh fix arrives. */
 export function LastKnownLocationChip(): ReactNode {

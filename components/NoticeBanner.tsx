@@ -2,16 +2,15 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Panel } from '@/components/ui/Panel';
+import { TextButton } from '@/components/ui/TextButton';
 import { sizes, spacing } from '@/constants/theme';
 import { useDependencies } from '@/lib/dependencies';
+import type { Notice, NoticeDestination } from '@/lib/notices/notice';
 import { dismissNotice } from '@/lib/stores/dismissedNoticeStore';
-import type { Notice, NoticeDestination } from '@/lib/text/notices';
-
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
-import { Panel } from './Panel';
-import { TextButton } from './TextButton';
 
 const ICON_BY_TOPIC: Record<Notice['topic'], IconName> = {
   sensors: 'warning-outline',

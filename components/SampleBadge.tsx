@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { updateSettings } from '@/lib/stores/settingsStore';
-
-import { Chip } from './Chip';
+import { Chip } from '@/components/ui/Chip';
+import { patchSettings } from '@/lib/stores/settingsStore';
 
 export function SampleBadge({ onTurnOff }: { onTurnOff?: () => void }): ReactNode {
   function turnOffSampleData(): void {
     onTurnOff?.();
-    updateSettings({ sampleData: false });
+    patchSettings({ sampleData: false });
   }
 
   return (

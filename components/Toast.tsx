@@ -2,10 +2,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useToastStore } from '@/lib/stores/toastStore';
-
-import { AppText } from './AppText';
 
 interface ToastProps {
   position: { top: number } | { bottom: number };

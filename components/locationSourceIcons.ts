@@ -1,6 +1,5 @@
+import type { IconName } from '@/components/ui/Icon';
 import type { LocationSource } from '@/lib/geo/position';
-
-import type { IconName } from './Icon';
 
 export const LOCATION_SOURCE_ICONS: Record<LocationSource, IconName> = {
   gps: 'locate-outline',

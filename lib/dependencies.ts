@@ -5,7 +5,7 @@ import type { MapCircleProps, MapMarkerProps, MapOverlayProps, MapViewProps } fr
 import type { WatchAttitude } from '@/lib/attitude/types';
 import type { MapRegion } from '@/lib/geo/mapRegion';
 import type { DeviceLocationSource, Position } from '@/lib/geo/position';
-import type { RadarSource } from '@/lib/radar/radarSource';
+import type { RadarSource } from '@/lib/source/radarSource';
 
 /** One flat directory of cache files. */
 export interface FileStore {

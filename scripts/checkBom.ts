@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 
-import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/radar/bomRadarSource';
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
 import { RADARS } from '@/lib/radar/catalogue';
-import { LOOP_FRAME_COUNT } from '@/lib/radar/frameAge';
-import type { RadarFrame, RadarSource } from '@/lib/radar/radarSource';
-import { validateFramePng } from '@/lib/radar/validateFramePng';
+import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/source/bomRadarSource';
+import type { RadarFrame, RadarSource } from '@/lib/source/radarSource';
+import { validateFramePng } from '@/lib/source/validateFramePng';
 import { version } from '@/package.json';
 
 const USAGE = 'Usage: npm run check:bom -- <productId> [--base-url URL]';

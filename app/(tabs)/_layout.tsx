@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AppTabs } from '@/components/navigation/AppTabs';
-import { useDismissalReset } from '@/lib/hooks/useDismissalReset';
-import { usePermissionSync } from '@/lib/hooks/usePermissionSync';
-import { usePositionWatch } from '@/lib/hooks/usePositionWatch';
+import { useDismissalReset } from '@/lib/hooks/app/useDismissalReset';
+import { usePermissionSync } from '@/lib/hooks/location/usePermissionSync';
+import { usePositionWatch } from '@/lib/hooks/location/usePositionWatch';
 
 export default function TabsLayout(): ReactNode {
   usePermissionSync();

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/Chip';
-import { FloatingControls, FloatingTextScope } from '@/components/FloatingControls';
-import { Panel } from '@/components/Panel';
+import { ChipRow } from '@/components/ui/Chip';
+import { FloatingControls } from '@/components/ui/FloatingControls';
+import { FontScaleLimitProvider } from '@/components/ui/FontScaleLimitProvider';
+import { Panel } from '@/components/ui/Panel';
 import { sizes, spacing } from '@/constants/theme';
 import type { Viewport } from '@/lib/rain/skyProjection';
 
@@ -45,7 +46,7 @@ export function ArLayout({
   return (
     <>
       {rain && (
-        <FloatingTextScope>
+        <FontScaleLimitProvider>
           <View style={styles.centre}>
             <Crosshair />
             <View style={[styles.centreLabels, isSideBySide && styles.row]}>
@@ -53,7 +54,7 @@ export function ArLayout({
               {rain.centreAction}
             </View>
           </View>
-        </FloatingTextScope>
+        </FontScaleLimitProvider>
       )}
       <FloatingControls>
         <View style={groupStyle}>

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SKY_GRADIENT } from '@/constants/theme';
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
-import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
-import { LOOP_FRAME_COUNT } from '@/lib/radar/frameAge';
 import type { Viewport } from '@/lib/rain/skyProjection';
 
 import { ArView } from './ArView';

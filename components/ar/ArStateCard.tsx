@@ -1,20 +1,20 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { StateMessage } from '@/components/StateMessage';
+import { Button } from '@/components/ui/Button';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { useDependencies } from '@/lib/dependencies';
-import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
-import { useRefreshFeeds } from '@/lib/hooks/useRadarFeeds';
-import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
-import type { RadarFeed } from '@/lib/radar/radarFeed';
+import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
+import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
+import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
 function MissingVantageMessage(): ReactNode {
   const router = useRouter();
   const { permissions } = useDependencies();
   const { locationSource, areServicesOff } = useLocationConditions();
-  const isFixOverdue = useDeviceStore((state) => state.fixStatus === 'overdue');
+  const hasFixTimedOut = useDeviceStore((state) => state.fixStatus === 'timedOut');
   const mapButton = <Button label="Place on map" onPress={() => router.navigate('/map')} />;
 
   if (locationSource === 'manual') {
@@ -44,9 +44,11 @@ function MissingVantageMessage(): ReactNode {
     <StateMessage
       icon="spinner"
       title="Finding your location"
-      description={isFixOverdue ? 'This can be slow indoors. Keep waiting, or place it by hand.' : undefined}
+      description={
+        hasFixTimedOut ? 'This can be slow indoors. Keep waiting, or place it by hand.' : undefined
+      }
     >
-      {isFixOverdue && mapButton}
+      {hasFixTimedOut && mapButton}
     </StateMessage>
   );
 }

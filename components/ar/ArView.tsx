@@ -2,13 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/NoticeBanner';
+import { PlaybackBar } from '@/components/PlaybackBar';
 import { useDependencies } from '@/lib/dependencies';
-import { useArNotice } from '@/lib/hooks/useArNotice';
-import { useCameraAttitude } from '@/lib/hooks/useCameraAttitude';
-import { useDeclinationDeg } from '@/lib/hooks/useDeclinationDeg';
+import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { useArNotice } from '@/lib/hooks/ar/useArNotice';
+import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
+import { useRainScene } from '@/lib/hooks/ar/useRainScene';
+import { useDeclinationDeg } from '@/lib/hooks/location/useDeclinationDeg';
 import { usePlayback } from '@/lib/hooks/usePlayback';
-import { useRainScene } from '@/lib/hooks/useRainScene';
-import type { RadarFeed } from '@/lib/radar/radarFeed';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
@@ -19,7 +20,6 @@ import { CoverageHelp } from './CoverageHelp';
 import { DragToRotate } from './DragToRotate';
 import { HeadingStrip } from './HeadingStrip';
 import { NearestRainLine } from './NearestRainLine';
-import { PlaybackBar } from './PlaybackBar';
 import { RadarSummary } from './RadarSummary';
 import { SkyOverlay } from './SkyOverlay';
 import { VantageChip } from './VantageChip';
@@ -34,7 +34,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
   const { CameraView, watchAttitude } = useDependencies();
   const isCameraGranted = useDeviceStore((state) => state.isCameraGranted);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const { sharedAttitude, labelStore, status, rotateHeading } = useCameraAttitude(
+  const { sharedAttitude, throttledAttitudeStore, status, rotateHeading } = useCameraAttitude(
     watchAttitude,
     useDeclinationDeg(),
   );
@@ -64,7 +64,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
         headingStrip={
           <HeadingStrip
             attitude={sharedAttitude}
-            labelStore={labelStore}
+            throttledAttitudeStore={throttledAttitudeStore}
             sectorLevels={scene?.sectorLevels}
             hasCompass={hasCompass}
           />
@@ -75,9 +75,21 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
         stateCard={<ArStateCard feed={feed} />}
         rain={
           scene && {
-            centreLabel: <CentreLabel scene={scene} labelStore={labelStore} isCurrent={isCurrent} />,
+            centreLabel: (
+              <CentreLabel
+                scene={scene}
+                throttledAttitudeStore={throttledAttitudeStore}
+                isCurrent={isCurrent}
+              />
+            ),
             centreAction: <CoverageHelp />,
-            nearestRain: <NearestRainLine scene={scene} labelStore={labelStore} isCurrent={isCurrent} />,
+            nearestRain: (
+              <NearestRainLine
+                scene={scene}
+                throttledAttitudeStore={throttledAttitudeStore}
+                isCurrent={isCurrent}
+              />
+            ),
             playback: <PlaybackBar playback={playback} isRefreshing={feed?.isRefreshing} />,
           }
         }

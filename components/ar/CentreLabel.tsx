@@ -3,28 +3,30 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppText } from '@/components/AppText';
-import { Panel } from '@/components/Panel';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
 import { spacing } from '@/constants/theme';
-import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
-import type { RainScene } from '@/lib/radar/rainScene';
+import type { RainScene } from '@/lib/feed/rainScene';
+import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
+import { getCentreReading } from '@/lib/rain/centreReading';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { formatAsOf, joinDetails } from '@/lib/text/format';
 import { describeCentre } from '@/lib/text/rainLabels';
 
 interface CentreLabelProps {
   scene: RainScene;
-  labelStore: AttitudeLabelStore;
+  throttledAttitudeStore: ThrottledAttitudeStore;
   /** False when the frame is stale or not the newest. */
   isCurrent: boolean;
 }
 
-export function CentreLabel({ scene, labelStore, isCurrent }: CentreLabelProps): ReactNode {
+export function CentreLabel({ scene, throttledAttitudeStore, isCurrent }: CentreLabelProps): ReactNode {
   const virtualHeightM = useSettingsStore((settings) => settings.virtualHeightM);
   const text = useStore(
-    labelStore,
+    throttledAttitudeStore,
     useShallow(
-      ({ attitude }) => attitude && describeCentre({ ...scene, direction: attitude, virtualHeightM }),
+      ({ attitude }) =>
+        attitude && describeCentre(getCentreReading({ ...scene, direction: attitude, virtualHeightM })),
     ),
   );
   if (!text) return null;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { getAdjustableProps } from '@/components/getAdjustableProps';
+import { getAdjustableProps } from '@/components/ui/getAdjustableProps';
 import { toDegrees } from '@/lib/geo/angles';
 import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
 

@@ -3,24 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { getCompassPoint } from '@/lib/geo/angles';
-import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
+import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
 
-import { HeadingScale, POINTS_PER_DEGREE, RainBand } from './HeadingScale';
+import { POINTS_PER_DEGREE } from './headingAxis';
+import { HeadingScale } from './HeadingScale';
+import { RainBand } from './RainBand';
 
 interface HeadingStripProps {
   attitude: SharedValue<CameraAttitude | null>;
-  labelStore: AttitudeLabelStore;
+  throttledAttitudeStore: ThrottledAttitudeStore;
   sectorLevels: Uint8Array | undefined;
   hasCompass: boolean;
 }
 
 /** The fixed mark that the scale slides under. It carries the heading for screen readers. */
-function HeadingPointer({ labelStore }: { labelStore: AttitudeLabelStore }): ReactNode {
-  const label = useStore(labelStore, ({ attitude }) =>
+function HeadingPointer({
+  throttledAttitudeStore,
+}: {
+  throttledAttitudeStore: ThrottledAttitudeStore;
+}): ReactNode {
+  const label = useStore(throttledAttitudeStore, ({ attitude }) =>
     attitude ? `Facing ${getCompassPoint(attitude.headingDeg)}` : 'Direction unknown',
   );
   return (
@@ -32,7 +38,7 @@ function HeadingPointer({ labelStore }: { labelStore: AttitudeLabelStore }): Rea
 
 export const HeadingStrip = memo(function HeadingStrip({
   attitude,
-  labelStore,
+  throttledAttitudeStore,
   sectorLevels,
   hasCompass,
 }: HeadingStripProps): ReactNode {
@@ -51,7 +57,7 @@ export const HeadingStrip = memo(function HeadingStrip({
           <HeadingScale />
           {sectorLevels && <RainBand sectorLevels={sectorLevels} />}
         </Animated.View>
-        <HeadingPointer labelStore={labelStore} />
+        <HeadingPointer throttledAttitudeStore={throttledAttitudeStore} />
       </View>
       {!hasCompass && (
         <View style={styles.compassWarning}>

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { TextButton } from '@/components/TextButton';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
+import type { RainScene } from '@/lib/feed/rainScene';
 import { getAngleDifferenceDeg } from '@/lib/geo/angles';
-import type { AttitudeLabelStore } from '@/lib/hooks/useCameraAttitude';
-import type { RainScene } from '@/lib/radar/rainScene';
-import { updateSettings } from '@/lib/stores/settingsStore';
+import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
+import { patchSettings } from '@/lib/stores/settingsStore';
 import { formatAsOf, joinDetails } from '@/lib/text/format';
 import { describeNearestRain } from '@/lib/text/rainLabels';
 
@@ -23,18 +23,18 @@ const TURNS = {
 
 interface NearestRainLineProps {
   scene: RainScene;
-  labelStore: AttitudeLabelStore;
+  throttledAttitudeStore: ThrottledAttitudeStore;
   isCurrent: boolean;
 }
 
 function TurnArrow({
   bearingDeg,
-  labelStore,
+  throttledAttitudeStore,
 }: {
   bearingDeg: number;
-  labelStore: AttitudeLabelStore;
+  throttledAttitudeStore: ThrottledAttitudeStore;
 }): ReactNode {
-  const turn = useStore(labelStore, ({ attitude }) => {
+  const turn = useStore(throttledAttitudeStore, ({ attitude }) => {
     if (!attitude) return null;
     const turnDeg = getAngleDifferenceDeg(attitude.headingDeg, bearingDeg);
     if (Math.abs(turnDeg) <= AHEAD_TOLERANCE_DEG) return TURNS.ahead;
@@ -49,7 +49,11 @@ function TurnArrow({
   );
 }
 
-export function NearestRainLine({ scene, labelStore, isCurrent }: NearestRainLineProps): ReactNode {
+export function NearestRainLine({
+  scene,
+  throttledAttitudeStore,
+  isCurrent,
+}: NearestRainLineProps): ReactNode {
   const { nearestRain, isCovered, frame } = scene;
 
   if (nearestRain) {
@@ -58,7 +62,7 @@ export function NearestRainLine({ scene, labelStore, isCurrent }: NearestRainLin
         <Icon name="rainy-outline" color="muted" />
         <AppText variant="smallLabel">{describeNearestRain(nearestRain, isCovered)}</AppText>
         {nearestRain.distanceKm > 0 && (
-          <TurnArrow bearingDeg={nearestRain.bearingDeg} labelStore={labelStore} />
+          <TurnArrow bearingDeg={nearestRain.bearingDeg} throttledAttitudeStore={throttledAttitudeStore} />
         )}
       </View>
     );
@@ -70,7 +74,7 @@ export function NearestRainLine({ scene, labelStore, isCurrent }: NearestRainLin
       <AppText variant="smallLabel">
         {joinDetails('No rain on this radar', !isCurrent && formatAsOf(frame.timestamp))}
       </AppText>
-      <TextButton label="Try sample data" onPress={() => updateSettings({ sampleData: true })} />
+      <TextButton label="Try sample data" onPress={() => patchSettings({ sampleData: true })} />
     </View>
   );
 }

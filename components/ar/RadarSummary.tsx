@@ -2,15 +2,15 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { DataCredit } from '@/components/DataCredit';
-import { FreshnessPill } from '@/components/FreshnessPill';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { FreshnessPill } from '@/components/ui/FreshnessPill';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
-import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
-import { isStale } from '@/lib/radar/frameAge';
-import type { DecodedFrame, RadarFeed } from '@/lib/radar/radarFeed';
+import { isStale } from '@/lib/feed/frameAge';
+import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
+import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
 import { formatFrameTime, formatWholeKm } from '@/lib/text/format';
 
 interface RadarSummaryProps {

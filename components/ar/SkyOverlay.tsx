@@ -6,7 +6,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { createMatrix3 } from '@/lib/geo/matrix';
 import { getSkyUniforms, SKY_SHADER, SKY_TEXTURE_SAMPLING } from '@/lib/graphics/skyShader';
-import { useRainTexture } from '@/lib/hooks/useRainTexture';
+import { useRainTexture } from '@/lib/hooks/ar/useRainTexture';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 import type { RainSampler } from '@/lib/rain/rainSampler';
 import type { Viewport } from '@/lib/rain/skyProjection';

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/Chip';
 import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
 import { SampleBadge } from '@/components/SampleBadge';
+import { Chip } from '@/components/ui/Chip';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 /** Shows when the vantage point may not be where the user is. It is a chip so that no notice hides it. */

@@ -2,27 +2,27 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Chip, ChipRow } from '@/components/Chip';
 import { DataCredit } from '@/components/DataCredit';
-import { FloatingControls } from '@/components/FloatingControls';
-import { IconButton } from '@/components/IconButton';
 import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { Panel } from '@/components/Panel';
 import { SampleBadge } from '@/components/SampleBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FloatingControls } from '@/components/ui/FloatingControls';
+import { IconButton } from '@/components/ui/IconButton';
+import { Panel } from '@/components/ui/Panel';
 import { sizes, spacing } from '@/constants/theme';
-import { useChooseLocationSource } from '@/lib/hooks/useChooseLocationSource';
-import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
-import type { MapLayer } from '@/lib/hooks/useMapLayers';
-import { useRefreshFeeds } from '@/lib/hooks/useRadarFeeds';
-import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
+import { useChooseLocationSource } from '@/lib/hooks/location/useChooseLocationSource';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
+import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
+import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
+import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
+import { getMapNotice } from '@/lib/notices/mapNotice';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { useVantageStore } from '@/lib/stores/vantageStore';
 import { LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
-import { getMapNotice } from '@/lib/text/mapNotice';
 
 import { MapLegend } from './MapLegend';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { IntensityBand } from '@/components/IntensityBand';
+import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 import { INTENSITY_NAMES } from '@/lib/rain/palette';
 

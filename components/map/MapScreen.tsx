@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { StateMessage } from '@/components/StateMessage';
+import { Button } from '@/components/ui/Button';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { useDependencies } from '@/lib/dependencies';
-import { useIsMapVisible } from '@/lib/hooks/useIsMapVisible';
-import { useMapLayers } from '@/lib/hooks/useMapLayers';
+import { useIsMapVisible } from '@/lib/hooks/map/useIsMapVisible';
+import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 
 import { RadarMap } from './RadarMap';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { FreshnessPill } from '@/components/FreshnessPill';
-import { IconButton } from '@/components/IconButton';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { FreshnessPill } from '@/components/ui/FreshnessPill';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
-import type { OverlayFeed } from '@/lib/hooks/useOverlayFeeds';
-import type { FeedStatus } from '@/lib/radar/radarFeed';
+import type { FeedStatus } from '@/lib/feed/radarFeed';
+import type { OverlayFeed } from '@/lib/hooks/map/useOverlayFeeds';
 import { hideRadarOverlay, removeRadarOverlay, showRadarOverlay } from '@/lib/stores/overlayStore';
 import { formatFrameTime, formatWholeKm, joinDetails } from '@/lib/text/format';
 

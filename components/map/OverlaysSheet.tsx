@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Section } from '@/components/Section';
-import { StateMessage } from '@/components/StateMessage';
-import { TextButton } from '@/components/TextButton';
-import { useMapLayers } from '@/lib/hooks/useMapLayers';
-import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
+import { Section } from '@/components/ui/Section';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { TextButton } from '@/components/ui/TextButton';
+import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
+import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';

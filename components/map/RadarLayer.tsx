@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { type ColorName, colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
+import type { FeedStatus } from '@/lib/feed/radarFeed';
 import { getSquareBounds } from '@/lib/geo/bounds';
 import { toMapCoordinate } from '@/lib/geo/mapRegion';
-import type { MapLayer } from '@/lib/hooks/useMapLayers';
-import type { FeedStatus } from '@/lib/radar/radarFeed';
+import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
 /** Only a light circle means that its empty parts are dry. */

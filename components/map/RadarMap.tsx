@@ -3,13 +3,13 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapPressEvent } from 'react-native-maps';
 
-import { playSelectionHaptic } from '@/components/playSelectionHaptic';
+import { playSelectionHaptic } from '@/components/ui/playSelectionHaptic';
 import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { fromMapCoordinate, type MapCoordinate, toMapCoordinate } from '@/lib/geo/mapRegion';
-import { useMapCamera } from '@/lib/hooks/useMapCamera';
-import type { MapLayer } from '@/lib/hooks/useMapLayers';
-import { useVantagePoint } from '@/lib/hooks/useVantagePoint';
+import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
+import { useMapCamera } from '@/lib/hooks/map/useMapCamera';
+import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import { RADARS } from '@/lib/radar/catalogue';
 import { getRadarDisplayState } from '@/lib/radar/overlays';
 import { setManualVantage } from '@/lib/stores/vantageStore';

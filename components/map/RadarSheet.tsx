@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/theme';
-import { useListedOverlays } from '@/lib/hooks/useOverlayFeeds';
-import { useSavedVantagePoint } from '@/lib/hooks/useVantagePoint';
+import { useSavedVantagePoint } from '@/lib/hooks/location/useVantagePoint';
+import { useListedOverlays } from '@/lib/hooks/map/useListedOverlays';
 import { type Radar, STATE_NAMES } from '@/lib/radar/catalogue';
 import { getRadarDisplayState } from '@/lib/radar/overlays';
 import { activateRadar, hideRadarOverlay, showRadarOverlay } from '@/lib/stores/overlayStore';

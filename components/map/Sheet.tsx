@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { Toast } from '@/components/Toast';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { spacing } from '@/constants/theme';
 
 interface SheetProps {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/Icon';
 import { Toast } from '@/components/Toast';
+import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 
 /** Clears the tab bar on both platforms. */

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIdentity } from '@/components/AppIdentity';
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { IntensityBand } from '@/components/IntensityBand';
-import { ButtonRow } from '@/components/Row';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Section } from '@/components/Section';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ButtonRow } from '@/components/ui/Row';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
 import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME } from '@/constants/app';
 import { spacing } from '@/constants/theme';
 import { INTENSITY_NAMES } from '@/lib/rain/palette';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ButtonRow } from '@/components/Row';
-import { Section } from '@/components/Section';
-import { useImageCache } from '@/lib/hooks/useImageCache';
-import { updateSettings, useSettingsStore } from '@/lib/stores/settingsStore';
+import { ButtonRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useImageCache } from '@/lib/hooks/app/useImageCache';
+import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
 import { formatByteCount } from '@/lib/text/format';
 
 import { SwitchRow } from './SwitchRow';
@@ -19,7 +19,7 @@ export function DataSection(): ReactNode {
         label="Sample data"
         description="See made-up rain on a dry day"
         value={isSample}
-        onChange={(sampleData) => updateSettings({ sampleData })}
+        onChange={(sampleData) => patchSettings({ sampleData })}
       />
       <ButtonRow
         icon="trash-outline"

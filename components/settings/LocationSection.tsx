@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
-import { OptionRow } from '@/components/Row';
-import { Section } from '@/components/Section';
-import { useChooseLocationSource } from '@/lib/hooks/useChooseLocationSource';
-import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
-import { useLocationConditions } from '@/lib/hooks/useLocationConditions';
-import { useMinuteClock } from '@/lib/hooks/useMinuteClock';
+import { OptionRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
+import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
+import { useChooseLocationSource } from '@/lib/hooks/location/useChooseLocationSource';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
 import { useVantageStore } from '@/lib/stores/vantageStore';
 import { joinDetails } from '@/lib/text/format';
 import { describePosition, LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Section } from '@/components/Section';
+import { Section } from '@/components/ui/Section';
 import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
-import { updateSettings, useSettingsStore } from '@/lib/stores/settingsStore';
+import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
 import { OPACITY_LIMITS_PCT, VIRTUAL_HEIGHT_LIMITS_M } from '@/lib/stores/storedSchemas';
 import { formatMetres, formatWholeKm } from '@/lib/text/format';
 
@@ -22,7 +22,7 @@ export function OverlaySection(): ReactNode {
         limits={VIRTUAL_HEIGHT_LIMITS_M}
         value={settings.virtualHeightM}
         valueText={formatMetres(settings.virtualHeightM)}
-        onChange={(virtualHeightM) => updateSettings({ virtualHeightM })}
+        onChange={(virtualHeightM) => patchSettings({ virtualHeightM })}
       />
       <SliderRow
         icon="contrast-outline"
@@ -31,14 +31,14 @@ export function OverlaySection(): ReactNode {
         limits={OPACITY_LIMITS_PCT}
         value={settings.opacityPct}
         valueText={`${settings.opacityPct}%`}
-        onChange={(opacityPct) => updateSettings({ opacityPct })}
+        onChange={(opacityPct) => patchSettings({ opacityPct })}
       />
       <SwitchRow
         icon="water-outline"
         label="Normalise rain"
         description="Makes light rain easier to see"
         value={settings.normalise}
-        onChange={(normalise) => updateSettings({ normalise })}
+        onChange={(normalise) => patchSettings({ normalise })}
       />
     </Section>
   );

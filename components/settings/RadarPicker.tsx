@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { OptionRow } from '@/components/Row';
-import { Section } from '@/components/Section';
-import { StateMessage } from '@/components/StateMessage';
+import { OptionRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { StateMessage } from '@/components/ui/StateMessage';
 import { sizes, spacing } from '@/constants/theme';
-import { useSavedVantagePoint } from '@/lib/hooks/useVantagePoint';
+import { useSavedVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 import { type RadarGroup, searchRadars } from '@/lib/radar/searchRadars';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { describeRadarDistance } from '@/lib/text/radarLabels';

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/Icon';
-import { ButtonRow } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Icon } from '@/components/ui/Icon';
+import { ButtonRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { joinDetails } from '@/lib/text/format';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { OptionRow } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { AppText } from '@/components/ui/AppText';
+import { OptionRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/theme';
 import { useLiveProduct } from '@/lib/hooks/useActiveProduct';
+import { getRangeFallbackNotice } from '@/lib/notices/feedNotices';
 import { LARGE_RANGE_KM, STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
-import { updateSettings, useSettingsStore } from '@/lib/stores/settingsStore';
-import { getRangeFallbackNotice } from '@/lib/text/notices';
+import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
 
 const RANGE_OPTIONS = [
   {
@@ -39,7 +39,7 @@ export function RangeSection(): ReactNode {
           label={`${name} (${rangeKm} km)`}
           description={description}
           isSelected={rangeKm === rangePreference}
-          onSelect={() => updateSettings({ rangePreference: rangeKm })}
+          onSelect={() => patchSettings({ rangePreference: rangeKm })}
         />
       ))}
       {fallbackNotice && (

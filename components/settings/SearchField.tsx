@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 interface SearchFieldProps {

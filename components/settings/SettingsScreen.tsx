@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/Icon';
-import { ButtonRow } from '@/components/Row';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Section } from '@/components/Section';
+import { Icon } from '@/components/ui/Icon';
+import { ButtonRow } from '@/components/ui/Row';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Section } from '@/components/ui/Section';
 
 import { DataSection } from './DataSection';
 import { LocationSection } from './LocationSection';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppSlider } from '@/components/AppSlider';
-import { AppText } from '@/components/AppText';
-import { Row, type RowProps } from '@/components/Row';
+import { AppSlider } from '@/components/ui/AppSlider';
+import { AppText } from '@/components/ui/AppText';
+import { Row, type RowProps } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 
 interface SliderRowProps extends RowProps {

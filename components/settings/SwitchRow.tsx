@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { Row, type RowProps } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 
 interface SwitchRowProps extends RowProps {

@@ -1,10 +1,9 @@
+import { toRadians } from '@/lib/geo/angles';
+import { getFocalLength } from '@/lib/rain/skyProjection';
 import type { CameraViewProps } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { toRadians } from '@/lib/geo/angles';
-import { getFocalLength } from '@/lib/rain/skyProjection';
 
 import type { FakeOptions } from './fakeOptions';
 

@@ -1,9 +1,9 @@
 import type { AppDependencies, FileStore } from '@/lib/dependencies';
 import { getRadar } from '@/lib/radar/catalogue';
-import { getFrameFileName } from '@/lib/radar/frameFileName';
-import type { RadarSource } from '@/lib/radar/radarSource';
-import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/radar/sampleRadarSource';
 import { STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
+import { getFrameFileName } from '@/lib/source/frameFileName';
+import type { RadarSource } from '@/lib/source/radarSource';
+import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
 
 import { createFakeCameraView } from './createFakeCameraView';
 import { createFakeMap } from './createFakeMap';

@@ -1,3 +1,9 @@
+import { Icon } from '@/components/ui/Icon';
+import type { MapComponents, MapHandle } from '@/lib/dependencies';
+import { toDegrees, toRadians } from '@/lib/geo/angles';
+import { AUSTRALIA_REGION, type MapCoordinate } from '@/lib/geo/mapRegion';
+import { getMercatorY } from '@/lib/geo/mercator';
+import { EARTH_RADIUS_KM } from '@/lib/geo/sphere';
 import { createContext, type ReactNode, type Ref, useContext, useImperativeHandle, useState } from 'react';
 import { type GestureResponderEvent, Image, Pressable, StyleSheet, View } from 'react-native';
 import type {
@@ -9,13 +15,6 @@ import type {
   MapViewProps,
   MarkerPressEvent,
 } from 'react-native-maps';
-
-import { Icon } from '@/components/Icon';
-import type { MapComponents, MapHandle } from '@/lib/dependencies';
-import { toDegrees, toRadians } from '@/lib/geo/angles';
-import { AUSTRALIA_REGION, type MapCoordinate } from '@/lib/geo/mapRegion';
-import { getMercatorY } from '@/lib/geo/mercator';
-import { EARTH_RADIUS_KM } from '@/lib/geo/sphere';
 
 import type { FakeOptions } from './fakeOptions';
 

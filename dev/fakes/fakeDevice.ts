@@ -1,8 +1,7 @@
-import { subMinutes } from 'date-fns/subMinutes';
-
 import type { WatchAttitude } from '@/lib/attitude/types';
 import type { LocationAccess, Permissions, WatchPosition } from '@/lib/dependencies';
 import { showToast } from '@/lib/stores/toastStore';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { FakeOptions } from './fakeOptions';
 import { getPoseQuaternion } from './pose';

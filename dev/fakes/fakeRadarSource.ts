@@ -1,9 +1,8 @@
+import type { RadarSource } from '@/lib/source/radarSource';
+import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
 import { toByteArray } from 'base64-js';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { subMinutes } from 'date-fns/subMinutes';
-
-import type { RadarSource } from '@/lib/radar/radarSource';
-import { sampleRadarSource } from '@/lib/radar/sampleRadarSource';
 
 import type { FakeOptions } from './fakeOptions';
 

@@ -1,6 +1,5 @@
-import { fromByteArray } from 'base64-js';
-
 import type { FileStore } from '@/lib/dependencies';
+import { fromByteArray } from 'base64-js';
 
 function toDataUri(pngBytes: Uint8Array): string {
   return `data:image/png;base64,${fromByteArray(pngBytes)}`;

@@ -1,5 +1,5 @@
-import { getRotationErrorDeg } from '@/tests/support/attitude';
 import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 import { getPoseQuaternion } from './pose';
 

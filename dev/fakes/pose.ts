@@ -1,8 +1,7 @@
-import { quat } from 'gl-matrix';
-
 import { createQuaternion } from '@/lib/attitude/quaternion';
 import type { Quaternion } from '@/lib/attitude/types';
 import { toRadians } from '@/lib/geo/angles';
+import { quat } from 'gl-matrix';
 
 export interface Pose {
   /** Camera azimuth, clockwise from north. */

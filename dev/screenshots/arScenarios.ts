@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
-
 import { GRID_SIZE } from '@/lib/rain/rainGrid';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
+import { fromByteArray } from 'base64-js';
 
 import { ALL_DEVICES, PHONES, type Scenario } from './scenario';
 

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import type { FakeOptionsInput } from '../fakes/fakeOptions';
 import { ALL_DEVICES, PHONE_AND_TABLET, type Scenario } from './scenario';
+import type { FakeOptionsInput } from '../fakes/fakeOptions';
 
 const QUEENSLAND_RADAR_IDS = [
   'IDR08',

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseFrameFileName } from '@/lib/radar/frameFileName';
+import { parseFrameFileName } from '@/lib/source/frameFileName';
 
 import { createFullMapScenarios } from './mapScenarios';
 import type { Scenario } from './scenario';

@@ -1,6 +1,5 @@
-import type { Page } from 'playwright-core';
-
 import type { Settings } from '@/lib/stores/storedSchemas';
+import type { Page } from 'playwright-core';
 
 import type { FakeOptionsInput } from '../fakes/fakeOptions';
 

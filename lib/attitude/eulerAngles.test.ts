@@ -2,9 +2,9 @@ import { vec3 } from 'gl-matrix';
 
 import { toRadians } from '@/lib/geo/angles';
 import { conventions, realIosSample, vectors } from '@/tests/data/attitude-vectors.json';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 import { convertEulerAngles, isReliableRotation } from './eulerAngles';
-import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 describe.each(['ios', 'android'] as const)('%s', (platform) => {
   test.each(vectors)('convertEulerAngles matches vector $name', (vector) => {

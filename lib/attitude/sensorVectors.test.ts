@@ -2,10 +2,10 @@ import { quat } from 'gl-matrix';
 
 import { getAngleDifferenceDeg, toDegrees } from '@/lib/geo/angles';
 import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 import { addHeadingOffset, getCameraAttitude } from './cameraAttitude';
 import { getCompassQuaternion, getTiltQuaternion } from './sensorVectors';
-import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 const toVector = ({ x, y, z }) => [x, y, z];
 

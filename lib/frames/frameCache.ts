@@ -1,9 +1,9 @@
 import type { AppDependencies, FileStore } from '@/lib/dependencies';
+import { isExpired } from '@/lib/feed/frameAge';
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
-import { isExpired } from '@/lib/radar/frameAge';
-import { getFrameFileName, parseFrameFileName } from '@/lib/radar/frameFileName';
-import type { RadarFrame } from '@/lib/radar/radarSource';
 import type { RainGrid } from '@/lib/rain/rainGrid';
+import { getFrameFileName, parseFrameFileName } from '@/lib/source/frameFileName';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { tryDeleteFile } from './tryDeleteFile';
 

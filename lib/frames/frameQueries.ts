@@ -1,11 +1,11 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
-import type { DecodedFrame } from '@/lib/radar/radarFeed';
-import type { RadarFrame } from '@/lib/radar/radarSource';
-import { sampleRadarSource } from '@/lib/radar/sampleRadarSource';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
+import type { RadarFrame } from '@/lib/source/radarSource';
+import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
 
 import { type FrameDependencies, loadRainGrid, pruneFrameCache } from './frameCache';
 import { QUERY_NAMES } from './queryClient';

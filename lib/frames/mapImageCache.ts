@@ -2,10 +2,10 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 
 import type { FileStore } from '@/lib/dependencies';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { type RainAppearance, renderMapImage } from '@/lib/graphics/mapImage';
-import { getFrameFileName } from '@/lib/radar/frameFileName';
-import type { DecodedFrame } from '@/lib/radar/radarFeed';
-import type { RadarFrame } from '@/lib/radar/radarSource';
+import { getFrameFileName } from '@/lib/source/frameFileName';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { QUERY_NAMES } from './queryClient';
 import { tryDeleteFile } from './tryDeleteFile';

@@ -1,8 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { validateFramePng } from '@/lib/radar/validateFramePng';
 import { classifyPixels } from '@/lib/rain/classifyPixels';
 import type { RainGrid } from '@/lib/rain/rainGrid';
+import { validateFramePng } from '@/lib/source/validateFramePng';
 
 import { readRgbaBytes } from './rgbaPixels';
 

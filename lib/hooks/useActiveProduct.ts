@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { getRadar } from '@/lib/radar/catalogue';
-import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/radar/sampleRadarSource';
 import { type RadarProduct, selectProduct } from '@/lib/radar/selectRadar';
+import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
 import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 

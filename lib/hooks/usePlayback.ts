@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { DecodedFrame } from '@/lib/radar/radarFeed';
-import type { RadarFrame } from '@/lib/radar/radarSource';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 const FRAME_DURATION_MS = 500;
 

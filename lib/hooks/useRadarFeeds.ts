@@ -1,20 +1,18 @@
-import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDependencies } from '@/lib/dependencies';
-import { getCachedFramesQuery, getFrameListQuery, getRainGridQuery } from '@/lib/frames/frameQueries';
-import { refreshFrames } from '@/lib/frames/queryClient';
 import {
   buildRadarFeed,
   type FrameState,
   type ListingState,
   type RadarFeed,
   selectFramesToLoad,
-} from '@/lib/radar/radarFeed';
-import type { RadarFrame } from '@/lib/radar/radarSource';
+} from '@/lib/feed/radarFeed';
+import { getCachedFramesQuery, getFrameListQuery, getRainGridQuery } from '@/lib/frames/frameQueries';
+import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
+import type { RadarFrame } from '@/lib/source/radarSource';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
-
-import { useMinuteClock } from './useMinuteClock';
 
 interface FeedOptions {
   frameCount: number;
@@ -111,9 +109,4 @@ export function useRadarFeeds(products: RadarProduct[], { frameCount, isEnabled 
       nowMs,
     }),
   );
-}
-
-export function useRefreshFeeds(): () => void {
-  const queryClient = useQueryClient();
-  return () => refreshFrames(queryClient);
 }

@@ -5,7 +5,7 @@ import MapView, { Circle, Marker, Overlay } from 'react-native-maps';
 
 import { APP_VERSION } from '@/constants/app';
 import type { AppDependencies } from '@/lib/dependencies';
-import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/radar/bomRadarSource';
+import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/source/bomRadarSource';
 
 import { watchAttitude } from './attitude/watchAttitude';
 import { createFileStore } from './createFileStore';

@@ -1,6 +1,6 @@
 import { getTown } from '@/tests/support/geography';
 
-import { findCoverageRemedy, isOutsideRadarNetwork } from './coverage';
+import { findCoverageSuggestion, isOutsideRadarNetwork } from './coverage';
 
 test.each([
   ['Bendigo', null, 128, 'Use 256 km'],
@@ -12,9 +12,9 @@ test.each([
   ['Birdsville', null, 128, undefined],
   ['Birdsville', 'IDR70', 256, undefined],
 ])(
-  'the remedy in %s with override %s at %d km is %s',
+  'the suggestion in %s with override %s at %d km is %s',
   (townName, radarOverrideId, rangePreference, expectedLabel) => {
-    expect(findCoverageRemedy(getTown(townName), { radarOverrideId, rangePreference })?.label).toBe(
+    expect(findCoverageSuggestion(getTown(townName), { radarOverrideId, rangePreference })?.label).toBe(
       expectedLabel,
     );
   },

@@ -12,19 +12,22 @@ import {
 } from './selectRadar';
 
 /** A change of preferences that brings a point into coverage. */
-export interface CoverageRemedy {
+export interface CoverageSuggestion {
   label: string;
   changes: Partial<RadarPreferences>;
 }
 
 const WIDEST_COVERAGE: RadarPreferences = { radarOverrideId: null, rangePreference: LARGE_RANGE_KM };
 
-const USE_NEAREST_RADAR: CoverageRemedy = { label: 'Use nearest radar', changes: { radarOverrideId: null } };
-const USE_LARGE_RANGE: CoverageRemedy = {
+const USE_NEAREST_RADAR: CoverageSuggestion = {
+  label: 'Use nearest radar',
+  changes: { radarOverrideId: null },
+};
+const USE_LARGE_RANGE: CoverageSuggestion = {
   label: `Use ${LARGE_RANGE_KM} km`,
   changes: { rangePreference: LARGE_RANGE_KM },
 };
-const USE_WIDEST_COVERAGE: CoverageRemedy = {
+const USE_WIDEST_COVERAGE: CoverageSuggestion = {
   label: `Use nearest radar at ${LARGE_RANGE_KM} km`,
   changes: WIDEST_COVERAGE,
 };
@@ -39,17 +42,22 @@ function isCoveredWith(point: LatLon, preferences: RadarPreferences): boolean {
 }
 
 /** Returns the smallest change to `preferences` that covers `point`, or null if no change does. */
-export function findCoverageRemedy(point: LatLon, preferences: RadarPreferences): CoverageRemedy | null {
+export function findCoverageSuggestion(
+  point: LatLon,
+  preferences: RadarPreferences,
+): CoverageSuggestion | null {
   const hasOverride = preferences.radarOverrideId !== null;
   const isStandardRange = preferences.rangePreference !== LARGE_RANGE_KM;
   // In order of preference: a nearer radar gives a finer image than a larger range does.
-  const remedies = [
+  const suggestions = [
     hasOverride ? USE_NEAREST_RADAR : null,
     isStandardRange ? USE_LARGE_RANGE : null,
     hasOverride && isStandardRange ? USE_WIDEST_COVERAGE : null,
   ];
   return (
-    remedies.find((remedy) => remedy && isCoveredWith(point, { ...preferences, ...remedy.changes })) ?? null
+    suggestions.find(
+      (suggestion) => suggestion && isCoveredWith(point, { ...preferences, ...suggestion.changes }),
+    ) ?? null
   );
 }
 

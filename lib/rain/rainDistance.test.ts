@@ -1,7 +1,7 @@
 import { getDestination, MELBOURNE_RADAR } from '@/tests/support/geography';
 import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
 
-import { findCoverageEndKm, findPaintedRain, findRainDistanceKm } from './rainDistance';
+import { findCoverageEndKm, sampleRainAtCrosshair, findRainDistanceKm } from './rainDistance';
 import { NO_DATA } from './rainGrid';
 
 const northernRain = buildSampler(buildGrid(HEAVY_RAIN_NORTH));
@@ -55,9 +55,9 @@ describe('findCoverageEndKm', () => {
   });
 });
 
-describe('findPaintedRain', () => {
+describe('sampleRainAtCrosshair', () => {
   test('returns the level at H / tan E and the distance H / sin E', () => {
-    expect(findPaintedRain(northernRain, { headingDeg: 0, pitchDeg: 30 }, 10_000)).toEqual({
+    expect(sampleRainAtCrosshair(northernRain, { headingDeg: 0, pitchDeg: 30 }, 10_000)).toEqual({
       level: 8,
       groundDistanceKm: expect.closeTo(17.32),
       lineOfSightKm: expect.closeTo(20),
@@ -65,6 +65,6 @@ describe('findPaintedRain', () => {
   });
 
   test('returns null at an elevation of 1°, where nothing is drawn', () => {
-    expect(findPaintedRain(northernRain, { headingDeg: 0, pitchDeg: 1 }, 500)).toBeNull();
+    expect(sampleRainAtCrosshair(northernRain, { headingDeg: 0, pitchDeg: 1 }, 500)).toBeNull();
   });
 });

@@ -9,7 +9,7 @@ export const DISTANCE_STEP_KM = 0.5;
 const COVERAGE_WARNING_DISTANCE_KM = 50;
 
 /** The rain that the overlay paints in one direction. */
-export interface PaintedRain {
+export interface CrosshairRain {
   level: number;
   groundDistanceKm: number;
   lineOfSightKm: number;
@@ -49,11 +49,11 @@ export function findCoverageEndKm(sampler: RainSampler, bearingDeg: number): num
   );
 }
 
-export function findPaintedRain(
+export function sampleRainAtCrosshair(
   sampler: RainSampler,
   { headingDeg, pitchDeg }: { headingDeg: number; pitchDeg: number },
   virtualHeightM: number,
-): PaintedRain | null {
+): CrosshairRain | null {
   if (pitchDeg <= MIN_ELEVATION_DEG) return null;
   const groundDistanceKm = getProjectedDistanceKm(virtualHeightM, pitchDeg);
   const level = readCell(sampler.grid, createGroundRay(sampler, headingDeg)(groundDistanceKm));

@@ -7,8 +7,8 @@ interface DeviceState {
   isCameraGranted: boolean | null;
   /** Null from entering the background until it has been checked again. */
   locationAccess: LocationAccess | null;
-  /** `overdue` after 10 s without a fresh position, or when the watch fails. */
-  fixStatus: 'waiting' | 'overdue' | 'fresh';
+  /** `timedOut` after 10 s without a fresh position, or when the watch fails. */
+  fixStatus: 'waiting' | 'timedOut' | 'fresh';
 }
 
 /** What the device reports now. None of it is persisted. */

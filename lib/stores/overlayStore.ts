@@ -3,7 +3,7 @@ import { addOverlay, removeOverlay, setOverlayVisibility } from '@/lib/radar/ove
 
 import { useActiveRadarStore } from './activeRadarStore';
 import { createPersistedStore } from './createPersistedStore';
-import { chooseRadar, updateSettings } from './settingsStore';
+import { chooseRadar, patchSettings } from './settingsStore';
 import { overlaysSchema } from './storedSchemas';
 import { showToast } from './toastStore';
 
@@ -20,7 +20,7 @@ export function showRadarOverlay(radarId: string): void {
     getActiveRadarId(),
   );
   useOverlayStore.setState({ overlays });
-  updateSettings({ sampleData: false });
+  patchSettings({ sampleData: false });
   if (evictedOverlay) {
     showToast(`Removed ${getRadar(evictedOverlay.radarId).name} to make room.`);
   }

@@ -3,7 +3,7 @@ import type { DeviceLocationSource } from '@/lib/geo/position';
 
 import { useDeviceStore } from './deviceStore';
 import { useOnboardingStore } from './onboardingStore';
-import { updateSettings, useSettingsStore } from './settingsStore';
+import { patchSettings, useSettingsStore } from './settingsStore';
 import { showToast } from './toastStore';
 import { switchToDeviceSource, useVantageStore } from './vantageStore';
 
@@ -68,6 +68,6 @@ export async function chooseDeviceSource(
   useDeviceStore.setState({ locationAccess });
   switchToDeviceSource(source, { isAvailable: locationAccess.isGranted });
 
-  if (locationAccess.isGranted) updateSettings({ sampleData: false });
+  if (locationAccess.isGranted) patchSettings({ sampleData: false });
   else if (!previousAccess.canAskAgain && !locationAccess.canAskAgain) await permissions.openAppSettings();
 }

@@ -3,11 +3,11 @@ import { type Settings, settingsSchema } from './storedSchemas';
 
 export const useSettingsStore = createPersistedStore('rainward.settings', settingsSchema);
 
-export function updateSettings(changes: Partial<Settings>): void {
+export function patchSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
 
 /** Sets the override, or with null the automatic choice. Choosing a radar ends sample mode. */
 export function chooseRadar(radarOverrideId: string | null): void {
-  updateSettings({ radarOverrideId, sampleData: false });
+  patchSettings({ radarOverrideId, sampleData: false });
 }

@@ -2,7 +2,7 @@ import type { DeviceLocationSource, LocationSource, Position } from '@/lib/geo/p
 import type { LatLon } from '@/lib/geo/sphere';
 
 import { createPersistedStore } from './createPersistedStore';
-import { updateSettings, useSettingsStore } from './settingsStore';
+import { patchSettings, useSettingsStore } from './settingsStore';
 import { vantageSchema, type VantageState } from './storedSchemas';
 
 export const useVantageStore = createPersistedStore('rainward.vantage', vantageSchema);
@@ -25,7 +25,7 @@ function saveManualPosition({ lat, lon }: LatLon): void {
 /** Choosing a position ends sample mode. */
 export function setManualVantage(point: LatLon): void {
   saveManualPosition(point);
-  updateSettings({ locationSource: 'manual', sampleData: false });
+  patchSettings({ locationSource: 'manual', sampleData: false });
 }
 
 /** Keeps the current vantage point. */
@@ -33,7 +33,7 @@ export function switchToManual({ isAwaitingPermission }: { isAwaitingPermission:
   const vantage = getSavedVantage();
   if (vantage) saveManualPosition(vantage);
   useVantageStore.setState({ isAwaitingPermission });
-  updateSettings({ locationSource: 'manual' });
+  patchSettings({ locationSource: 'manual' });
 }
 
 /** Unless `isAvailable`, the mode is Manual until `source` can be used. */
@@ -42,7 +42,7 @@ export function switchToDeviceSource(
   { isAvailable }: { isAvailable: boolean },
 ): void {
   useVantageStore.setState({ lastDeviceLocationSource: source, isAwaitingPermission: false });
-  if (isAvailable) updateSettings({ locationSource: source });
+  if (isAvailable) patchSettings({ locationSource: source });
   else switchToManual({ isAwaitingPermission: true });
 }
 

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import type { RadarFrame } from '@/lib/radar/radarSource';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 const integerFormat = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
 

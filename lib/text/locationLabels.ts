@@ -1,7 +1,7 @@
 import type { LocationSource } from '@/lib/geo/position';
+import type { LocationConditions } from '@/lib/location/locationConditions';
 
 import { formatAccuracy, formatAge, joinDetails } from './format';
-import type { LocationConditions } from './notices';
 
 export const LOCATION_SOURCE_LABELS: Record<LocationSource, string> = {
   gps: 'GPS',

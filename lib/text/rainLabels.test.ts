@@ -1,3 +1,4 @@
+import { getCentreReading } from '@/lib/rain/centreReading';
 import { getDestination, MELBOURNE_RADAR } from '@/tests/support/geography';
 import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
 
@@ -7,7 +8,9 @@ const FAR_SOUTH = getDestination(MELBOURNE_RADAR, 180, 120.2);
 
 function describeView({ vantage, headingDeg = 0, pitchDeg = 0, isCovered = true }) {
   const sampler = buildSampler(buildGrid(HEAVY_RAIN_NORTH), { vantage });
-  return describeCentre({ sampler, isCovered, direction: { headingDeg, pitchDeg }, virtualHeightM: 3000 });
+  return describeCentre(
+    getCentreReading({ sampler, isCovered, direction: { headingDeg, pitchDeg }, virtualHeightM: 3000 }),
+  );
 }
 
 test('the label gives the ground distance, whatever the pitch', () => {

@@ -1,56 +1,33 @@
 import { getCompassPoint } from '@/lib/geo/angles';
-import { getIntensityName } from '@/lib/rain/palette';
-import { findCoverageEndKm, findPaintedRain, findRainDistanceKm } from '@/lib/rain/rainDistance';
-import type { RainSampler } from '@/lib/rain/rainSampler';
+import type { CentreReading, DryReading } from '@/lib/rain/centreReading';
 import type { NearestRain } from '@/lib/rain/nearestRain';
+import { getIntensityName } from '@/lib/rain/palette';
 
 import { formatDecimalKm, formatWholeKm } from './format';
-
-/** From inside the coverage circle, no part of the grid is further than this many ranges away. */
-const MAX_GRID_DISTANCE_IN_RANGES = 1 + Math.SQRT2;
 
 export interface CentreText {
   label: string;
   detail: string | null;
 }
 
-export interface CentreTextInput {
-  sampler: RainSampler;
-  isCovered: boolean;
-  direction: { headingDeg: number; pitchDeg: number };
-  virtualHeightM: number;
-}
-
 /** Says what qualifies "No rain in view": the end of coverage, or rain past the distance searched. */
-function describeDryHeading(sampler: RainSampler, headingDeg: number): string | null {
-  const coverageEndKm = findCoverageEndKm(sampler, headingDeg);
+function describeDryHeading({ coverageEndKm, distantRainKm }: DryReading): string | null {
   if (coverageEndKm !== null) {
     return `Radar coverage ends ${coverageEndKm < 1 ? 'here' : `${formatWholeKm(Math.floor(coverageEndKm))} this way`}`;
   }
-  const distantRainKm = findRainDistanceKm(
-    sampler,
-    headingDeg,
-    sampler.rangeKm * MAX_GRID_DISTANCE_IN_RANGES,
-  );
   return distantRainKm === null ? null : `Distant rain ${formatWholeKm(distantRainKm)} this way`;
 }
 
-export function describeCentre({
-  sampler,
-  isCovered,
-  direction,
-  virtualHeightM,
-}: CentreTextInput): CentreText {
-  const paintedRain = findPaintedRain(sampler, direction, virtualHeightM);
-  const detail =
-    paintedRain &&
-    `${getIntensityName(paintedRain.level)} rain · ${formatDecimalKm(paintedRain.lineOfSightKm)} line of sight`;
-  if (!isCovered) return { label: 'Out of radar range', detail };
+export function describeCentre(reading: CentreReading): CentreText {
+  if (reading.kind === 'dry') return { label: 'No rain in view', detail: describeDryHeading(reading) };
 
-  // The crosshair can be on rain that lies between two steps of the search, or past its end.
-  const distanceKm = findRainDistanceKm(sampler, direction.headingDeg) ?? paintedRain?.groundDistanceKm;
-  if (distanceKm !== undefined) return { label: `Rain ${formatDecimalKm(distanceKm)}`, detail };
-  return { label: 'No rain in view', detail: describeDryHeading(sampler, direction.headingDeg) };
+  const { crosshairRain } = reading;
+  return {
+    label: reading.kind === 'rain' ? `Rain ${formatDecimalKm(reading.distanceKm)}` : 'Out of radar range',
+    detail:
+      crosshairRain &&
+      `${getIntensityName(crosshairRain.level)} rain · ${formatDecimalKm(crosshairRain.lineOfSightKm)} line of sight`,
+  };
 }
 
 export function describeNearestRain({ distanceKm, bearingDeg }: NearestRain, isCovered: boolean): string {

@@ -12,7 +12,7 @@ import { MAX_LEVEL } from '@/lib/rain/palette';
 import { GRID_SIZE, type RainGrid } from '@/lib/rain/rainGrid';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
-const OUTPUT_PATH = path.join(__dirname, '../../lib/radar/sampleFrames.json');
+const OUTPUT_PATH = path.join(__dirname, '../../lib/source/sampleFrames.json');
 
 /** Not every seed puts rain on every bearing: run sampleRadarSource.test.ts after a change. */
 const SEED = 6;

@@ -1,5 +1,5 @@
-import { getFrameFileName } from '@/lib/radar/frameFileName';
-import type { RadarFrame } from '@/lib/radar/radarSource';
+import { getFrameFileName } from '@/lib/source/frameFileName';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 /** Returns a loop page that lists `frames` in the given order. An empty list gives an outage page. */
 export function buildListingPage(frames: RadarFrame[]): string {

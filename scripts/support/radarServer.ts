@@ -3,8 +3,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { getFrameFileName } from '@/lib/radar/frameFileName';
-import type { RadarFrame } from '@/lib/radar/radarSource';
+import { getFrameFileName } from '@/lib/source/frameFileName';
+import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { buildListingPage } from './listingPage';
 

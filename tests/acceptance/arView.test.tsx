@@ -3,8 +3,8 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
 
-import { bureau } from '../mocks/bureau';
 import { location } from '../mocks/location';
+import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, getSlider, launchApp, MINUTE_MS, pointCamera, restartApp } from '../support/app';
 import { getRadarSummary, readOverlayPixel } from '../support/arView';
 import { getTown } from '../support/geography';
@@ -91,7 +91,7 @@ describe('acceptance check 3: playing six frames', () => {
 describe('acceptance check 10: airplane mode with cached frames', () => {
   beforeEach(async () => {
     await launchApp();
-    bureau.disconnect();
+    radarServerMock.disconnect();
     await restartApp(10 * MINUTE_MS);
   });
 

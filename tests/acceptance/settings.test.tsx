@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import { launchApp, navigateTo, pointCamera } from '../support/app';
-import { findPaintedRows, readOverlayPixel } from '../support/arView';
+import { findRainRows, readOverlayPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 import { moveSlider, toggleSwitch } from '../support/settings';
 
@@ -16,12 +16,12 @@ describe('acceptance check 8: lowering the virtual height from 3,000 m to 1,000 
 
   test('moves the rain towards the horizon', async () => {
     // The rain spans 13.75 to 29.75 km, the focal length is 633, and the horizon is at y = 422.
-    const getPaintedSpan = () => [findPaintedRows().at(0), findPaintedRows().at(-1)];
-    expect(getPaintedSpan()).toEqual([expect.closeTo(284, -1), expect.closeTo(358, -1)]);
+    const getRainRowSpan = () => [findRainRows().at(0), findRainRows().at(-1)];
+    expect(getRainRowSpan()).toEqual([expect.closeTo(284, -1), expect.closeTo(358, -1)]);
 
     await lowerVirtualHeight();
 
-    expect(getPaintedSpan()).toEqual([expect.closeTo(376, -1), expect.closeTo(401, -1)]);
+    expect(getRainRowSpan()).toEqual([expect.closeTo(376, -1), expect.closeTo(401, -1)]);
   });
 
   test('changes the line-of-sight distance to the cell 15 km away', async () => {
@@ -50,7 +50,7 @@ describe('acceptance check 9: turning normalise on over light rain', () => {
 
 describe('acceptance check 12: turning sample data on when there is no rain', () => {
   beforeEach(async () => {
-    bureau.setGrid(buildGrid());
+    radarServerMock.setGrid(buildGrid());
     await launchApp();
     await toggleSwitch('Sample data');
     await navigateTo('/');
@@ -61,7 +61,7 @@ describe('acceptance check 12: turning sample data on when there is no rain', ()
   });
 
   test('draws rain', () => {
-    expect(findPaintedRows()).not.toEqual([]);
+    expect(findRainRows()).not.toEqual([]);
   });
 
   test('shows a distance', () => {

@@ -1,9 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { bureau } from '../mocks/bureau';
+import { recordCommits } from './commits';
+import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, launchApp, MINUTE_MS, pointCamera, pressControl, restartApp } from '../support/app';
 import { getRadarSummary, readOverlayPixel } from '../support/arView';
-import { recordCommits } from './commits';
 
 const LOOP_DURATION_MS = 3000;
 
@@ -12,7 +12,7 @@ const decodeSpy = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
 beforeEach(() => launchApp());
 
 test('a warm start draws before any response', async () => {
-  bureau.handleListing = bureau.handleFrame = () => new Promise(() => undefined);
+  radarServerMock.handleListing = radarServerMock.handleFrame = () => new Promise(() => undefined);
 
   await restartApp(5 * MINUTE_MS);
   await pointCamera({ headingDeg: 0, pitchDeg: 8 });
@@ -24,11 +24,11 @@ test.each([
   ['a refresh', () => advanceTime(6 * MINUTE_MS, MINUTE_MS)],
   ['a warm start', () => restartApp(6 * MINUTE_MS)],
 ])('%s with one new frame makes two requests', async (_trigger, performTrigger) => {
-  bureau.requests = [];
+  radarServerMock.requests = [];
 
   await performTrigger();
 
-  expect(bureau.requests).toEqual(['IDR023', 'IDR023.T.202701150305.png']);
+  expect(radarServerMock.requests).toEqual(['IDR023', 'IDR023.T.202701150305.png']);
 });
 
 test('two playback loops decode each of the six frames once', async () => {

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 
+import { recordRenders } from './commits';
 import { sensors } from '../mocks/sensors';
 import { launchApp, navigateTo, simulatedDevice, pointCamera } from '../support/app';
 import { DEFAULT_POSITION, getDestination, getTown } from '../support/geography';
 import { dragVantageMarker, pressRadarAction } from '../support/map';
-import { recordRenders } from './commits';
 
 const SAMPLE_RATE_HZ = 50;
 const LABEL_NAMES = ['CentreLabel', 'HeadingPointer', 'TurnArrow'];

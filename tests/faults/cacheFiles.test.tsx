@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { PNG } from 'pngjs';
 
-import { bureau, DEFAULT_PNG } from '../mocks/bureau';
+import { delayWrites, failMethod, fillDisk, waitForDelay } from './diskFaults';
+import { exhaustRetries } from './networkFaults';
+import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
+import { radarServerMock, DEFAULT_PNG } from '../mocks/radarServer';
 import {
   advanceTime,
   enterBackground,
@@ -17,9 +20,6 @@ import {
 import { getDestination, MELBOURNE_RADAR } from '../support/geography';
 import { getOverlays } from '../support/map';
 import { readMapPixel } from '../support/mapPixels';
-import { delayWrites, failMethod, fillDisk, waitForDelay } from './diskFaults';
-import { exhaustRetries } from './networkFaults';
-import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
 
 const NEWEST_FILE_NAME = 'IDR023.T.202701150300.png';
 const DELAY_MS = 5000;
@@ -79,7 +79,7 @@ describe('a cached frame', () => {
   describe('that is corrupted while offline', () => {
     beforeEach(async () => {
       await truncateFile(getNewestFile());
-      bureau.disconnect();
+      radarServerMock.disconnect();
     });
 
     test('gives way to the previous frame', async () => {
@@ -146,7 +146,7 @@ describe('a failed cleanup', () => {
 
   test('of the expired frames does not hide the unexpired one', async () => {
     await launchApp();
-    bureau.disconnect();
+    radarServerMock.disconnect();
     failMethod(File.prototype, 'delete');
 
     await restartApp(175 * MINUTE_MS);
@@ -174,7 +174,7 @@ test('the map does not mark a radar as current before its image is written', asy
 });
 
 function delayDownloads(delayMs) {
-  bureau.handleFrame = () => waitForDelay(delayMs).then(() => new Response(DEFAULT_PNG));
+  radarServerMock.handleFrame = () => waitForDelay(delayMs).then(() => new Response(DEFAULT_PNG));
 }
 
 test.each([

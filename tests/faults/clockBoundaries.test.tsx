@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
+import { expectCurrentRain } from './screenState';
+import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, getSlider, launchApp, MINUTE_MS, restartApp } from '../support/app';
 import { getRadarSummary } from '../support/arView';
-import { expectCurrentRain } from './screenState';
 
 /** Returns the time and age of the newest two frames of the loop, oldest first. */
 async function readNewestFrameTimes() {
@@ -35,7 +35,7 @@ describe.each([
   });
 
   test('a cached frame keeps its true age', async () => {
-    bureau.disconnect();
+    radarServerMock.disconnect();
 
     await restartApp(10 * MINUTE_MS);
 

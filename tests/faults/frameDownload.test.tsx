@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { bureau, getNewestFileName } from '../mocks/bureau';
+import { exhaustRetries, IMAGE_FAULTS, createErrorResponse, REQUEST_FAULTS } from './networkFaults';
+import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
+import { radarServerMock, getNewestFileName } from '../mocks/radarServer';
 import {
   advanceTime,
   launchApp,
@@ -12,22 +14,20 @@ import {
 } from '../support/app';
 import { buildGrid } from '../support/grids';
 import { getOverlays } from '../support/map';
-import { exhaustRetries, IMAGE_FAULTS, refuseRequest, REQUEST_FAULTS } from './networkFaults';
-import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
 
 function refuseNewestFrame(productId) {
-  const { handleFrame } = bureau;
+  const { handleFrame } = radarServerMock;
   const newestFileName = getNewestFileName(productId);
-  bureau.handleFrame = (fileName) =>
-    fileName === newestFileName ? refuseRequest(404) : handleFrame(fileName);
+  radarServerMock.handleFrame = (fileName) =>
+    fileName === newestFileName ? createErrorResponse(404) : handleFrame(fileName);
 }
 
 describe('when every frame fails over an empty cache', () => {
   test.each([...REQUEST_FAULTS, ...IMAGE_FAULTS])(
     '%s shows and caches nothing until Retry succeeds',
     async (_fault, handleRequest) => {
-      bureau.setListing({ frameCount: 2 });
-      bureau.handleFrame = handleRequest;
+      radarServerMock.setListing({ frameCount: 2 });
+      radarServerMock.handleFrame = handleRequest;
       await launchApp();
       expect(listCacheFiles('frames')).toEqual([]);
       // The older frame starts after the first timeout of the newest.
@@ -35,7 +35,7 @@ describe('when every frame fails over an empty cache', () => {
       await exhaustRetries();
       expectNoDataState();
 
-      bureau.restoreService();
+      radarServerMock.restoreService();
       await pressControl('Retry');
 
       expectCurrentRain();
@@ -50,14 +50,14 @@ describe('when only the newest frame fails', () => {
     await exhaustRetries();
     expect(screen.getByText('as of 13:55')).toBeOnTheScreen();
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await pressControl('Refresh');
 
     expectCurrentRain();
   });
 
   test('a dry previous frame is not reported as dry now', async () => {
-    bureau.setGrid(buildGrid());
+    radarServerMock.setGrid(buildGrid());
     refuseNewestFrame('IDR023');
 
     await launchApp();
@@ -74,7 +74,7 @@ describe('when only the newest frame fails', () => {
     await exhaustRetries();
     expect(getOverlays().at(-1).uri).toMatch('IDR493.T.202701150255');
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await pressControl('Refresh');
 
     expect(getOverlays().at(-1).uri).toMatch('IDR493.T.202701150300');
@@ -84,7 +84,7 @@ describe('when only the newest frame fails', () => {
 describe('when every listed frame fails over an older cache', () => {
   beforeEach(async () => {
     await launchApp();
-    bureau.handleFrame = () => refuseRequest(403);
+    radarServerMock.handleFrame = () => createErrorResponse(403);
     await restartApp(90 * MINUTE_MS);
   });
 
@@ -93,7 +93,7 @@ describe('when every listed frame fails over an older cache', () => {
     expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
     expect(screen.getByRole('summary')).toHaveTextContent(/Rain 14.0 km.*as of 14:00/);
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await pressControl('Refresh');
 
     expectCurrentRain();

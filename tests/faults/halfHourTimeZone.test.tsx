@@ -1,7 +1,7 @@
 /** @jest-environment ./tests/faults/AdelaideEnvironment.js */
 import { screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import { launchApp, MINUTE_MS, restartApp } from '../support/app';
 
 beforeEach(() => launchApp());
@@ -11,7 +11,7 @@ test('at UTC+10:30 the 03:00 UTC frame shows as 13:30, with its true age', () =>
 });
 
 test('at UTC+10:30 a cached frame keeps its time and age', async () => {
-  bureau.disconnect();
+  radarServerMock.disconnect();
 
   await restartApp(10 * MINUTE_MS);
 

@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
-import { advanceTime, launchApp, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
-import { exhaustRetries, refuseRequest, REQUEST_FAULTS, stallRequest } from './networkFaults';
+import { exhaustRetries, createErrorResponse, REQUEST_FAULTS, stallRequest } from './networkFaults';
 import { expectCurrentRain, expectNoDataState, readMapState } from './screenState';
+import { radarServerMock } from '../mocks/radarServer';
+import { advanceTime, launchApp, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
 
 describe('with an empty cache', () => {
   test.each(REQUEST_FAULTS)(
     '%s shows a connection failure until Retry succeeds',
     async (_fault, handleRequest) => {
-      bureau.handleListing = handleRequest;
+      radarServerMock.handleListing = handleRequest;
       await launchApp();
       await exhaustRetries();
       expectNoDataState();
       expect(screen.getByText('Check your connection and try again.')).toBeOnTheScreen();
 
-      bureau.restoreService();
+      radarServerMock.restoreService();
       await pressControl('Retry');
 
       expectCurrentRain();
@@ -23,26 +23,26 @@ describe('with an empty cache', () => {
   );
 
   test('an empty listing shows an outage until the radar reports again', async () => {
-    bureau.setListing({ frameCount: 0 });
+    radarServerMock.setListing({ frameCount: 0 });
     await launchApp();
     expectNoDataState();
     expect(screen.getByText(/radar is not reporting/)).toBeOnTheScreen();
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await advanceTime(6 * MINUTE_MS, MINUTE_MS);
 
     expectCurrentRain();
   });
 
   test('the map shows a failure until the next refresh succeeds', async () => {
-    bureau.handleListing = () => refuseRequest(500);
+    radarServerMock.handleListing = () => createErrorResponse(500);
     await launchApp();
     await navigateTo('/map');
     await exhaustRetries();
     expect(screen.getByText(/has no current image/)).toBeOnTheScreen();
     expect(readMapState()).toEqual({ imageTime: null, isMarkedCurrent: false });
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await advanceTime(6 * MINUTE_MS, MINUTE_MS);
 
     expect(readMapState()).toEqual({ imageTime: '0305', isMarkedCurrent: true });
@@ -53,7 +53,7 @@ describe('with cached frames', () => {
   beforeEach(() => launchApp());
 
   test('a stall shows the offline notice after 15 s', async () => {
-    bureau.handleListing = stallRequest;
+    radarServerMock.handleListing = stallRequest;
     await restartApp();
     await advanceTime(14_000);
     expect(screen.queryByText(/Offline/)).toBeNull();
@@ -64,29 +64,29 @@ describe('with cached frames', () => {
   });
 
   test('the offline notice stays while a later refresh is in flight', async () => {
-    bureau.disconnect();
+    radarServerMock.disconnect();
     await pressControl('Refresh');
     await exhaustRetries();
 
-    bureau.handleListing = stallRequest;
+    radarServerMock.handleListing = stallRequest;
     await pressControl('Refresh');
 
     expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
   });
 
   test('a successful retry removes the offline notice', async () => {
-    bureau.disconnect();
+    radarServerMock.disconnect();
     await pressControl('Refresh');
     expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
 
-    bureau.restoreService();
+    radarServerMock.restoreService();
     await advanceTime(2000);
 
     expectCurrentRain();
   });
 
   test('an empty listing keeps the old rain, with its time and the outage notice', async () => {
-    bureau.setListing({ frameCount: 0 });
+    radarServerMock.setListing({ frameCount: 0 });
 
     await restartApp(30 * MINUTE_MS);
 

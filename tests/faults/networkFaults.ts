@@ -33,9 +33,9 @@ function encodeTallPng() {
 }
 
 export const stallRequest = () => new Promise(() => undefined);
-export const refuseRequest = (status) => new Response('Refused', { status });
+export const createErrorResponse = (status) => new Response('Refused', { status });
 
-/** Each entry is a name and a request handler for `bureau`. These apply to a listing and to a frame. */
+/** Each entry is a name and a request handler for `radarServerMock`. These apply to a listing and to a frame. */
 export const REQUEST_FAULTS = [
   ['a stall before the headers', stallRequest],
   ['a stall in the body', () => createPartialResponse(() => undefined)],
@@ -44,7 +44,7 @@ export const REQUEST_FAULTS = [
     'a reset in the body',
     () => createPartialResponse((controller) => controller.error(new TypeError('Connection reset'))),
   ],
-  ...[403, 404, 429, 500].map((status) => [`HTTP ${status}`, () => refuseRequest(status)]),
+  ...[403, 404, 429, 500].map((status) => [`HTTP ${status}`, () => createErrorResponse(status)]),
   ['a Wi-Fi login page', () => new Response(LOGIN_PAGE)],
 ];
 

@@ -1,5 +1,8 @@
+import { waitForDelay } from './diskFaults';
+import { exhaustRetries } from './networkFaults';
+import { expectCurrentRain, expectNoDataState, findTexts, readMapState } from './screenState';
 import { recordCommits } from '../counts/commits';
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import {
   advanceTime,
   enterBackground,
@@ -10,12 +13,9 @@ import {
   navigateTo,
   pressControl,
 } from '../support/app';
-import { waitForDelay } from './diskFaults';
-import { exhaustRetries } from './networkFaults';
-import { expectCurrentRain, expectNoDataState, findTexts, readMapState } from './screenState';
 
 /** From 14:02 to 08:02 in Sydney. The newest frame changes from 03:00 to 21:00 UTC. */
-const NIGHT_MS = 18 * 60 * MINUTE_MS;
+const SUSPENSION_MS = 18 * 60 * MINUTE_MS;
 
 /** No timer runs in a suspended process, so only the clock moves. */
 async function suspendApp(durationMs) {
@@ -25,10 +25,10 @@ async function suspendApp(durationMs) {
 
 /** Resumes after a night, and returns the result of `readValue` at each commit until the requests end. */
 async function recordResume(readValue) {
-  await suspendApp(NIGHT_MS);
+  await suspendApp(SUSPENSION_MS);
   // The delay lets the native views become ready while the app still has only the old frames.
-  const { handleListing } = bureau;
-  bureau.handleListing = (productId) => waitForDelay(300).then(() => handleListing(productId));
+  const { handleListing } = radarServerMock;
+  radarServerMock.handleListing = (productId) => waitForDelay(300).then(() => handleListing(productId));
   return recordCommits(readValue, () => enterForeground().then(exhaustRetries));
 }
 
@@ -49,7 +49,7 @@ describe('the AR View after a night in the background', () => {
 
   test('offline, goes from loading straight to no data', async () => {
     await launchApp();
-    bureau.disconnect();
+    radarServerMock.disconnect();
 
     expect(await recordResumeTexts(STATE_PATTERN)).toEqual(['Loading radar', 'No radar data']);
     expectNoDataState();
@@ -57,19 +57,19 @@ describe('the AR View after a night in the background', () => {
 
   test('ignores a listing that was in flight last night', async () => {
     await launchApp();
-    const oldListing = bureau.handleListing('IDR023');
-    bureau.handleListing = () => waitForDelay(3000).then(() => oldListing);
+    const oldListing = radarServerMock.handleListing('IDR023');
+    radarServerMock.handleListing = () => waitForDelay(3000).then(() => oldListing);
     await pressControl('Refresh');
-    bureau.restoreService();
+    radarServerMock.restoreService();
 
     expect(await recordResumeTexts(/not reporting/)).toEqual([]);
     expectCurrentRain();
   });
 
   test('does not repeat the outage notice of last night', async () => {
-    bureau.setListing({ frameCount: 0 });
+    radarServerMock.setListing({ frameCount: 0 });
     await launchApp();
-    bureau.restoreService();
+    radarServerMock.restoreService();
 
     expect(await recordResumeTexts(/not reporting/)).toEqual([]);
     expectCurrentRain();
@@ -100,7 +100,7 @@ describe('the map', () => {
   });
 
   describe('offline after a night in the background', () => {
-    beforeEach(() => bureau.disconnect());
+    beforeEach(() => radarServerMock.disconnect());
 
     test('draws no image', async () => {
       expect(new Set(await recordResume(readImageTime))).toEqual(new Set([null]));
@@ -111,7 +111,7 @@ describe('the map', () => {
     });
 
     test('deletes the files of last night', async () => {
-      await suspendApp(NIGHT_MS);
+      await suspendApp(SUSPENSION_MS);
 
       await enterForeground();
       await exhaustRetries();
@@ -131,7 +131,7 @@ describe('the map', () => {
   });
 
   test('offline, removes an image when it becomes 3 hours old', async () => {
-    bureau.disconnect();
+    radarServerMock.disconnect();
     await suspendApp(177 * MINUTE_MS);
     await enterForeground();
     expect(readImageTime()).toBe('0300');

@@ -1,17 +1,17 @@
-import { bureau } from '../mocks/bureau';
+import { exhaustRetries, createErrorResponse, stallRequest } from './networkFaults';
+import { radarServerMock } from '../mocks/radarServer';
 import { launchApp } from '../support/app';
-import { exhaustRetries, refuseRequest, stallRequest } from './networkFaults';
 
 test.each([
-  ['a refused listing', 'handleListing', () => refuseRequest(403), [2000, 5000]],
-  ['a refused frame', 'handleFrame', () => refuseRequest(404), [2000, 5000]],
+  ['a refused listing', 'handleListing', () => createErrorResponse(403), [2000, 5000]],
+  ['a refused frame', 'handleFrame', () => createErrorResponse(404), [2000, 5000]],
   ['a frame that times out at 15 s', 'handleFrame', stallRequest, [17_000, 20_000]],
 ])(
   '%s is retried twice, after 2 s and 5 s',
   async (_fault, handlerName, handleRequest, expectedIntervalsMs) => {
     const requestTimesMs = [];
-    bureau.setListing({ frameCount: 1 });
-    bureau[handlerName] = () => {
+    radarServerMock.setListing({ frameCount: 1 });
+    radarServerMock[handlerName] = () => {
       requestTimesMs.push(Date.now());
       return handleRequest();
     };

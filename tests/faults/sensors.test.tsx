@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
 import { advanceTime, launchApp, performAction, simulatedDevice, pointCamera } from '../support/app';
-import { findPaintedRows, readOverlayPixel } from '../support/arView';
+import { findRainRows, readOverlayPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
 const HEAVY_RAIN_RGB = [255, 255, 0];
@@ -44,7 +44,7 @@ describe('with the crosshair on the rain to the north', () => {
 
       expect(screen.getByText(STALL_MESSAGE)).toBeOnTheScreen();
       expect(screen.queryByRole('summary')).toBeNull();
-      expect(findPaintedRows()).toEqual([]);
+      expect(findRainRows()).toEqual([]);
     },
   );
 
@@ -78,7 +78,7 @@ describe('with the crosshair on the rain to the north', () => {
 
 describe('at the zenith', () => {
   test('rain overhead is painted and measured', async () => {
-    bureau.setGrid(buildGrid({ level: 8, east: [-3, 3], north: [-3, 3] }));
+    radarServerMock.setGrid(buildGrid({ level: 8, east: [-3, 3], north: [-3, 3] }));
     await launchApp();
 
     await pointCamera({ headingDeg: 0, pitchDeg: 90 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { expectCurrentRain } from './screenState';
 import {
   advanceTime,
   launchApp,
@@ -16,7 +17,6 @@ import { getRadarSummary } from '../support/arView';
 import { DEFAULT_POSITION } from '../support/geography';
 import { getOverlayProductIds } from '../support/map';
 import { moveSlider, toggleSwitch } from '../support/settings';
-import { expectCurrentRain } from './screenState';
 
 const SETTINGS_KEY = 'rainward.settings';
 

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { bureau } from '../mocks/bureau';
 import { cameraPermission } from '../mocks/camera';
 import { locationPermission } from '../mocks/location';
+import { radarServerMock } from '../mocks/radarServer';
 import { launchApp, navigateTo, pressControl, renderApp, restartApp } from '../support/app';
 
 const getDialogCounts = () => [cameraPermission.dialogCount, locationPermission.dialogCount];
@@ -13,7 +13,7 @@ test('the gate explains both permissions before it asks for anything', async () 
 
   expect(screen.getByText(/Shows the sky behind the rain/)).toBeOnTheScreen();
   expect(screen.getByText(/Finds your nearest radar/)).toBeOnTheScreen();
-  expect([...getDialogCounts(), bureau.requests.length]).toEqual([0, 0, 0]);
+  expect([...getDialogCounts(), radarServerMock.requests.length]).toEqual([0, 0, 0]);
 });
 
 test.each(['granted', 'denied'])(

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Accuracy } from 'expo-location';
 
-import { bureau } from '../mocks/bureau';
 import { location } from '../mocks/location';
+import { radarServerMock } from '../mocks/radarServer';
 import {
   advanceTime,
   enterBackground,
@@ -135,7 +135,7 @@ describe('before a fresh fix', () => {
     });
 
     test('the offline banner does not hide that the position is old', async () => {
-      bureau.disconnect();
+      radarServerMock.disconnect();
 
       await pressControl('Refresh');
 

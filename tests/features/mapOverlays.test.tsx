@@ -7,7 +7,7 @@ import MapView from 'react-native-maps';
 import { getRadar } from '@/lib/radar/catalogue';
 import { buildListingPage } from '@/scripts/support/listingPage';
 
-import { buildFrames, bureau, getNewestFileName } from '../mocks/bureau';
+import { buildFrames, radarServerMock, getNewestFileName } from '../mocks/radarServer';
 import {
   advanceTime,
   launchApp,
@@ -29,7 +29,7 @@ import { readMapPixel } from '../support/mapPixels';
 import { moveSlider } from '../support/settings';
 
 const surfaceSpy = jest.spyOn(Skia.Surface, 'Make');
-const getFrameRequests = () => bureau.requests.filter((request) => request.endsWith('.png'));
+const getFrameRequests = () => radarServerMock.requests.filter((request) => request.endsWith('.png'));
 const openOverlayList = () => pressControl(/^Overlays/);
 
 async function openMap(overlayRadarIds = ['IDR49']) {
@@ -54,7 +54,7 @@ describe('overlay images', () => {
 
   test('an overlay downloads only its latest frame, and none that the AR View has', async () => {
     await launchApp({ overlayRadarIds: ['IDR49'] });
-    bureau.requests = [];
+    radarServerMock.requests = [];
 
     await navigateTo('/map');
 
@@ -62,7 +62,7 @@ describe('overlay images', () => {
   });
 
   test('the map shares a download that the AR View has in flight', async () => {
-    bureau.handleFrame = () => new Promise(() => undefined);
+    radarServerMock.handleFrame = () => new Promise(() => undefined);
 
     await openMap([]);
 
@@ -102,7 +102,7 @@ describe('overlay images', () => {
 
   test('offline, overlays come from the cache with a notice', async () => {
     await openMap();
-    bureau.disconnect();
+    radarServerMock.disconnect();
 
     await restartApp();
     await navigateTo('/map');
@@ -115,7 +115,7 @@ describe('overlay images', () => {
 describe('with one slow, one stale and one empty radar', () => {
   beforeEach(async () => {
     const listingByProductId = { IDR683: { ageMs: 40 * MINUTE_MS }, IDR953: { frameCount: 0 } };
-    bureau.handleListing = (productId) =>
+    radarServerMock.handleListing = (productId) =>
       productId === 'IDR493'
         ? new Promise(() => undefined)
         : new Response(buildListingPage(buildFrames(productId, listingByProductId[productId])));

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
-import { bureau, DEFAULT_PNG, getNewestFileName } from '../mocks/bureau';
+import { radarServerMock, DEFAULT_PNG, getNewestFileName } from '../mocks/radarServer';
 import { advanceTime, getSlider, launchApp, MINUTE_MS, navigateTo, pressControl } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { buildGrid } from '../support/grids';
@@ -11,7 +11,7 @@ const seekFrame = (frameIndex) => fireEvent(getSlider('Radar image time'), 'valu
 const waitForRefresh = () => advanceTime(6 * MINUTE_MS, MINUTE_MS);
 
 test('one frame disables play', async () => {
-  bureau.setListing({ frameCount: 1 });
+  radarServerMock.setListing({ frameCount: 1 });
 
   await launchApp();
 
@@ -20,7 +20,7 @@ test('one frame disables play', async () => {
 
 test('the distance follows the frame shown', async () => {
   const olderPng = encodeFramePng(buildGrid({ level: 4, east: [-5, 5], north: [20, 30] }));
-  bureau.handleFrame = (fileName) =>
+  radarServerMock.handleFrame = (fileName) =>
     new Response(fileName === getNewestFileName('IDR023') ? DEFAULT_PNG : olderPng);
   await launchApp();
 

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
 
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
 import {
   advanceTime,
@@ -44,7 +44,7 @@ describe('the nearest rain line', () => {
     ['Rain overhead', buildGrid().fill(4)],
     ['No rain on this radar', buildGrid()],
   ])('can say "%s"', async (expectedText, grid) => {
-    bureau.setGrid(grid);
+    radarServerMock.setGrid(grid);
 
     await launchApp();
 
@@ -53,7 +53,7 @@ describe('the nearest rain line', () => {
 });
 
 test('the heading strip marks the sector of a shower in its color', async () => {
-  bureau.setGrid(buildGrid(SMALL_SHOWER_EAST));
+  radarServerMock.setGrid(buildGrid(SMALL_SHOWER_EAST));
 
   await launchApp();
 
@@ -69,7 +69,7 @@ test('the heading strip marks the sector of a shower in its color', async () => 
 });
 
 test('the label and the overlay find a small shower on its true bearing', async () => {
-  bureau.setGrid(buildGrid(SMALL_SHOWER_EAST));
+  radarServerMock.setGrid(buildGrid(SMALL_SHOWER_EAST));
   await launchApp();
 
   await pointCamera({ headingDeg: 88.2, pitchDeg: 4.26 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { bureau, DEFAULT_PNG } from '../mocks/bureau';
 import { location } from '../mocks/location';
+import { radarServerMock, DEFAULT_PNG } from '../mocks/radarServer';
 import { launchApp, MINUTE_MS, navigateTo, performAction, pressControl } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { getDestination, getTown, MELBOURNE_RADAR } from '../support/geography';
@@ -43,16 +43,17 @@ describe('choosing Large', () => {
   test('then Standard downloads no frame again', async () => {
     await launchApp();
     await showRange('Large');
-    bureau.requests = [];
+    radarServerMock.requests = [];
 
     await showRange('Standard');
 
-    expect(bureau.requests).toEqual(['IDR023']);
+    expect(radarServerMock.requests).toEqual(['IDR023']);
   });
 
   test('never shows a late response for the 128 km product', async () => {
     const resolversByFileName = new Map();
-    bureau.handleFrame = (fileName) => new Promise((resolve) => resolversByFileName.set(fileName, resolve));
+    radarServerMock.handleFrame = (fileName) =>
+      new Promise((resolve) => resolversByFileName.set(fileName, resolve));
     await launchApp();
     await showRange('Large');
 
@@ -104,7 +105,7 @@ describe('outside coverage', () => {
   });
 
   test('no text says that there is no rain', async () => {
-    bureau.setGrid(buildGrid());
+    radarServerMock.setGrid(buildGrid());
 
     await launchInTown('Bendigo');
 
@@ -125,7 +126,7 @@ describe('in an outage', () => {
     ['only old frames', { ageMs: 90 * MINUTE_MS }],
     ['no frames', { frameCount: 0 }],
   ])('a listing with %s is "not reporting", not offline', async (_description, listing) => {
-    bureau.setListing(listing);
+    radarServerMock.setListing(listing);
 
     await launchApp();
 
@@ -133,8 +134,8 @@ describe('in an outage', () => {
   });
 
   test('both no-rain labels carry the time of the old frame', async () => {
-    bureau.setListing({ ageMs: 90 * MINUTE_MS });
-    bureau.setGrid(buildGrid());
+    radarServerMock.setListing({ ageMs: 90 * MINUTE_MS });
+    radarServerMock.setGrid(buildGrid());
 
     await launchApp();
 
@@ -143,7 +144,7 @@ describe('in an outage', () => {
   });
 
   test('the notice opens the map', async () => {
-    bureau.setListing({ frameCount: 0 });
+    radarServerMock.setListing({ frameCount: 0 });
     await launchApp();
 
     await pressControl('Choose another');

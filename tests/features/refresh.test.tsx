@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { colors } from '@/constants/theme';
-import { getFrameFileName } from '@/lib/radar/frameFileName';
+import { getFrameFileName } from '@/lib/source/frameFileName';
 
-import { buildFrames, bureau, DEFAULT_PNG, getNewestFileName } from '../mocks/bureau';
+import { buildFrames, radarServerMock, DEFAULT_PNG, getNewestFileName } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
 import {
   advanceTime,
@@ -17,19 +17,19 @@ import {
   restartApp,
 } from '../support/app';
 
-const countListings = () => bureau.requests.filter((request) => request === 'IDR023').length;
+const countListings = () => radarServerMock.requests.filter((request) => request === 'IDR023').length;
 
 test('a cold start requests the newest six frames, newest first', async () => {
   await launchApp();
 
-  expect(bureau.requests).toEqual([
+  expect(radarServerMock.requests).toEqual([
     'IDR023',
     ...buildFrames('IDR023').slice(-6).reverse().map(getFrameFileName),
   ]);
 });
 
 test('the newest frame is drawn before the others arrive', async () => {
-  bureau.handleFrame = (fileName) =>
+  radarServerMock.handleFrame = (fileName) =>
     fileName === getNewestFileName('IDR023') ? new Response(DEFAULT_PNG) : new Promise(() => undefined);
 
   await launchApp();
@@ -38,15 +38,15 @@ test('the newest frame is drawn before the others arrive', async () => {
 });
 
 test('no older frame is requested while the newest is downloading', async () => {
-  bureau.handleFrame = () => new Promise(() => undefined);
+  radarServerMock.handleFrame = () => new Promise(() => undefined);
 
   await launchApp();
 
-  expect(bureau.requests).toEqual(['IDR023', getNewestFileName('IDR023')]);
+  expect(radarServerMock.requests).toEqual(['IDR023', getNewestFileName('IDR023')]);
 });
 
 test('while loading, no label says that there is no rain', async () => {
-  bureau.handleFrame = () => new Promise(() => undefined);
+  radarServerMock.handleFrame = () => new Promise(() => undefined);
 
   await launchApp();
 
@@ -89,7 +89,7 @@ test.each([
   [21, colors.warning],
 ])('the freshness pill of a frame %d minutes old has the color %s', async (ageMinutes, expectedColor) => {
   await launchApp();
-  bureau.disconnect();
+  radarServerMock.disconnect();
 
   await restartApp((ageMinutes - 2) * MINUTE_MS);
 
@@ -97,10 +97,10 @@ test.each([
 });
 
 test('a cached frame dated in the future gives way to a correct listing', async () => {
-  bureau.setListing({ frameCount: 1, ageMs: -660 * MINUTE_MS });
+  radarServerMock.setListing({ frameCount: 1, ageMs: -660 * MINUTE_MS });
   await launchApp();
 
-  bureau.restoreService();
+  radarServerMock.restoreService();
   await pressControl('Refresh');
 
   expect(screen.getByText('14:00 · 2 min ago')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ test('a cached frame dated in the future gives way to a correct listing', async 
 
 test('a refresh deletes the files that are over 3 hours old', async () => {
   await launchApp();
-  bureau.disconnect();
+  radarServerMock.disconnect();
 
   await restartApp(175 * MINUTE_MS);
 

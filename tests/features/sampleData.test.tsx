@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
-import { bureau } from '../mocks/bureau';
 import { location, locationPermission } from '../mocks/location';
+import { radarServerMock } from '../mocks/radarServer';
 import {
   advanceTime,
   launchApp,
@@ -27,7 +27,7 @@ test('sample mode makes no request and caches no frame', async () => {
   await navigateTo('/map');
   await advanceTime(7 * MINUTE_MS, MINUTE_MS);
 
-  expect([bureau.requests, listCacheFiles('frames')]).toEqual([[], []]);
+  expect([radarServerMock.requests, listCacheFiles('frames')]).toEqual([[], []]);
 });
 
 test('sample mode works without location', async () => {
@@ -94,7 +94,7 @@ test('the badge on the map returns the map to the vantage point', async () => {
 });
 
 test('a dry radar offers sample data', async () => {
-  bureau.setGrid(buildGrid());
+  radarServerMock.setGrid(buildGrid());
   await launchApp();
 
   await pressControl('Try sample data');
@@ -104,7 +104,7 @@ test('a dry radar offers sample data', async () => {
 
 test('turning sample data off while offline at the sample radar shows no data', async () => {
   location.firstFix = getTown('Brisbane');
-  bureau.disconnect();
+  radarServerMock.disconnect();
   await launchInSampleMode();
 
   await pressControl('SAMPLE DATA');

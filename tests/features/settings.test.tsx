@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { bureau } from '../mocks/bureau';
+import { radarServerMock } from '../mocks/radarServer';
 import {
   advanceTime,
   getSlider,
@@ -84,7 +84,7 @@ describe('"Clear cached images"', () => {
   });
 
   test('also drops the frames in memory', async () => {
-    bureau.disconnect();
+    radarServerMock.disconnect();
     await clearCache();
 
     await navigateTo('/');

@@ -15,7 +15,7 @@ import { LEVEL_RGBS } from '@/lib/rain/palette';
 import { findRainDistanceKm } from '@/lib/rain/rainDistance';
 import { NO_DATA } from '@/lib/rain/rainGrid';
 import { createRainSampler } from '@/lib/rain/rainSampler';
-import { surveyRain } from '@/lib/rain/surveyRain';
+import { computeRainSummary } from '@/lib/rain/rainSummary';
 
 import { readMapPixel } from '../support/mapPixels';
 import { drawSkyPixel } from '../support/skyPixels';
@@ -65,7 +65,7 @@ describe.each(records)('$fileName', (record) => {
   test.each(record.distanceCases)(
     'puts the nearest rain no further than any centre distance from $vantage',
     ({ vantage, distanceKmByBearing }) => {
-      const { nearestRain } = surveyRain(createRainSampler(grid, geometry, vantage));
+      const { nearestRain } = computeRainSummary(createRainSampler(grid, geometry, vantage));
 
       expect(nearestRain?.distanceKm ?? Infinity).toBeLessThanOrEqual(
         Math.min(...distanceKmByBearing.map((distanceKm) => distanceKm ?? Infinity)),

@@ -16,12 +16,12 @@ import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
 import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
 import { useToastStore } from '@/lib/stores/toastStore';
 
+import { DEFAULT_POSITION } from './geography';
 import { appState } from '../mocks/appState';
-import { bureau } from '../mocks/bureau';
 import { cameraPermission } from '../mocks/camera';
 import { location } from '../mocks/location';
+import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
-import { DEFAULT_POSITION } from './geography';
 
 /** 14:02 in Sydney. The newest frame is 14:00. */
 export const START_TIME = new Date('2027-01-15T03:02:00Z');
@@ -47,7 +47,7 @@ beforeEach(async () => {
   jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
   await AsyncStorage.clear();
   new Directory(Paths.cache).list().forEach((entry) => entry.delete());
-  [appState, bureau, cameraPermission, sensors].forEach((mock) => mock.reset());
+  [appState, radarServerMock, cameraPermission, sensors].forEach((mock) => mock.reset());
   location.reset(DEFAULT_POSITION);
   simulatedDevice.pose = toMagneticPose({ headingDeg: 0 });
   setInterval(() => simulatedDevice.pose && sensors.emitPose(simulatedDevice.pose), IDLE_SAMPLE_INTERVAL_MS);

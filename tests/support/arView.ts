@@ -16,7 +16,7 @@ export function readOverlayPixel(pixel = CROSSHAIR_PIXEL) {
 }
 
 /** Returns the y of every fourth pixel of the centre column that has rain painted on it. */
-export function findPaintedRows() {
+export function findRainRows() {
   const rows = Array.from({ length: VIEWPORT.height / 4 }, (_, index) => index * 4);
   return rows.filter((y) => readOverlayPixel({ ...CROSSHAIR_PIXEL, y })[3] > 0);
 }

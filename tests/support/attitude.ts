@@ -1,8 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
-import { toDegrees } from '@/lib/geo/angles';
-
 import type { Quaternion } from '@/lib/attitude/types';
+import { toDegrees } from '@/lib/geo/angles';
 
 const DEVICE_AXES = [
   [1, 0, 0],

@@ -2,10 +2,10 @@ import { DeviceMotion } from 'expo-sensors';
 import { Dimensions, Platform } from 'react-native';
 
 import { getCameraAttitude } from '@/lib/attitude/cameraAttitude';
-import { getRotationErrorDeg } from '@/tests/support/attitude';
 import { getAngleDifferenceDeg } from '@/lib/geo/angles';
 import { conventions, vectors } from '@/tests/data/attitude-vectors.json';
 import { sensors } from '@/tests/mocks/sensors';
+import { getRotationErrorDeg } from '@/tests/support/attitude';
 
 import { watchAttitude } from './watchAttitude';
 import { POOR_ACCURACY_DELAY_MS } from './watchCompassCalibration';

@@ -1,0 +1,27 @@
+import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
+import { getRadar } from '@/lib/radar/catalogue';
+import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
+import { selectProduct } from '@/lib/radar/selectRadar';
+import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+import { useListedOverlays } from './useListedOverlays';
+
+export interface OverlayFeed extends ListedOverlay {
+  /** Holds at most the newest frame. */
+  feed: RadarFeed;
+}
+
+export function useOverlayFeeds({ isEnabled }: { isEnabled: boolean }): OverlayFeed[] {
+  const liveOverlays = useListedOverlays();
+  const isSample = useSettingsStore((settings) => settings.sampleData);
+  const rangeKm = useSettingsStore((settings) =>
+    settings.sampleData ? SAMPLE_RANGE_KM : settings.rangePreference,
+  );
+
+  const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
+  const products = overlays.map(({ radarId }) => selectProduct(getRadar(radarId), rangeKm));
+  const feeds = useRadarFeeds(products, { frameCount: 1, isEnabled });
+  return overlays.map((overlay, index) => ({ ...overlay, feed: feeds[index] }));
+}

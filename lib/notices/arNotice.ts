@@ -1,0 +1,58 @@
+import type { AttitudeStatus } from '@/lib/attitude/attitudeTracker';
+import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
+import type { LocationConditions } from '@/lib/location/locationConditions';
+
+import { getFeedNotice, getRangeFallbackNotice } from './feedNotices';
+import { getApproximatePositionNotice, LOCATION_OFF_NOTICE } from './locationNotices';
+import { type Notice, OPEN_APP_SETTINGS } from './notice';
+
+const STALLED_SENSORS_NOTICE: Notice = {
+  topic: 'sensors',
+  message: 'Motion sensors aren’t responding, so the rain is hidden',
+};
+
+const CALIBRATION_NOTICE: Notice = {
+  topic: 'calibration',
+  message: 'Move your device in a figure eight to calibrate the compass',
+  isDismissible: true,
+};
+
+const CAMERA_DENIED_NOTICE: Notice = {
+  topic: 'camera',
+  message: 'Camera access is off',
+  action: OPEN_APP_SETTINGS,
+  isDismissible: true,
+};
+
+const CAMERA_FAILED_NOTICE: Notice = { ...CAMERA_DENIED_NOTICE, message: 'The camera didn’t start' };
+
+export interface ArConditions {
+  feed: RadarFeed | null;
+  frame: DecodedFrame | null;
+  attitudeStatus: AttitudeStatus;
+  hasCameraFailed: boolean;
+  isCameraDenied: boolean;
+  location: LocationConditions;
+  isSample: boolean;
+  rangePreference: number;
+  dismissedMessages: string[];
+}
+
+/** Returns the most serious notice that the user has not dismissed. */
+export function getArNotice(conditions: ArConditions): Notice | null {
+  const { feed, frame, attitudeStatus, location, rangePreference, dismissedMessages } = conditions;
+  const isLive = !conditions.isSample;
+
+  // Hidden rain comes first, then old rain, then misplaced rain, then whatever leaves the rain correct.
+  const notices = [
+    attitudeStatus === 'stalled' ? STALLED_SENSORS_NOTICE : null,
+    feed ? getFeedNotice(feed, frame) : null,
+    isLive && location.position && location.areServicesOff ? LOCATION_OFF_NOTICE : null,
+    attitudeStatus === 'uncalibrated' ? CALIBRATION_NOTICE : null,
+    isLive ? getApproximatePositionNotice(location) : null,
+    conditions.isCameraDenied ? CAMERA_DENIED_NOTICE : null,
+    conditions.hasCameraFailed ? CAMERA_FAILED_NOTICE : null,
+    isLive && feed ? getRangeFallbackNotice(feed.product, rangePreference) : null,
+  ];
+  return notices.find((notice) => notice && !dismissedMessages.includes(notice.message)) ?? null;
+}

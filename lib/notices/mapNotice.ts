@@ -1,0 +1,39 @@
+import type { RadarFeed } from '@/lib/feed/radarFeed';
+import type { LocationConditions } from '@/lib/location/locationConditions';
+import { isOutsideRadarNetwork } from '@/lib/radar/coverage';
+
+import { describeOutage, getOfflineNotice } from './feedNotices';
+import { LOCATION_OFF_NOTICE } from './locationNotices';
+import type { Notice } from './notice';
+
+function getFeedFailureNotice(failingFeeds: RadarFeed[]): Notice {
+  if (failingFeeds.every((feed) => feed.status === 'offline')) {
+    const frames = failingFeeds.flatMap((feed) => feed.frames);
+    return getOfflineNotice(
+      frames.reduce((oldest, frame) => (frame.timestamp < oldest.timestamp ? frame : oldest)),
+    );
+  }
+  if (failingFeeds.length > 1)
+    return { topic: 'radar', message: `${failingFeeds.length} radars have no current image` };
+  const [feed] = failingFeeds;
+  const message = feed.isNotReporting
+    ? describeOutage(feed)
+    : `${feed.product.radar.name} has no current image`;
+  return { topic: 'radar', message };
+}
+
+function describeMissingVantage({ isAwaitingFix, areServicesOff }: LocationConditions): string {
+  return isAwaitingFix && !areServicesOff
+    ? 'Finding your location. Tap the map to place it by hand.'
+    : 'Tap the map to place your vantage point';
+}
+
+/** Returns the most serious notice for a map that displays the live `feeds`. */
+export function getMapNotice(location: LocationConditions, feeds: RadarFeed[]): Notice | null {
+  if (!location.position) return { topic: 'location', message: describeMissingVantage(location) };
+
+  const failingFeeds = feeds.filter((feed) => feed.status !== 'current' && feed.status !== 'loading');
+  if (isOutsideRadarNetwork(location.position)) return { topic: 'location', message: 'No radar coverage' };
+  if (failingFeeds.length === 0) return location.areServicesOff ? LOCATION_OFF_NOTICE : null;
+  return { ...getFeedFailureNotice(failingFeeds), action: { label: 'Details', destination: 'overlays' } };
+}
