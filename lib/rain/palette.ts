@@ -6,7 +6,7 @@ export interface LevelColor {
   alpha: number;
 }
 
-/** The Bureau's colors for levels 1 to 15; level `n` is at index `n - 1`. */
+/** The colors of levels 1 to 15 in the Bureau's images; level `n` is at index `n - 1`. Draw with `getLevelColor`. */
 export const LEVEL_RGBS: readonly Rgb[] = [
   [245, 245, 255],
   [180, 180, 255],
@@ -28,25 +28,36 @@ export const LEVEL_RGBS: readonly Rgb[] = [
 export const MAX_LEVEL = LEVEL_RGBS.length;
 export const RAIN_LEVELS: readonly number[] = LEVEL_RGBS.map((_, index) => index + 1);
 
-const MAX_LIGHT_LEVEL = 3;
-const LIGHT_LEVEL_ALPHA = 0.4;
+/** The intensity names change at about 2.5, 10 and 50 mm/h. */
+export const MIN_MODERATE_LEVEL = 4;
+export const MIN_HEAVY_LEVEL = 7;
+export const MIN_VERY_HEAVY_LEVEL = 11;
+
+export const LIGHT_LEVEL_ALPHA = 0.4;
 const MIN_NORMALISED_LEVEL = 6;
+
+/** The Bureau's light levels are nearly white, and would be invisible on cloud at `LIGHT_LEVEL_ALPHA`. */
+const LIGHT_DISPLAY_RGBS: readonly Rgb[] = [
+  [70, 165, 255],
+  [40, 115, 255],
+  [25, 70, 255],
+];
+const DISPLAY_RGBS = [...LIGHT_DISPLAY_RGBS, ...LEVEL_RGBS.slice(LIGHT_DISPLAY_RGBS.length)];
 
 /** Returns the display color of a `level` from 1 to 15, before the overlay opacity is applied. */
 export function getLevelColor(level: number, normalise: boolean): LevelColor {
-  if (normalise) return { rgb: LEVEL_RGBS[Math.max(level, MIN_NORMALISED_LEVEL) - 1], alpha: 1 };
-  return { rgb: LEVEL_RGBS[level - 1], alpha: level <= MAX_LIGHT_LEVEL ? LIGHT_LEVEL_ALPHA : 1 };
+  if (normalise) return { rgb: DISPLAY_RGBS[Math.max(level, MIN_NORMALISED_LEVEL) - 1], alpha: 1 };
+  return { rgb: DISPLAY_RGBS[level - 1], alpha: level < MIN_MODERATE_LEVEL ? LIGHT_LEVEL_ALPHA : 1 };
 }
 
 export function formatCssColor({ rgb, alpha }: LevelColor): string {
   return `rgba(${rgb.join(', ')}, ${alpha})`;
 }
 
-/** The words change at about 2.5, 10 and 50 mm/h. */
 export function getIntensityName(level: number): string {
-  if (level <= MAX_LIGHT_LEVEL) return 'Light';
-  if (level <= 6) return 'Moderate';
-  if (level <= 10) return 'Heavy';
+  if (level < MIN_MODERATE_LEVEL) return 'Light';
+  if (level < MIN_HEAVY_LEVEL) return 'Moderate';
+  if (level < MIN_VERY_HEAVY_LEVEL) return 'Heavy';
   return 'Very heavy';
 }
 

@@ -39,7 +39,7 @@ describe('acceptance check 9: turning normalise on over light rain', () => {
   test('draws the faint cells in a stronger color at full alpha', async () => {
     await launchApp({ settings: { opacityPct: 100 } });
     await pointCamera({ headingDeg: 90, pitchDeg: 20 });
-    expect(readOverlayPixel()).toEqual([180, 180, 255, 102]);
+    expect(readOverlayPixel()).toEqual([40, 115, 255, 102]);
 
     await toggleSwitch('Normalise rain');
     await navigateTo('/');

@@ -11,7 +11,7 @@ import { renderMapImage } from '@/lib/graphics/mapImage';
 import { createRainTexture } from '@/lib/graphics/rainTexture';
 import { getSkyUniforms, SKY_SHADER, SKY_TEXTURE_SAMPLING } from '@/lib/graphics/skyShader';
 import { getRadar } from '@/lib/radar/catalogue';
-import { LEVEL_RGBS } from '@/lib/rain/palette';
+import { getLevelColor, RAIN_LEVELS } from '@/lib/rain/palette';
 import { findRainDistanceKm } from '@/lib/rain/rainDistance';
 import { NO_DATA } from '@/lib/rain/rainGrid';
 import { createRainSampler } from '@/lib/rain/rainSampler';
@@ -30,10 +30,12 @@ const records = JSON.parse(readFileSync(path.join(fixturesDirectory, 'expected.j
 /** Returns the level that a drawn pixel shows, or the pixel itself if it matches none. */
 function getDrawnLevel(pixel) {
   if (pixel[3] === 0) return 0;
-  const index = LEVEL_RGBS.findIndex((rgb) =>
-    rgb.every((value, channel) => Math.abs(value - pixel[channel]) <= CHANNEL_TOLERANCE),
+  const drawnLevel = RAIN_LEVELS.find((level) =>
+    getLevelColor(level, false).rgb.every(
+      (value, channel) => Math.abs(value - pixel[channel]) <= CHANNEL_TOLERANCE,
+    ),
   );
-  return index >= 0 ? index + 1 : pixel;
+  return drawnLevel ?? pixel;
 }
 
 describe.each(records)('$fileName', (record) => {
