@@ -1,7 +1,7 @@
 import { type CellRun, findRuns, GRID_ROWS, groupConnectedRuns } from './cellRuns';
 import type { CellPosition } from './gridProjection';
-import { GRID_SIZE, type RainGrid } from './rainGrid';
-import { MIN_ECHO_LEVEL, MIN_MODERATE_LEVEL, MIN_RAIN_LEVEL } from './rainLevels';
+import { MIN_MODERATE_LEVEL } from './palette';
+import { GRID_SIZE, MIN_ECHO_LEVEL, MIN_RAIN_LEVEL, type RainGrid } from './rainGrid';
 
 const MIN_RAIN_CELL_COUNT = 4;
 

@@ -1,82 +1,53 @@
-import { mat3, vec3 } from 'gl-matrix';
-
-import { toDegrees, wrapDegrees } from '@/lib/geo/angles';
-import { getGroundDistanceKm } from '@/lib/geo/gnomonic';
-import { createMatrix3 } from '@/lib/geo/matrix';
-
+import type { EchoPatch } from './echoPatches';
 import type { CellPosition } from './gridProjection';
 import { DISTANCE_STEP_KM } from './rainDistance';
-import { DRY, GRID_SIZE, NO_DATA, type RainGrid } from './rainGrid';
-import type { RainSampler } from './rainSampler';
+import { getVantageCell, type GroundLocation, locateCell, type RainSampler } from './rainSampler';
 
-export interface NearestRain {
+export interface NearestRain extends GroundLocation {
   /** To the near edge of the cell, rounded up to the centre label's step. 0 only when the rain is overhead. */
   distanceKm: number;
   /** To the centre of the cell. */
   bearingDeg: number;
+  /** Integer coordinates. */
+  cell: CellPosition;
 }
 
-/** Returns the coordinate within column or row `index` that is nearest to `coordinate`. */
-function clampToCell(coordinate: number, index: number): number {
-  return Math.min(Math.max(coordinate, index), index + 1);
+function clamp(value: number, min: number, max: number): number {
+  return value < min ? min : Math.min(value, max);
 }
 
-function getSquaredEdgeDistances(coordinate: number): number[] {
-  return Array.from({ length: GRID_SIZE }, (_, index) => (clampToCell(coordinate, index) - coordinate) ** 2);
-}
-
-function findNearestWetCell(grid: RainGrid, vantage: CellPosition): CellPosition | null {
-  const squaredColumnDistances = getSquaredEdgeDistances(vantage.column);
-  const squaredRowDistances = getSquaredEdgeDistances(vantage.row);
+function findNearestCell(patches: readonly EchoPatch[], vantage: CellPosition): CellPosition | null {
   let nearestCell: CellPosition | null = null;
   let minSquaredDistance = Infinity;
-
-  // Each read of an import calls a getter, which would cost more than the rest of the inner loop.
-  const gridSize = GRID_SIZE;
-  const dry = DRY;
-  const noData = NO_DATA;
-  for (let row = 0; row < gridSize; row++) {
-    if (squaredRowDistances[row] >= minSquaredDistance) continue;
-    const rowIndex = row * gridSize;
-    for (let column = 0; column < gridSize; column++) {
-      const level = grid[rowIndex + column];
-      if (level === dry || level === noData) continue;
-      const squaredDistance = squaredColumnDistances[column] + squaredRowDistances[row];
+  for (const { runs } of patches) {
+    for (const { row, startColumn, endColumn } of runs) {
+      const columnOffset = clamp(vantage.column, startColumn, endColumn) - vantage.column;
+      const rowOffset = clamp(vantage.row, row, row + 1) - vantage.row;
+      const squaredDistance = columnOffset * columnOffset + rowOffset * rowOffset;
       if (squaredDistance < minSquaredDistance) {
         minSquaredDistance = squaredDistance;
-        nearestCell = { column, row };
+        nearestCell = { column: clamp(Math.floor(vantage.column), startColumn, endColumn - 1), row };
       }
     }
   }
   return nearestCell;
 }
 
-/** Returns null when the grid holds no rain. */
-export function findNearestRain(
-  { grid, groundToCell }: RainSampler,
-  vantage: CellPosition,
-): NearestRain | null {
-  const cell = findNearestWetCell(grid, vantage);
+/** Returns the cell of `patches` that is nearest to the vantage point, or null if there is none. */
+export function findNearestRain(sampler: RainSampler, patches: readonly EchoPatch[]): NearestRain | null {
+  const vantage = getVantageCell(sampler);
+  const cell = findNearestCell(patches, vantage);
   if (!cell) return null;
-  const edgeColumn = clampToCell(vantage.column, cell.column);
-  const edgeRow = clampToCell(vantage.row, cell.row);
-  if (edgeColumn === vantage.column && edgeRow === vantage.row) return { distanceKm: 0, bearingDeg: 0 };
 
-  const cellToGround = createMatrix3();
-  mat3.invert(cellToGround, groundToCell);
-  const [edgeEast, edgeNorth, edgeDivisor] = vec3.transformMat3(
-    [0, 0, 0],
-    [edgeColumn, edgeRow, 1],
-    cellToGround,
-  );
-  const [centreEast, centreNorth] = vec3.transformMat3(
-    [0, 0, 0],
-    [cell.column + 0.5, cell.row + 0.5, 1],
-    cellToGround,
-  );
-  const distanceKm = getGroundDistanceKm(Math.hypot(edgeEast / edgeDivisor, edgeNorth / edgeDivisor));
+  const edge = {
+    column: clamp(vantage.column, cell.column, cell.column + 1),
+    row: clamp(vantage.row, cell.row, cell.row + 1),
+  };
+  if (edge.column === vantage.column && edge.row === vantage.row)
+    return { distanceKm: 0, bearingDeg: 0, cell };
   return {
-    distanceKm: Math.ceil(distanceKm / DISTANCE_STEP_KM) * DISTANCE_STEP_KM,
-    bearingDeg: wrapDegrees(toDegrees(Math.atan2(centreEast, centreNorth))),
+    distanceKm: Math.ceil(locateCell(sampler, edge).distanceKm / DISTANCE_STEP_KM) * DISTANCE_STEP_KM,
+    bearingDeg: locateCell(sampler, { column: cell.column + 0.5, row: cell.row + 0.5 }).bearingDeg,
+    cell,
   };
 }

@@ -3,6 +3,12 @@ export const GRID_SIZE = 256;
 
 export const DRY = 0;
 
+/** The lowest level that the radar draws. */
+export const MIN_ECHO_LEVEL = 1;
+
+/** Level 1 is over half of all echo and nearly all clutter, so forecasts count rain from level 2. */
+export const MIN_RAIN_LEVEL = 2;
+
 /** A cell that the Bureau's copyright strip or caption hides. It may hold rain. */
 export const NO_DATA = 255;
 

@@ -1,6 +1,8 @@
-import { toRadians } from '@/lib/geo/angles';
-import { getTangentDistanceKm } from '@/lib/geo/gnomonic';
-import type { Matrix3 } from '@/lib/geo/matrix';
+import { mat3, vec3 } from 'gl-matrix';
+
+import { toDegrees, toRadians, wrapDegrees } from '@/lib/geo/angles';
+import { getGroundDistanceKm, getTangentDistanceKm } from '@/lib/geo/gnomonic';
+import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
 import type { LatLon } from '@/lib/geo/sphere';
 
 import { type CellPosition, getGroundToCellMatrix, type GridGeometry, projectToCell } from './gridProjection';
@@ -11,6 +13,13 @@ export interface RainSampler {
   grid: RainGrid;
   rangeKm: number;
   groundToCell: Matrix3;
+}
+
+/** A point as seen from the vantage point. */
+export interface GroundLocation {
+  distanceKm: number;
+  /** From true north. */
+  bearingDeg: number;
 }
 
 export function createRainSampler(grid: RainGrid, geometry: GridGeometry, vantage: LatLon): RainSampler {
@@ -28,6 +37,22 @@ export function createGroundRay(
     const tangentDistanceKm = getTangentDistanceKm(distanceKm);
     return projectToCell(sampler.groundToCell, east * tangentDistanceKm, north * tangentDistanceKm);
   };
+}
+
+/** The inverse of `createGroundRay`. */
+export function locateCell(sampler: RainSampler, { column, row }: CellPosition): GroundLocation {
+  const cellToGround = createMatrix3();
+  mat3.invert(cellToGround, sampler.groundToCell);
+  const [east, north, divisor] = vec3.transformMat3([0, 0, 0], [column, row, 1], cellToGround);
+  return {
+    distanceKm: getGroundDistanceKm(Math.hypot(east / divisor, north / divisor)),
+    bearingDeg: wrapDegrees(toDegrees(Math.atan2(east, north))),
+  };
+}
+
+/** The coordinates are infinite on the hemisphere opposite the radar. */
+export function getVantageCell(sampler: RainSampler): CellPosition {
+  return projectToCell(sampler.groundToCell, 0, 0);
 }
 
 /** Returns the cell value at a position, or `NO_DATA` outside the grid. */

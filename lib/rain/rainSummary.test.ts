@@ -34,13 +34,13 @@ test('a cell without data is not rain', () => {
 test('the nearest rain is the closest cell, whatever its level', () => {
   const { nearestRain } = summariseRectangles(HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST);
 
-  expect(nearestRain).toEqual({ distanceKm: 6, bearingDeg: expect.closeTo(90, -1) });
+  expect(nearestRain).toMatchObject({ distanceKm: 6, bearingDeg: expect.closeTo(90, -1) });
 });
 
 test('rain in a corner of the grid counts, though it is beyond the range', () => {
   const { nearestRain } = summariseRectangles({ level: 1, east: [-128, -127], north: [-128, -127] });
 
-  expect(nearestRain).toEqual({ distanceKm: 180, bearingDeg: expect.closeTo(225, 0) });
+  expect(nearestRain).toMatchObject({ distanceKm: 180, bearingDeg: expect.closeTo(225, 0) });
 });
 
 test('the bearing is from true north at the vantage point, not from grid north', () => {

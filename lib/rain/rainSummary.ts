@@ -1,3 +1,4 @@
+import { getEchoPatches } from './echoPatches';
 import { projectToCell } from './gridProjection';
 import { findNearestRain, type NearestRain } from './nearestRain';
 import type { RainSampler } from './rainSampler';
@@ -13,5 +14,8 @@ export function computeRainSummary(sampler: RainSampler): RainSummary {
   const vantage = projectToCell(sampler.groundToCell, 0, 0);
   const isOnOppositeHemisphere = !Number.isFinite(vantage.column);
   if (isOnOppositeHemisphere) return { nearestRain: null, sectorLevels: new Uint8Array(SECTOR_COUNT) };
-  return { nearestRain: findNearestRain(sampler, vantage), sectorLevels: getSectorLevels(sampler, vantage) };
+  return {
+    nearestRain: findNearestRain(sampler, getEchoPatches(sampler.grid)),
+    sectorLevels: getSectorLevels(sampler, vantage),
+  };
 }
