@@ -1,6 +1,8 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 
+import { PNG } from 'pngjs';
+
 import { GRID_SIZE } from '@/lib/rain/rainGrid';
 import { version } from '@/package.json';
 
@@ -8,7 +10,7 @@ import { encodeFramePng } from './support/encodeFramePng';
 import { buildListingPage } from './support/listingPage';
 import { startRadarServer } from './support/radarServer';
 
-const FRAME_PNG = encodeFramePng(new Uint8Array(GRID_SIZE ** 2));
+const FRAME_PNG = encodeFramePng(new Uint8Array(GRID_SIZE ** 2).fill(8, 5000, 5012));
 const FRAMES = [24, 29, 34, 39, 44, 49, 54].map((minute) => ({
   productId: 'IDR663',
   timestamp: `2026-10-19T11:${minute}:00.000Z`,
@@ -38,7 +40,7 @@ function buildFailure(cause) {
 }
 
 function formatFrameLines(frames) {
-  return frames.map(({ timestamp }) => `${timestamp}  ${FRAME_PNG.length} bytes\n`).join('');
+  return frames.map(({ timestamp }) => `${timestamp}  ${FRAME_PNG.length} bytes  12 rain cells\n`).join('');
 }
 
 test('prints the timestamp and size of the newest six frames', async () => {
@@ -79,6 +81,14 @@ test('exits 1 with the timestamp of a truncated frame', async () => {
   server.setFrameHandler(FRAMES[3], (response) => response.end(FRAME_PNG.subarray(0, 100)));
 
   expect(await runCheck('IDR663')).toMatchObject(buildFailure(`${FRAMES[3].timestamp}  PNG is truncated`));
+});
+
+test('exits 1 with the position of a color that is not in the palette', async () => {
+  const image = PNG.sync.read(Buffer.from(FRAME_PNG));
+  image.data.set([0, 200, 0, 255], (200 * image.width + 100) * 4);
+  server.setFrameHandler(FRAMES[3], (response) => response.end(PNG.sync.write(image)));
+
+  expect(await runCheck('IDR663')).toMatchObject(buildFailure('x=100, y=200'));
 });
 
 test('checks the remaining frames after one fails', async () => {

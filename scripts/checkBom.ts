@@ -1,10 +1,14 @@
 import { parseArgs } from 'node:util';
 
+import { PNG } from 'pngjs';
+
 import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
 import { RADARS } from '@/lib/radar/catalogue';
+import { classifyPixels } from '@/lib/rain/classifyPixels';
+import { isRain } from '@/lib/rain/rainGrid';
 import { createBomRadarSource, DEFAULT_RADAR_BASE_URL } from '@/lib/source/bomRadarSource';
 import type { RadarFrame, RadarSource } from '@/lib/source/radarSource';
-import { validateFramePng } from '@/lib/source/validateFramePng';
+import { sanitiseFramePng } from '@/lib/source/sanitiseFramePng';
 import { version } from '@/package.json';
 
 const USAGE = 'Usage: npm run check:bom -- <productId> [--base-url URL]';
@@ -39,8 +43,8 @@ function reportFailure(message: string): void {
 async function checkFrame(source: RadarSource, frame: RadarFrame): Promise<void> {
   try {
     const bytes = await source.fetchFrame(frame);
-    validateFramePng(bytes);
-    console.log(`${frame.timestamp}  ${bytes.length} bytes`);
+    const grid = classifyPixels(PNG.sync.read(Buffer.from(sanitiseFramePng(bytes))).data);
+    console.log(`${frame.timestamp}  ${bytes.length} bytes  ${grid.filter(isRain).length} rain cells`);
   } catch (error) {
     reportFailure(`${frame.timestamp}  ${formatError(error)}`);
   }

@@ -6,10 +6,11 @@ const BLACK = [0, 0, 0, 255];
 const GREY = [192, 192, 192, 255];
 const YELLOW = [255, 255, 0, 255];
 
-/** Returns a dry frame with the given `[x, y, rgba]` pixels set. */
+/** Returns a dry frame with one stroke of a caption, and the given `[x, y, rgba]` pixels set. */
 function buildPixels(...pixels) {
   const bytes = new Uint8Array(512 * 512 * 4);
   for (let index = 0; index < 512 * 16; index++) bytes.set(GREY, index * 4);
+  for (let y = 496; y <= 508; y++) bytes.set(BLACK, (y * 512 + 300) * 4);
   for (const [x, y, rgba] of pixels) bytes.set(rgba, (y * 512 + x) * 4);
   return bytes;
 }
@@ -58,4 +59,8 @@ test.each([
   ['partial transparency', 200, [255, 255, 0, 128]],
 ])('%s is rejected with its position', (_description, y, rgba) => {
   expect(() => classifyPixels(buildPixels([100, y, rgba]))).toThrow(`x=100, y=${y}`);
+});
+
+test('a frame without a caption is rejected', () => {
+  expect(() => classifyPixels(buildPixels().fill(0, 496 * 512 * 4))).toThrow('caption spans 0 cell rows');
 });

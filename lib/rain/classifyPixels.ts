@@ -9,8 +9,11 @@ import {
 import { LEVEL_RGBS, MAX_LEVEL } from './palette';
 import { DRY, GRID_SIZE, NO_DATA, type RainGrid } from './rainGrid';
 
-/** Skia applies the files' gAMA and cHRM chunks, which shifts a channel by up to 8. */
+/** A re-encoder that applies the files' gAMA and cHRM chunks shifts a channel by up to 8. */
 const CHANNEL_TOLERANCE = 12;
+
+/** The caption's capital letters span seven cell rows. */
+const MIN_CAPTION_ROW_COUNT = 6;
 
 /** A pixel class is `DRY`, a level from 1 to 15, or one of these. */
 const TEXT = MAX_LEVEL + 1;
@@ -65,6 +68,24 @@ function validateStrip(pixels: Uint32Array, classifyPixel: PixelClassifier): voi
   }
 }
 
+function hasText(pixels: Uint32Array, row: number, classifyPixel: PixelClassifier): boolean {
+  const rowIndex = getPixelIndex(row, 0);
+  return pixels.subarray(rowIndex, rowIndex + IMAGE_SIZE_PX).some((pixel) => classifyPixel(pixel) === TEXT);
+}
+
+/** Valid CRCs do not prove that every row is present, and Skia leaves missing rows transparent, like dry ones. */
+function validateCaption(pixels: Uint32Array, classifyPixel: PixelClassifier): void {
+  let textRowCount = 0;
+  for (let row = FIRST_CAPTION_ROW; row < GRID_SIZE; row++) {
+    if (hasText(pixels, row, classifyPixel)) textRowCount++;
+  }
+  if (textRowCount < MIN_CAPTION_ROW_COUNT) {
+    throw new Error(
+      `The image is incomplete: its caption spans ${textRowCount} cell rows, expected at least ${MIN_CAPTION_ROW_COUNT}`,
+    );
+  }
+}
+
 /** Returns the value of a cell whose first pixel is caption text, from the rest of its block. */
 function readCaptionCell(pixels: Uint32Array, pixelIndex: number, classifyPixel: PixelClassifier): number {
   for (const offset of BLOCK_OFFSETS) {
@@ -83,6 +104,7 @@ export function classifyPixels(rgbaBytes: Uint8Array): RainGrid {
   const pixels = new Uint32Array(rgbaBytes.buffer, rgbaBytes.byteOffset, IMAGE_SIZE_PX ** 2);
   const classifyPixel = createPixelClassifier();
   validateStrip(pixels, classifyPixel);
+  validateCaption(pixels, classifyPixel);
 
   const grid = new Uint8Array(GRID_SIZE ** 2).fill(NO_DATA, 0, STRIP_ROW_COUNT * GRID_SIZE);
   // Each read of an import calls a getter, which would cost more than the rest of the inner loop.

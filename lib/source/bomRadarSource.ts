@@ -1,3 +1,4 @@
+import { concatenateBytes } from './concatenateBytes';
 import { getFrameFileName } from './frameFileName';
 import { parseFrameListing } from './frameListing';
 import type { RadarSource } from './radarSource';
@@ -83,21 +84,11 @@ async function fetchBody(url: string, options: RequestOptions): Promise<Uint8Arr
     validateResponseSize(url, byteCount);
     chunks.push(result.value);
   }
-  return concatenateChunks(chunks, byteCount);
+  return concatenateBytes(chunks);
 }
 
 function validateResponseSize(url: string, byteCount: number): void {
   if (byteCount > MAX_RESPONSE_BYTES) {
     throw new Error(`GET ${url} returned more than ${MAX_RESPONSE_BYTES} bytes`);
   }
-}
-
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -8,7 +8,7 @@ import { getIntensityName, LEVEL_RGBS } from '@/lib/rain/palette';
 import { isRain } from '@/lib/rain/rainGrid';
 
 import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM, sampleRadarSource } from './sampleRadarSource';
-import { validateFramePng } from './validateFramePng';
+import { sanitiseFramePng } from './sanitiseFramePng';
 
 const FRAME_INDEXES = [0, 1, 2, 3, 4, 5];
 const BEARINGS_DEG = Array.from({ length: 1440 }, (_, index) => index / 4);
@@ -76,7 +76,7 @@ describe.each(FRAME_INDEXES)('frame %i', (frameIndex) => {
   test('is a valid frame PNG', async () => {
     const png = await sampleRadarSource.fetchFrame(frames[frameIndex]);
 
-    expect(() => validateFramePng(png)).not.toThrow();
+    expect(() => sanitiseFramePng(png)).not.toThrow();
   });
 
   test('is dry within 4 km of the centre', () => {

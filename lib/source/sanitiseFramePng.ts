@@ -2,7 +2,12 @@ import { buf as computeCrc32 } from 'crc-32';
 
 import { IMAGE_SIZE_PX } from '@/lib/rain/imageLayout';
 
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+import { concatenateBytes } from './concatenateBytes';
+
+const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+
+/** Skia would inflate text chunks of any size, and `gAMA` and `cHRM` make it convert every pixel's color. */
+const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
 
 /** A chunk is its data length, its type, its data and a CRC of the type and data. */
 const LENGTH_BYTES = 4;
@@ -17,25 +22,31 @@ const HTML_SEARCH_BYTES = 512;
 interface PngChunk {
   type: string;
   data: Uint8Array;
+  /** The whole chunk, from its length to its CRC. */
+  bytes: Uint8Array;
   endOffset: number;
 }
 
 /**
- * Throws unless `bytes` is a complete, uncorrupted PNG of the Bureau's image size. Skia decodes a damaged
- * file without an error, and the lost rows would read as dry.
+ * Returns a copy of `bytes` with only the chunks that define pixels. Throws unless it is a complete,
+ * uncorrupted PNG of the Bureau's image size: Skia decodes a damaged file without an error, and the lost rows
+ * would read as dry.
  */
-export function validateFramePng(bytes: Uint8Array): void {
+export function sanitiseFramePng(bytes: Uint8Array): Uint8Array {
   validateSignature(bytes);
 
   let chunk = readChunk(bytes, PNG_SIGNATURE.length);
   validateHeader(chunk);
 
-  let hasImageData = false;
+  const pixelChunks = [chunk];
   while (chunk.type !== 'IEND') {
     chunk = readChunk(bytes, chunk.endOffset);
-    if (chunk.type === 'IDAT' && chunk.data.length > 0) hasImageData = true;
+    if (PIXEL_CHUNK_TYPES.includes(chunk.type)) pixelChunks.push(chunk);
   }
-  if (!hasImageData) throw new Error('PNG has no IDAT data');
+  if (!pixelChunks.some(({ type, data }) => type === 'IDAT' && data.length > 0)) {
+    throw new Error('PNG has no IDAT data');
+  }
+  return concatenateBytes([PNG_SIGNATURE, ...pixelChunks.map((pixelChunk) => pixelChunk.bytes)]);
 }
 
 function validateSignature(bytes: Uint8Array): void {
@@ -76,7 +87,12 @@ function readChunk(bytes: Uint8Array, offset: number): PngChunk {
   if (computeCrc32(bytes.subarray(typeOffset, crcOffset)) !== view.getInt32(crcOffset)) {
     throw new Error(`PNG chunk ${type} at offset ${offset} fails its CRC check`);
   }
-  return { type, data: bytes.subarray(dataOffset, crcOffset), endOffset };
+  return {
+    type,
+    data: bytes.subarray(dataOffset, crcOffset),
+    bytes: bytes.subarray(offset, endOffset),
+    endOffset,
+  };
 }
 
 function validateLength(bytes: Uint8Array, minLength: number): void {

@@ -1,0 +1,10 @@
+/** Returns an array that owns its whole buffer. */
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
