@@ -6,6 +6,12 @@ import packageJson from './package.json';
 const BACKGROUND_COLOR = '#0A1018';
 const APPLICATION_ID = 'app.rainward';
 
+/**
+ * The App Store requires NSMotionUsageDescription of an app that links Core Motion, and `false` in either
+ * plugin deletes it. The app requests no motion permission, so no prompt shows this text.
+ */
+const MOTION_USAGE_DESCRIPTION = 'Rainward uses the motion sensors to work out where the camera is pointing.';
+
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY?.trim() || undefined;
 
 const config: ExpoConfig = {
@@ -64,10 +70,10 @@ const config: ExpoConfig = {
           'Rainward uses your location to find your nearest radar and measure the distance to rain.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USAGE_DESCRIPTION,
       },
     ],
-    ['expo-sensors', { motionPermission: false }],
+    ['expo-sensors', { motionPermission: MOTION_USAGE_DESCRIPTION }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
   extra: { hasGoogleMapsKey: googleMapsApiKey !== undefined },

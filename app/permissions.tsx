@@ -1,12 +1,21 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 
 import { PermissionsGate } from '@/components/navigation/PermissionsGate';
 import { useOnboardingStore } from '@/lib/stores/onboardingStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 export default function PermissionsRoute(): ReactNode {
+  const router = useRouter();
   const hasCompletedGate = useOnboardingStore((state) => state.hasCompletedGate);
   const isManual = useSettingsStore((settings) => settings.locationSource === 'manual');
-  return hasCompletedGate ? <Redirect href={isManual ? '/map' : '/'} /> : <PermissionsGate />;
+
+  // `Redirect` would add a second tab navigator when a link opens this route over the first.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasCompletedGate) router.dismissTo(isManual ? '/map' : '/');
+    }, [hasCompletedGate, isManual, router]),
+  );
+
+  return !hasCompletedGate && <PermissionsGate />;
 }

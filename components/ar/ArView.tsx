@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -31,6 +32,8 @@ interface ArViewProps {
 }
 
 export function ArView({ feed, viewport }: ArViewProps): ReactNode {
+  // On Android, deactivation rejects when the activity has already been destroyed.
+  useKeepAwake('ar-view', { suppressDeactivateWarnings: true });
   const { CameraView, watchAttitude } = useDependencies();
   const isCameraGranted = useDeviceStore((state) => state.isCameraGranted);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -66,14 +66,19 @@ function AutomaticGroup(): ReactNode {
 
 export function RadarPicker(): ReactNode {
   const [query, setQuery] = useState('');
+  const listRef = useRef<FlashListRef<RadarGroup>>(null);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToTop();
+  }
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>
       <View style={styles.content}>
-        <SearchField label="Search by name or state" value={query} onChange={setQuery} />
+        <SearchField label="Search by name or state" value={query} onChange={changeQuery} />
         <FlashList
-          // A new query starts at the top of its results.
-          key={query}
+          ref={listRef}
           data={searchRadars(query)}
           keyExtractor={(group) => group.stateName}
           renderItem={({ item }) => <StateGroup group={item} />}
@@ -86,6 +91,9 @@ export function RadarPicker(): ReactNode {
             />
           }
           contentInsetAdjustmentBehavior="automatic"
+          maintainVisibleContentPosition={{ disabled: true }}
+          // iOS sets this inset only when the keyboard moves, so the list must not remount while typing.
+          automaticallyAdjustKeyboardInsets
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
         />

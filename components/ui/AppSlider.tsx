@@ -41,6 +41,8 @@ export function AppSlider({
       style={style}
     >
       <Slider
+        // On an update, iOS applies `value` first and clamps it to the previous `maximumValue`.
+        key={maximumValue}
         importantForAccessibility="no"
         minimumTrackTintColor={disabled ? colors.track : colors.accent}
         maximumTrackTintColor={colors.track}

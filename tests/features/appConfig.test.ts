@@ -14,3 +14,13 @@ test('a Google Maps key reaches the plugin and enables the map', () => {
 test('a blank Google Maps key disables the map', () => {
   expect(loadConfig(' ').extra).toEqual({ hasGoogleMapsKey: false });
 });
+
+// `false` in either plugin deletes NSMotionUsageDescription.
+test.each([
+  ['expo-sensors', 'motionPermission'],
+  ['expo-location', 'motionUsagePermission'],
+])('the %s plugin receives the motion usage description', (pluginName, optionName) => {
+  const [, options] = loadConfig('').plugins.find(([name]) => name === pluginName);
+
+  expect(options[optionName]).toEqual(expect.stringContaining('motion sensors'));
+});
