@@ -1,7 +1,8 @@
 import { type CellRun, findRuns, GRID_ROWS, groupConnectedRuns } from './cellRuns';
 import type { CellPosition } from './gridProjection';
 import { MIN_MODERATE_LEVEL } from './palette';
-import { GRID_SIZE, MIN_ECHO_LEVEL, MIN_RAIN_LEVEL, type RainGrid } from './rainGrid';
+import { DRY, GRID_SIZE, MIN_ECHO_LEVEL, MIN_RAIN_LEVEL, type RainGrid } from './rainGrid';
+import { readCell } from './rainSampler';
 
 const MIN_RAIN_CELL_COUNT = 4;
 
@@ -18,6 +19,7 @@ export interface EchoPatch {
 }
 
 const patchCache = new WeakMap<RainGrid, Map<number, EchoPatch[]>>();
+const filteredGridCache = new WeakMap<RainGrid, RainGrid>();
 
 function createPatch(grid: RainGrid, runs: CellRun[]): EchoPatch {
   // Each read of an import calls a getter, which would cost more than the rest of the inner loop.
@@ -72,10 +74,28 @@ export function getEchoPatches(grid: RainGrid, minLevel: number = MIN_ECHO_LEVEL
   return patches;
 }
 
+/** Returns the patches that are not faint. */
+export function getRainPatches(grid: RainGrid): EchoPatch[] {
+  return getEchoPatches(grid).filter((patch) => !patch.isFaint);
+}
+
+function removeFaintEchoes(grid: RainGrid): RainGrid {
+  const filteredGrid = grid.slice();
+  const faintRuns = getEchoPatches(grid).flatMap((patch) => (patch.isFaint ? patch.runs : []));
+  for (const { row, startColumn, endColumn } of faintRuns) {
+    filteredGrid.fill(DRY, row * GRID_SIZE + startColumn, row * GRID_SIZE + endColumn);
+  }
+  return filteredGrid;
+}
+
+/** Returns a copy of `grid`, made once, in which the faint patches are dry. It is not for drawing. */
+export function getGridWithoutFaintEchoes(grid: RainGrid): RainGrid {
+  const filteredGrid = filteredGridCache.get(grid) ?? removeFaintEchoes(grid);
+  filteredGridCache.set(grid, filteredGrid);
+  return filteredGrid;
+}
+
 /** True if the cell at `position` belongs to a faint patch. */
 export function isFaintEcho(grid: RainGrid, position: CellPosition): boolean {
-  const row = Math.floor(position.row);
-  const containsPosition = (run: CellRun): boolean =>
-    run.row === row && run.startColumn <= position.column && position.column < run.endColumn;
-  return getEchoPatches(grid).some((patch) => patch.isFaint && patch.runs.some(containsPosition));
+  return readCell(grid, position) !== readCell(getGridWithoutFaintEchoes(grid), position);
 }

@@ -19,7 +19,7 @@ export interface CellPosition {
   row: number;
 }
 
-const GRID_CENTRE = GRID_SIZE / 2;
+export const GRID_CENTRE = GRID_SIZE / 2;
 
 /** Coverage is the circle of the product's range, less the part under the copyright strip. */
 export function isCellCovered({ column, row }: CellPosition): boolean {

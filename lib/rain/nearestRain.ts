@@ -1,19 +1,18 @@
+import { clamp } from '@/lib/geo/clamp';
+
 import type { EchoPatch } from './echoPatches';
 import type { CellPosition } from './gridProjection';
 import { DISTANCE_STEP_KM } from './rainDistance';
 import { getVantageCell, type GroundLocation, locateCell, type RainSampler } from './rainSampler';
 
-export interface NearestRain extends GroundLocation {
+/** One cell as seen from the vantage point. */
+export interface RainCell extends GroundLocation {
   /** To the near edge of the cell, rounded up to the centre label's step. 0 only when the rain is overhead. */
   distanceKm: number;
   /** To the centre of the cell. */
   bearingDeg: number;
   /** Integer coordinates. */
   cell: CellPosition;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return value < min ? min : Math.min(value, max);
 }
 
 function findNearestCell(patches: readonly EchoPatch[], vantage: CellPosition): CellPosition | null {
@@ -33,12 +32,8 @@ function findNearestCell(patches: readonly EchoPatch[], vantage: CellPosition): 
   return nearestCell;
 }
 
-/** Returns the cell of `patches` that is nearest to the vantage point, or null if there is none. */
-export function findNearestRain(sampler: RainSampler, patches: readonly EchoPatch[]): NearestRain | null {
+export function locateRainCell(sampler: RainSampler, cell: CellPosition): RainCell {
   const vantage = getVantageCell(sampler);
-  const cell = findNearestCell(patches, vantage);
-  if (!cell) return null;
-
   const edge = {
     column: clamp(vantage.column, cell.column, cell.column + 1),
     row: clamp(vantage.row, cell.row, cell.row + 1),
@@ -50,4 +45,12 @@ export function findNearestRain(sampler: RainSampler, patches: readonly EchoPatc
     bearingDeg: locateCell(sampler, { column: cell.column + 0.5, row: cell.row + 0.5 }).bearingDeg,
     cell,
   };
+}
+
+export type NearestRain = RainCell;
+
+/** Returns the cell of `patches` that is nearest to the vantage point, or null if there is none. */
+export function findNearestRain(sampler: RainSampler, patches: readonly EchoPatch[]): RainCell | null {
+  const cell = findNearestCell(patches, getVantageCell(sampler));
+  return cell && locateRainCell(sampler, cell);
 }

@@ -55,6 +55,10 @@ export function getVantageCell(sampler: RainSampler): CellPosition {
   return projectToCell(sampler.groundToCell, 0, 0);
 }
 
+export function getCellSizeKm({ rangeKm }: RainSampler): number {
+  return (2 * rangeKm) / GRID_SIZE;
+}
+
 /** Returns the cell value at a position, or `NO_DATA` outside the grid. */
 export function readCell(grid: RainGrid, { column, row }: CellPosition): number {
   const isInside = column >= 0 && column < GRID_SIZE && row >= 0 && row < GRID_SIZE;
