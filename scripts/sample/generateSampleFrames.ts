@@ -21,10 +21,10 @@ const FRAME_COUNT = 6;
 const FRAME_INTERVAL_MINUTES = 5;
 const FIRST_TIMESTAMP = '2026-11-14T05:35:00.000Z';
 
-/** The band approaches from the west-south-west, and ends about 5 km short of the radar. */
+/** The band approaches from the west-south-west, and ends 5 km short of the radar: rain is "likely" there. */
 const MOTION_BEARING_RAD = toRadians(65);
-const SPEED_KM_PER_MINUTE = 0.4;
-const INITIAL_EDGE_DISTANCE_KM = 15.5;
+const SPEED_KM_PER_MINUTE = 0.5;
+const INITIAL_EDGE_DISTANCE_KM = 18;
 
 /** A position in coordinates that move with the band, and a time. */
 interface BandPoint {
