@@ -131,35 +131,90 @@ describe('interface rotation', () => {
 });
 
 describe('unknown interface orientation on iOS', () => {
-  function startWatchInWindow(windowSize) {
+  const PORTRAIT_SIZE = { width: 820, height: 1180 };
+  const LANDSCAPE_SIZE = { width: 1180, height: 820 };
+
+  function startWatchOnScreen({ screen, window = screen, isPad = true }) {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    jest.spyOn(Dimensions, 'get').mockReturnValue(windowSize);
+    Object.defineProperty(Platform, 'isPad', { value: isPad, configurable: true });
+    jest.spyOn(Dimensions, 'get').mockImplementation((name) => ({ screen, window })[name]);
     sensors.setUnknownIosOrientation();
     return startWatch();
   }
 
-  test('a portrait window has a rotation of 0', async () => {
-    const { samples } = await startWatchInWindow({ width: 390, height: 844 });
+  /** The first accelerometer reading arrives after the first rotation sample. */
+  function emitPoseTwice(pose) {
+    for (let index = 0; index < 2; index++) {
+      jest.advanceTimersByTime(10);
+      sensors.emitPose(pose);
+    }
+  }
 
-    sensors.emitPose(POSE);
+  test('a portrait iPhone has a rotation of 0, even while it is flat', async () => {
+    const { samples } = await startWatchOnScreen({ screen: PORTRAIT_SIZE, isPad: false });
+
+    sensors.emitPose({ headingDeg: 120, pitchDeg: 85 });
 
     expect(samples[0].interfaceRotationDeg).toBe(0);
   });
 
-  test('a landscape window gives no sample while the device is flat', async () => {
-    const { samples } = await startWatchInWindow({ width: 844, height: 390 });
+  test.each([
+    [0, PORTRAIT_SIZE],
+    [180, PORTRAIT_SIZE],
+    [90, LANDSCAPE_SIZE],
+    [-90, LANDSCAPE_SIZE],
+  ])('an iPad launched at %d° has that rotation', async (rotationDeg, screen) => {
+    const { samples } = await startWatchOnScreen({ screen });
 
-    sensors.emitPose({ headingDeg: 120, pitchDeg: 85, rollDeg: -90 });
+    emitPoseTwice({ ...POSE, rollDeg: -rotationDeg });
+
+    expect(samples[0].interfaceRotationDeg).toBe(rotationDeg);
+  });
+
+  test('a tall window on a landscape screen has the rotation of the screen', async () => {
+    const { samples } = await startWatchOnScreen({
+      screen: LANDSCAPE_SIZE,
+      window: { width: 375, height: 820 },
+    });
+
+    emitPoseTwice({ ...POSE, rollDeg: -90 });
+
+    expect(samples[0].interfaceRotationDeg).toBe(90);
+  });
+
+  test('a flat device gives no sample', async () => {
+    const { samples } = await startWatchOnScreen({ screen: LANDSCAPE_SIZE });
+
+    emitPoseTwice({ headingDeg: 120, pitchDeg: 85, rollDeg: -90 });
 
     expect(samples).toEqual([]);
   });
 
-  test.each([90, -90])('a landscape window takes its side from a device roll of %d°', async (rollDeg) => {
-    const { samples } = await startWatchInWindow({ width: 844, height: 390 });
+  test('the inferred rotation persists when the device turns over without an orientation event', async () => {
+    const { samples } = await startWatchOnScreen({ screen: PORTRAIT_SIZE });
+    emitPoseTwice(POSE);
 
-    sensors.emitPose({ ...POSE, rollDeg });
+    emitPoseTwice({ ...POSE, rollDeg: 180 });
 
-    expect(samples[0].interfaceRotationDeg).toBe(-rollDeg);
+    expect(samples.at(-1).interfaceRotationDeg).toBe(0);
+  });
+
+  test('an orientation event cancels a pending inference', async () => {
+    const { samples } = await startWatchOnScreen({ screen: PORTRAIT_SIZE });
+
+    sensors.setInterfaceRotation(180);
+    emitPoseTwice(POSE);
+
+    expect(samples.at(-1).interfaceRotationDeg).toBe(180);
+  });
+
+  test('stopping the watch cancels a pending inference', async () => {
+    const { stopWatch } = await startWatchOnScreen({ screen: PORTRAIT_SIZE });
+
+    stopWatch();
+    await flushPromises();
+
+    expect(sensors.getSubscriptionCount()).toBe(0);
   });
 });
 

@@ -2,10 +2,19 @@ import { addOrientationChangeListener, getOrientationAsync, Orientation } from '
 import { DeviceMotion } from 'expo-sensors';
 import { Dimensions, Platform } from 'react-native';
 
-import { watchSensor } from './motionSensors';
+import { inferInterfaceRotationDeg } from '@/lib/attitude/interfaceRotation';
+
+import { watchSensor, watchUpVector } from './motionSensors';
 
 /** `rotationDeg` is +90 with the device's top edge to the left, and null if it is unknown. */
 type InterfaceRotationListener = (rotationDeg: number | null) => void;
+
+const ROTATION_DEG_BY_ORIENTATION = {
+  [Orientation.PORTRAIT_UP]: 0,
+  [Orientation.LANDSCAPE_RIGHT]: 90,
+  [Orientation.PORTRAIT_DOWN]: 180,
+  [Orientation.LANDSCAPE_LEFT]: -90,
+};
 
 /** Reports the current rotation of the interface and every later one. Returns the stop function. */
 export function watchInterfaceRotation(onRotation: InterfaceRotationListener): () => void {
@@ -18,47 +27,50 @@ export function watchInterfaceRotation(onRotation: InterfaceRotationListener): (
 
 function watchIosOrientation(onRotation: InterfaceRotationListener): () => void {
   let needsInitialValue = true;
-  let isLandscapeSideUnknown = false;
+  let cancelInference: (() => void) | undefined;
 
-  function reportRotation(rotationDeg: number | null): void {
+  function handleOrientation(orientation: Orientation): void {
     needsInitialValue = false;
-    isLandscapeSideUnknown = rotationDeg === null;
+    cancelInference?.();
+    const rotationDeg = getIosRotationDeg(orientation);
+    cancelInference = rotationDeg === null ? inferRotationOnce(onRotation) : undefined;
     onRotation(rotationDeg);
   }
 
   const subscription = addOrientationChangeListener(({ orientationInfo }) => {
-    reportRotation(getIosRotationDeg(orientationInfo.orientation));
+    handleOrientation(orientationInfo.orientation);
   });
   void getOrientationAsync().then((orientation) => {
-    if (needsInitialValue) reportRotation(getIosRotationDeg(orientation));
-  });
-  const stopDeviceMotion = watchSensor(DeviceMotion, ({ orientation }) => {
-    // The physical orientation is −90 with the top edge to the left.
-    if (isLandscapeSideUnknown && Math.abs(orientation) === 90) reportRotation(-orientation);
+    if (needsInitialValue) handleOrientation(orientation);
   });
 
   return () => {
     needsInitialValue = false;
     subscription.remove();
-    stopDeviceMotion();
+    cancelInference?.();
   };
 }
 
+/** iOS reports `UNKNOWN` after launch, and after a rotation that ends with the device flat. */
 function getIosRotationDeg(orientation: Orientation): number | null {
-  switch (orientation) {
-    case Orientation.PORTRAIT_UP:
-      return 0;
-    case Orientation.LANDSCAPE_RIGHT:
-      return 90;
-    case Orientation.PORTRAIT_DOWN:
-      return 180;
-    case Orientation.LANDSCAPE_LEFT:
-      return -90;
-    case Orientation.UNKNOWN: {
-      // Reported after launch, and after a rotation that ends with the device flat. A landscape window
-      // could be rotated either way.
-      const { width, height } = Dimensions.get('window');
-      return height >= width ? 0 : null;
-    }
-  }
+  if (orientation !== Orientation.UNKNOWN) return ROTATION_DEG_BY_ORIENTATION[orientation];
+  const canLaunchUpsideDown = Platform.OS === 'ios' && Platform.isPad;
+  return getScreenShape() === 'portrait' && !canLaunchUpsideDown ? 0 : null;
+}
+
+/** The window's shape is no guide: an iPad can show a tall window on a landscape screen. */
+function getScreenShape(): 'portrait' | 'landscape' {
+  const { width, height } = Dimensions.get('screen');
+  return height >= width ? 'portrait' : 'landscape';
+}
+
+/** Reports the first rotation that gravity determines; a later one comes as an event. Returns the cancel function. */
+function inferRotationOnce(onRotation: InterfaceRotationListener): () => void {
+  const stopUpVector = watchUpVector((up) => {
+    const rotationDeg = inferInterfaceRotationDeg(getScreenShape(), up);
+    if (rotationDeg === null) return;
+    stopUpVector();
+    onRotation(rotationDeg);
+  });
+  return stopUpVector;
 }
