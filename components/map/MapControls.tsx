@@ -20,6 +20,7 @@ import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
 import { getMapNotice } from '@/lib/notices/mapNotice';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import { followVantage } from '@/lib/stores/mapCameraStore';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { useVantageStore } from '@/lib/stores/vantageStore';
 import { LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
@@ -28,11 +29,6 @@ import { MapLegend } from './MapLegend';
 
 /** Apple's and Google's terms require their logo, at the bottom left, to stay visible. */
 const PROVIDER_LOGO_HEIGHT = 28;
-
-interface MapControlsProps {
-  layers: MapLayer[];
-  onFollowVantage: () => void;
-}
 
 function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
   const router = useRouter();
@@ -58,7 +54,7 @@ function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
   );
 }
 
-export function MapControls({ layers, onFollowVantage }: MapControlsProps): ReactNode {
+export function MapControls({ layers }: { layers: MapLayer[] }): ReactNode {
   const vantage = useVantagePoint();
   const location = useLocationConditions();
   const isSample = useSettingsStore((settings) => settings.sampleData);
@@ -69,7 +65,7 @@ export function MapControls({ layers, onFollowVantage }: MapControlsProps): Reac
   const notice = isSample ? null : getMapNotice(location, feeds);
 
   function returnToDeviceLocation(): void {
-    onFollowVantage();
+    followVantage();
     void chooseLocationSource(lastDeviceLocationSource);
   }
 
@@ -77,7 +73,7 @@ export function MapControls({ layers, onFollowVantage }: MapControlsProps): Reac
     <FloatingControls>
       <View style={styles.top}>
         <ChipRow>
-          {isSample ? <SampleBadge onTurnOff={onFollowVantage} /> : <MapChips overlayCount={layers.length} />}
+          {isSample ? <SampleBadge onTurnOff={followVantage} /> : <MapChips overlayCount={layers.length} />}
         </ChipRow>
         {notice && <NoticeBanner notice={notice} />}
       </View>

@@ -1,23 +1,36 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useDependencies } from '@/lib/dependencies';
+import { useFollowTargetSync } from '@/lib/hooks/map/useFollowTargetSync';
 import { useIsMapVisible } from '@/lib/hooks/map/useIsMapVisible';
 import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 
 import { RadarMap } from './RadarMap';
+
+/**
+ * iOS leaks the images of an unmounted map, so there it stays mounted after the first visit.
+ * Android detaches a hidden tab, and a reattached map restores each overlay to its first image.
+ */
+function useIsMapMounted(isVisible: boolean): boolean {
+  const [hasBeenVisible, setHasBeenVisible] = useState(false);
+  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
+  return Platform.OS === 'ios' ? hasBeenVisible : isVisible;
+}
 
 export function MapScreen(): ReactNode {
   const router = useRouter();
   const { map } = useDependencies();
   const isVisible = useIsMapVisible();
   const layers = useMapLayers(isVisible && map ? 'load' : 'idle');
+  const isMounted = useIsMapMounted(isVisible);
+  useFollowTargetSync(isVisible);
 
-  // Android detaches a hidden tab, and a reattached map restores each overlay to its first image.
-  if (map) return isVisible && <RadarMap map={map} layers={layers} />;
+  if (map) return isMounted && <RadarMap map={map} layers={layers} isVisible={isVisible} />;
   return (
     <ScrollScreen isStandalone>
       <StateMessage

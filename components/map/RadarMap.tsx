@@ -12,25 +12,25 @@ import { useMapCamera } from '@/lib/hooks/map/useMapCamera';
 import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import { RADARS } from '@/lib/radar/catalogue';
 import { getRadarDisplayState } from '@/lib/radar/overlays';
+import { focusMapOnPoint, releaseMapCamera } from '@/lib/stores/mapCameraStore';
 import { setManualVantage } from '@/lib/stores/vantageStore';
 
 import { MapControls } from './MapControls';
-import { RadarLayer } from './RadarLayer';
 import { RadarMarker } from './RadarMarker';
+import { RadarOverlay } from './RadarOverlay';
 
 interface RadarMapProps {
   map: MapComponents;
   layers: MapLayer[];
+  isVisible: boolean;
 }
 
-export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
+export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
   const router = useRouter();
   const vantage = useVantagePoint();
-  const { mapViewProps, followVantage, stopFollowing } = useMapCamera();
+  const cameraProps = useMapCamera(isVisible);
   // The order is fixed because Android resets a reordered circle to its first color and radius.
-  const visibleLayers = layers
-    .filter((layer) => layer.visible)
-    .sort((first, second) => first.radarId.localeCompare(second.radarId));
+  const sortedLayers = [...layers].sort((first, second) => first.radarId.localeCompare(second.radarId));
 
   const openRadarSheet = useCallback(
     (radarId: string) => {
@@ -41,23 +41,24 @@ export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
   );
 
   function placeVantage(event: { nativeEvent: { coordinate: MapCoordinate } }): void {
-    stopFollowing();
+    releaseMapCamera();
     playSelectionHaptic();
     setManualVantage(fromMapCoordinate(event.nativeEvent.coordinate));
   }
 
   function handlePress(event: MapPressEvent): void {
-    if (!vantage && event.nativeEvent.action !== 'marker-press') placeVantage(event);
+    if (vantage || event.nativeEvent.action === 'marker-press') return;
+    placeVantage(event);
+    focusMapOnPoint(fromMapCoordinate(event.nativeEvent.coordinate));
   }
 
   return (
     <>
-      <View style={styles.fill} onTouchStart={stopFollowing}>
+      <View style={styles.fill} onTouchStart={releaseMapCamera}>
         <map.MapView
-          {...mapViewProps}
+          {...cameraProps}
           testID="map"
           style={styles.fill}
-
           userInterfaceStyle="dark"
           rotateEnabled={false}
           pitchEnabled={false}
@@ -67,8 +68,8 @@ export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
           onPress={handlePress}
           onLongPress={placeVantage}
         >
-          {visibleLayers.map((layer) => (
-            <RadarLayer key={layer.radarId} map={map} layer={layer} />
+          {sortedLayers.map((layer) => (
+            <RadarOverlay key={layer.radarId} map={map} layer={layer} isShown={isVisible && layer.visible} />
           ))}
           {RADARS.map((radar) => (
             <RadarMarker
@@ -85,6 +86,8 @@ export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
               title="Your vantage point"
               coordinate={toMapCoordinate(vantage)}
               pinColor={colors.mapBlue}
+              // On iOS the default shape is the balloon of an overlaid radar, which has the same color.
+              useLegacyPinView
               zIndex={1}
               draggable
               onDragEnd={placeVantage}
@@ -92,7 +95,7 @@ export function RadarMap({ map, layers }: RadarMapProps): ReactNode {
           )}
         </map.MapView>
       </View>
-      <MapControls layers={layers} onFollowVantage={followVantage} />
+      {isVisible && <MapControls layers={layers} />}
     </>
   );
 }

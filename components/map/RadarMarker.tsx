@@ -1,12 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import type { ImageRequireSource } from 'react-native';
+import { type ImageRequireSource, Platform } from 'react-native';
+import type { MapMarkerProps } from 'react-native-maps';
 
+import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { toMapCoordinate } from '@/lib/geo/mapRegion';
 import type { Radar } from '@/lib/radar/catalogue';
 import type { RadarDisplayState } from '@/lib/radar/overlays';
 
-// Images, because Android draws a grey pinColor as red and does not redraw a marker's child views.
+const PIN_COLOR_BY_STATE: Record<RadarDisplayState, string> = {
+  idle: colors.muted,
+  overlaid: colors.mapBlue,
+  active: colors.success,
+};
+
 const IMAGE_BY_STATE: Record<RadarDisplayState, ImageRequireSource> = {
   idle: require('@/assets/markers/radar-idle.png'),
   overlaid: require('@/assets/markers/radar-overlaid.png'),
@@ -14,6 +21,13 @@ const IMAGE_BY_STATE: Record<RadarDisplayState, ImageRequireSource> = {
 };
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** iOS never loads a marker's `image`. Android keeps only the hue of `pinColor`, so it draws grey as red. */
+function getAppearanceProps(state: RadarDisplayState): Partial<MapMarkerProps> {
+  return Platform.OS === 'ios'
+    ? { pinColor: PIN_COLOR_BY_STATE[state] }
+    : { image: IMAGE_BY_STATE[state], anchor: CENTRE_ANCHOR };
+}
 
 interface RadarMarkerProps {
   map: MapComponents;
@@ -34,8 +48,7 @@ export const RadarMarker = memo(function RadarMarker({
       // Native markers ignore accessibilityLabel; screen readers read the title.
       title={`${radar.name} radar`}
       coordinate={toMapCoordinate(radar)}
-      image={IMAGE_BY_STATE[state]}
-      anchor={CENTRE_ANCHOR}
+      {...getAppearanceProps(state)}
       onPress={() => onPress(radar.id)}
     />
   );

@@ -1,4 +1,5 @@
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
@@ -23,9 +24,15 @@ export const HEADER_OPTIONS: NativeStackNavigationOptions = {
   headerTitleStyle: { color: colors.text },
 };
 
-export const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
-  sheetAllowedDetents: [0.5, 1],
-  sheetGrabberVisible: true,
-  contentStyle: { backgroundColor: colors.background },
-};
+/**
+ * Android lays a sheet out for its largest detent, and a list that fits that height takes the drag that would
+ * expand it. So a sheet there has one detent, `androidHeightFraction` of the window, and its content scrolls.
+ */
+export function getSheetOptions(androidHeightFraction: number): NativeStackNavigationOptions {
+  return {
+    presentation: 'formSheet',
+    sheetAllowedDetents: Platform.OS === 'android' ? [Math.min(androidHeightFraction, 1)] : [0.5, 1],
+    sheetGrabberVisible: true,
+    contentStyle: { backgroundColor: colors.background },
+  };
+}

@@ -1,11 +1,19 @@
-import { Icon } from '@/components/ui/Icon';
 import type { MapComponents, MapHandle } from '@/lib/dependencies';
 import { toDegrees, toRadians } from '@/lib/geo/angles';
 import { AUSTRALIA_REGION, type MapCoordinate } from '@/lib/geo/mapRegion';
 import { getMercatorY } from '@/lib/geo/mercator';
 import { EARTH_RADIUS_KM } from '@/lib/geo/sphere';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { createContext, type ReactNode, type Ref, useContext, useImperativeHandle, useState } from 'react';
-import { type GestureResponderEvent, Image, Pressable, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Image,
+  PixelRatio,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type {
   LongPressEvent,
   MapCircleProps,
@@ -31,8 +39,19 @@ function usePoint({ latitude, longitude }: MapCoordinate): { x: number; y: numbe
   };
 }
 
-function Marker({ coordinate, image, title, onPress }: MapMarkerProps): ReactNode {
+function Marker({
+  coordinate,
+  image,
+  pinColor,
+  useLegacyPinView,
+  title,
+  onPress,
+}: MapMarkerProps): ReactNode {
   const { x, y } = usePoint(coordinate);
+  const isIos = Platform.OS === 'ios';
+  // The native iOS marker never loads `image`, and is invisible.
+  if (isIos && image) return null;
+
   return (
     <Pressable
       accessibilityLabel={title}
@@ -46,7 +65,12 @@ function Marker({ coordinate, image, title, onPress }: MapMarkerProps): ReactNod
       {image ? (
         <Image source={image} style={styles.marker} />
       ) : (
-        <Icon name="location" size={MARKER_SIZE} color="mapBlue" />
+        <Ionicons
+          name={isIos && useLegacyPinView ? 'pin' : 'location'}
+          size={MARKER_SIZE}
+          color={pinColor}
+          aria-hidden
+        />
       )}
     </Pressable>
   );
@@ -62,15 +86,15 @@ function Overlay({ image, bounds: [[north, east], [south, west]] }: MapOverlayPr
   );
 }
 
-function Circle({ center, radius, strokeColor }: MapCircleProps): ReactNode {
+function Circle({ center, radius, strokeColor, strokeWidth = 1 }: MapCircleProps): ReactNode {
   const { x, y } = usePoint(center);
   const { scale } = useContext(ProjectionContext);
   const size = (2 * scale * radius) / (1000 * EARTH_RADIUS_KM * Math.cos(toRadians(center.latitude)));
+  // The native Android circle takes `strokeWidth` in physical pixels.
+  const borderWidth = Platform.OS === 'android' ? strokeWidth / PixelRatio.get() : strokeWidth;
   const frame = { left: x - size / 2, top: y - size / 2, width: size, height: size };
   return (
-    <View
-      style={[styles.shape, frame, { borderRadius: size / 2, borderWidth: 1, borderColor: strokeColor }]}
-    />
+    <View style={[styles.shape, frame, { borderRadius: size / 2, borderWidth, borderColor: strokeColor }]} />
   );
 }
 

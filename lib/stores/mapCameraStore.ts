@@ -1,28 +1,38 @@
 import { create } from 'zustand';
 
-import { getSquareBounds } from '@/lib/geo/bounds';
-import { getRegionAround, type MapRegion } from '@/lib/geo/mapRegion';
 import type { LatLon } from '@/lib/geo/sphere';
+import {
+  INITIAL_MAP_CAMERA,
+  type MapCamera,
+  type MapCameraAction,
+  reduceMapCamera,
+} from '@/lib/radar/mapCamera';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
-interface MapCameraState {
-  /** What the map last showed. The map is unmounted while hidden, and reopens here. */
-  lastRegion: MapRegion | null;
-  /** The vantage point that the map last saw, to within 5 km. */
-  lastVantage: LatLon | null;
-  /** The active product that the map last saw. */
-  lastProductId: string | undefined;
-  /** Lets a sheet move the map that lies under it. */
-  focusedRegion: MapRegion | null;
+/** A tap on the map of all Australia can miss the intended point by about this distance. */
+const POINT_FOCUS_RADIUS_KM = 150;
+
+/** The camera outlives the native map, so any screen can move it before the map is open. */
+export const useMapCameraStore = create<MapCamera>(() => INITIAL_MAP_CAMERA);
+
+export function dispatchMapCameraAction(action: MapCameraAction): void {
+  useMapCameraStore.setState((camera) => reduceMapCamera(camera, action));
 }
 
-export const useMapCameraStore = create<MapCameraState>(() => ({
-  lastRegion: null,
-  lastVantage: null,
-  lastProductId: undefined,
-  focusedRegion: null,
-}));
+/** Centres the map on the vantage point, now and whenever that moves over 5 km. */
+export function followVantage(): void {
+  dispatchMapCameraAction({ type: 'follow' });
+}
+
+/** Ends following or a focus, so that only the user's gestures move the visible map. */
+export function releaseMapCamera(): void {
+  dispatchMapCameraAction({ type: 'release' });
+}
 
 export function focusMapOnProduct({ radar, rangeKm }: RadarProduct): void {
-  useMapCameraStore.setState({ focusedRegion: getRegionAround(radar, getSquareBounds(radar, rangeKm)) });
+  dispatchMapCameraAction({ type: 'focus', centre: radar, radiusKm: rangeKm });
+}
+
+export function focusMapOnPoint(centre: LatLon): void {
+  dispatchMapCameraAction({ type: 'focus', centre, radiusKm: POINT_FOCUS_RADIUS_KM });
 }

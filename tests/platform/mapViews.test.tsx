@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Dimensions, PixelRatio, Platform } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { advanceTime, launchApp, MINUTE_MS, navigateTo, performAction } from '../support/app';
+import { findMapView, getCircles, getMarker, getOverlays, getOverlayViews, openMap } from '../support/map';
+
+const isIos = Platform.OS === 'ios';
+
+/** Idle, overlaid and active, after `openMap(['IDR49'])`. */
+const RADAR_IDS = ['IDR68', 'IDR49', 'IDR02'];
+
+function getSheetDetents() {
+  const [sheet] = screen.container.queryAll((node) => node.props.stackPresentation === 'formSheet');
+  return sheet.props.sheetAllowedDetents;
+}
+
+describe('markers', () => {
+  beforeEach(() => openMap(['IDR49']));
+
+  test('a radar shows its state with a pin color on iOS, and with an image on Android', () => {
+    const appearances = RADAR_IDS.map(getMarker).map(({ pinColor, image }) => ({
+      pinColor,
+      image: JSON.stringify(image),
+    }));
+
+    expect(appearances).toEqual(
+      isIos
+        ? [colors.muted, colors.mapBlue, colors.success].map((pinColor) => ({ pinColor }))
+        : ['idle', 'overlaid', 'active'].map((state) => ({ image: expect.stringContaining(state) })),
+    );
+  });
+
+  test('the vantage marker has a pin shape that an overlaid radar lacks', () => {
+    expect(getMarker('vantage').useLegacyPinView).toBe(true);
+    expect(getMarker('IDR49').useLegacyPinView).toBeUndefined();
+  });
+});
+
+describe('native views', () => {
+  beforeEach(() => openMap());
+
+  test('a range circle is 1 pt wide, in physical pixels on Android', () => {
+    expect(getCircles()[0].strokeWidth).toBe(isIos ? 1 : PixelRatio.get());
+  });
+
+  test('a new frame reuses the overlay view on iOS, and replaces it on Android', async () => {
+    const [previousView] = getOverlayViews();
+
+    await advanceTime(6 * MINUTE_MS, MINUTE_MS);
+
+    expect(getOverlays()[0].uri).toMatch('202701150305');
+    expect(getOverlayViews()[0] === previousView).toBe(isIos);
+  });
+
+  test('a return to the tab reuses the overlay view on iOS, and replaces it on Android', async () => {
+    const [previousView] = getOverlayViews();
+
+    await navigateTo('/settings');
+    await navigateTo('/map');
+
+    expect(getOverlays()).toHaveLength(1);
+    expect(getOverlayViews()[0] === previousView).toBe(isIos);
+  });
+
+  test('a hidden map stays mounted on iOS only', async () => {
+    await navigateTo('/settings');
+
+    expect(findMapView() !== null).toBe(isIos);
+  });
+
+  test('a hidden map holds no rain image', async () => {
+    await navigateTo('/settings');
+
+    expect(getOverlays()).toEqual([]);
+  });
+});
+
+test('the map does not mount before its first visit', async () => {
+  await launchApp();
+
+  expect(findMapView()).toBeNull();
+});
+
+describe.each(['/overlays', '/radar/IDR68'])('the sheet at %s', (path) => {
+  const portraitWindow = Dimensions.get('window');
+  const resizeWindow = (size) =>
+    performAction(() => Dimensions.set({ window: { ...portraitWindow, ...size } }));
+
+  beforeEach(() => openMap());
+  afterEach(() => resizeWindow(portraitWindow));
+
+  test('has one detent on Android, so that no row is below the screen', async () => {
+    await navigateTo(path);
+
+    expect(getSheetDetents()).toHaveLength(isIos ? 2 : 1);
+  });
+
+  test('can use the full height in landscape', async () => {
+    await resizeWindow({ width: 844, height: 390 });
+
+    await navigateTo(path);
+
+    expect(getSheetDetents().at(-1)).toBe(1);
+  });
+});
+
+test('a standalone build without a Google Maps key replaces the map with a notice, on Android only', async () => {
+  const extra = jest.replaceProperty(Constants.expoConfig, 'extra', { hasGoogleMapsKey: false });
+  await launchApp();
+  extra.restore();
+
+  await navigateTo('/map');
+
+  expect(findMapView() !== null).toBe(isIos);
+  expect(screen.queryByText('The map isn’t available') === null).toBe(isIos);
+});
