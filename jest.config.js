@@ -21,6 +21,9 @@ const TRANSFORMED_PACKAGES = [
   'pure-rand',
 ];
 
+/** In Jest's sandbox each read of a global is an intercepted call, which dominates pixel loops and React. */
+const sandboxInjectedGlobals = ['Math', 'Object', 'Array'];
+
 const transformIgnorePatterns = [
   `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -39,6 +42,7 @@ function createNativeProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/tests/setup/mockNativeModules.ts',
     ],
+    sandboxInjectedGlobals,
     transformIgnorePatterns,
   };
 }
@@ -54,6 +58,7 @@ module.exports = {
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
       // The `@/` path alias of tsconfig.json. The Expo presets read it from there.
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      sandboxInjectedGlobals,
       transformIgnorePatterns,
     },
     {
