@@ -1,5 +1,8 @@
 import { registerApp } from '@/App';
 
 import { createFakeDependencies } from './fakes/createFakeDependencies';
+import { fakeOptionsSchema } from './fakes/fakeOptions';
+import { createFakePoseStore } from './fakes/fakePoseStore';
 
-registerApp(createFakeDependencies(JSON.parse(process.env.EXPO_PUBLIC_FAKE_OPTIONS || '{}')));
+const options = fakeOptionsSchema.parse(JSON.parse(process.env.EXPO_PUBLIC_FAKE_OPTIONS || '{}'));
+registerApp(createFakeDependencies(options, createFakePoseStore(options)));

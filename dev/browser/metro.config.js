@@ -2,4 +2,9 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '../..')] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '../..')];
+// Serves Skia's WebAssembly binary.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

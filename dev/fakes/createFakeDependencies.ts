@@ -1,6 +1,5 @@
 import type { AppDependencies, FileStore } from '@/lib/dependencies';
 import { getRadar } from '@/lib/radar/catalogue';
-import { STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
 import { getFrameFileName } from '@/lib/source/frameFileName';
 import type { RadarSource } from '@/lib/source/radarSource';
 import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
@@ -8,7 +7,8 @@ import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource
 import { createFakeCameraView } from './createFakeCameraView';
 import { createFakeMap } from './createFakeMap';
 import { createFakePermissions, createFakeWatchAttitude, createFakeWatchPosition } from './fakeDevice';
-import { type FakeOptionsInput, fakeOptionsSchema } from './fakeOptions';
+import type { FakeOptions } from './fakeOptions';
+import type { FakePoseStore } from './fakePoseStore';
 import { applyNetworkConditions, createFakeRadarSource } from './fakeRadarSource';
 import { createMemoryFileStore } from './memoryFileStore';
 
@@ -19,23 +19,19 @@ async function fillFrameStore(frameStore: FileStore, source: RadarSource): Promi
   }
 }
 
-export function createFakeDependencies(input: FakeOptionsInput): AppDependencies {
-  const options = fakeOptionsSchema.parse(input);
+export function createFakeDependencies(options: FakeOptions, poseStore: FakePoseStore): AppDependencies {
   const radarSource = createFakeRadarSource(options);
   const frameStore = createMemoryFileStore();
   if (options.hasCachedFrames) void fillFrameStore(frameStore, radarSource);
-  // Every real radar offers both ranges, so the range fallback shows only with an altered catalogue.
-  if (options.standardRangeOnlyRadarId)
-    getRadar(options.standardRangeOnlyRadarId).ranges = [STANDARD_RANGE_KM];
 
   return {
     radarSource: applyNetworkConditions(radarSource, options),
     frameStore,
     mapImageStore: createMemoryFileStore(),
     watchPosition: createFakeWatchPosition(options),
-    watchAttitude: createFakeWatchAttitude(options),
+    watchAttitude: createFakeWatchAttitude(options, poseStore),
     permissions: createFakePermissions(options),
-    CameraView: createFakeCameraView(options),
+    CameraView: createFakeCameraView(options, poseStore),
     map: options.hasMap ? createFakeMap(options) : null,
   };
 }

@@ -4,6 +4,7 @@ import { showToast } from '@/lib/stores/toastStore';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import type { FakeOptions } from './fakeOptions';
+import type { FakePoseStore } from './fakePoseStore';
 import { getPoseQuaternion } from './pose';
 
 const FIX_DELAY_MS = 200;
@@ -25,21 +26,32 @@ export function createFakeWatchPosition({
   };
 }
 
-export function createFakeWatchAttitude({ pose, turnRateDegPerS, compass }: FakeOptions): WatchAttitude {
+export function createFakeWatchAttitude(
+  { turnRateDegPerS, compass }: FakeOptions,
+  poseStore: FakePoseStore,
+): WatchAttitude {
   return (listener) => {
     const startMs = Date.now();
+
+    function emitSample(): void {
+      if (compass === 'stalled') return;
+      const timestampMs = Date.now() - startMs;
+      const pose = poseStore.getState();
+      const headingDeg = pose.headingDeg + (turnRateDegPerS * timestampMs) / 1000;
+      const deviceToMagneticEnu = getPoseQuaternion({ ...pose, headingDeg, rollDeg: 0 });
+      listener.onCompassStatus(compass);
+      listener.onSample({ deviceToMagneticEnu, interfaceRotationDeg: 0, timestampMs });
+    }
+
     const timer = setInterval(
-      () => {
-        if (compass === 'stalled') return;
-        const timestampMs = Date.now() - startMs;
-        const headingDeg = pose.headingDeg + (turnRateDegPerS * timestampMs) / 1000;
-        const deviceToMagneticEnu = getPoseQuaternion({ ...pose, headingDeg, rollDeg: 0 });
-        listener.onCompassStatus(compass);
-        listener.onSample({ deviceToMagneticEnu, interfaceRotationDeg: 0, timestampMs });
-      },
+      emitSample,
       turnRateDegPerS === 0 ? STATIONARY_SAMPLE_INTERVAL_MS : SAMPLE_INTERVAL_MS,
     );
-    return () => clearInterval(timer);
+    const unsubscribe = poseStore.subscribe(emitSample);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   };
 }
 

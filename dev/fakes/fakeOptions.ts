@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const poseSchema = z.object({ headingDeg: z.number(), pitchDeg: z.number() });
+/** `offsetMinutes` is added to `frameAgeMinutes`. */
+const frameSchema = z.object({ offsetMinutes: z.number(), pngBase64: z.string() });
 const regionSchema = z.object({
   latitude: z.number(),
   longitude: z.number(),
@@ -15,15 +17,15 @@ export const fakeOptionsSchema = z.strictObject({
   httpStatus: z.number().default(200),
   frameAgeMinutes: z.number().default(3),
   hasCachedFrames: z.boolean().default(false),
-  /** Base64 PNGs, oldest first. With this option, any other product lists no frames. */
-  pngsByProductId: z.record(z.string(), z.array(z.string())).optional(),
-  standardRangeOnlyRadarId: z.string().optional(),
+  /** Oldest first. With this option, any other product lists no frames. */
+  framesByProductId: z.record(z.string(), z.array(frameSchema)).optional(),
 
   position: z.object({ lat: z.number(), lon: z.number() }).nullable().default({ lat: -27.72, lon: 153.24 }),
   positionAccuracyM: z.number().default(12),
   positionAgeMinutes: z.number().default(0),
   locationAccess: z.enum(['granted', 'approximate', 'denied', 'servicesOff']).default('granted'),
   camera: z.enum(['granted', 'denied', 'failing']).default('granted'),
+  sky: z.enum(['clear', 'overcast', 'night']).default('clear'),
 
   pose: poseSchema.default({ headingDeg: 245, pitchDeg: 13 }),
   turnRateDegPerS: z.number().default(6),
@@ -33,5 +35,6 @@ export const fakeOptionsSchema = z.strictObject({
   hasMap: z.boolean().default(true),
 });
 
+export type FakeFrame = z.output<typeof frameSchema>;
 export type FakeOptions = z.output<typeof fakeOptionsSchema>;
 export type FakeOptionsInput = z.input<typeof fakeOptionsSchema>;

@@ -1,38 +1,38 @@
 import type { RadarSource } from '@/lib/source/radarSource';
-import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
+import sampleFrames from '@/lib/source/sampleFrames.json';
 import { toByteArray } from 'base64-js';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import type { FakeOptions } from './fakeOptions';
+import type { FakeFrame, FakeOptions } from './fakeOptions';
 
-const FRAME_INTERVAL_MINUTES = 5;
+const SAMPLE_FRAMES: FakeFrame[] = sampleFrames.map(({ timestamp, pngBase64 }) => ({
+  offsetMinutes: differenceInMinutes(sampleFrames[sampleFrames.length - 1].timestamp, timestamp),
+  pngBase64,
+}));
 
-/** Serves the sample images, or `pngsByProductId`, as live frames that end `frameAgeMinutes` before its creation. */
-export function createFakeRadarSource({ frameAgeMinutes, pngsByProductId }: FakeOptions): RadarSource {
+/** Serves the sample images, or `framesByProductId`, as live frames that end `frameAgeMinutes` before its creation. */
+export function createFakeRadarSource({ frameAgeMinutes, framesByProductId }: FakeOptions): RadarSource {
   const newestDate = subMinutes(startOfMinute(new Date()), frameAgeMinutes);
 
-  async function loadPngsByTimestamp(productId: string): Promise<Map<string, Uint8Array>> {
-    const pngs = pngsByProductId
-      ? (pngsByProductId[productId] ?? []).map(toByteArray)
-      : await Promise.all(
-          (await sampleRadarSource.listFrames(productId)).map((frame) => sampleRadarSource.fetchFrame(frame)),
-        );
+  function getPngsByTimestamp(productId: string): Map<string, Uint8Array> {
+    const frames = framesByProductId ? (framesByProductId[productId] ?? []) : SAMPLE_FRAMES;
     return new Map(
-      pngs.map((png, index) => [
-        subMinutes(newestDate, (pngs.length - 1 - index) * FRAME_INTERVAL_MINUTES).toISOString(),
-        png,
+      frames.map(({ offsetMinutes, pngBase64 }) => [
+        subMinutes(newestDate, offsetMinutes).toISOString(),
+        toByteArray(pngBase64),
       ]),
     );
   }
 
   return {
     async listFrames(productId) {
-      const timestamps = [...(await loadPngsByTimestamp(productId)).keys()];
+      const timestamps = [...getPngsByTimestamp(productId).keys()];
       return timestamps.map((timestamp) => ({ productId, timestamp, isSample: false }));
     },
     async fetchFrame({ productId, timestamp }) {
-      const png = (await loadPngsByTimestamp(productId)).get(timestamp);
+      const png = getPngsByTimestamp(productId).get(timestamp);
       if (!png) throw new Error(`productId ${productId} has no frame at ${timestamp}`);
       return png;
     },

@@ -4,7 +4,9 @@ import { fromByteArray } from 'base64-js';
 
 import { ALL_DEVICES, PHONES, type Scenario } from './scenario';
 
-const DRY_BRISBANE_PNGS = { IDR663: [fromByteArray(encodeFramePng(new Uint8Array(GRID_SIZE ** 2)))] };
+const DRY_BRISBANE_FRAMES = {
+  IDR663: [{ offsetMinutes: 0, pngBase64: fromByteArray(encodeFramePng(new Uint8Array(GRID_SIZE ** 2))) }],
+};
 const BENDIGO = { lat: -36.75818, lon: 144.28024 };
 const BIRDSVILLE = { lat: -25.8989, lon: 139.3517 };
 
@@ -29,16 +31,16 @@ export const AR_SCENARIOS: Scenario[] = [
     name: 'ar-dry',
     expectedText: 'No rain in view',
     devices: PHONES,
-    fakeOptions: { pngsByProductId: DRY_BRISBANE_PNGS },
+    fakeOptions: { framesByProductId: DRY_BRISBANE_FRAMES },
   },
   {
     name: 'ar-coverage-end',
     expectedText: 'Radar coverage ends',
     settings: { radarOverrideId: 'IDR66' },
-    fakeOptions: { pngsByProductId: DRY_BRISBANE_PNGS, position: { lat: -28, lon: 152.06 } },
+    fakeOptions: { framesByProductId: DRY_BRISBANE_FRAMES, position: { lat: -28, lon: 152.06 } },
   },
   { name: 'ar-finding-location', expectedText: 'Finding your location', fakeOptions: { position: null } },
-  { name: 'ar-location-overdue', expectedText: 'Place on map', fakeOptions: { position: null } },
+  { name: 'ar-location-timeout', expectedText: 'Place on map', fakeOptions: { position: null } },
   {
     name: 'ar-location-off',
     expectedText: 'Turn on',
@@ -53,7 +55,7 @@ export const AR_SCENARIOS: Scenario[] = [
     fakeOptions: { networkError: true, hasCachedFrames: true, frameAgeMinutes: 34 },
   },
   { name: 'ar-not-reporting', expectedText: 'as of', fakeOptions: { frameAgeMinutes: 91 } },
-  { name: 'ar-not-reporting-empty', expectedText: 'Retry', fakeOptions: { pngsByProductId: {} } },
+  { name: 'ar-not-reporting-empty', expectedText: 'Retry', fakeOptions: { framesByProductId: {} } },
   {
     name: 'ar-out-of-range',
     expectedText: 'Use 256 km',

@@ -50,13 +50,6 @@ export const OTHER_SCENARIOS: Scenario[] = [
         return null;
       }`),
   },
-  ...['/', '/settings'].map((path): Scenario => ({
-    name: path === '/' ? 'ar-range-fallback' : 'settings-range-fallback',
-    path,
-    expectedText: 'has no 256 km range',
-    settings: { radarOverrideId: 'IDR66', rangePreference: 256 },
-    fakeOptions: { standardRangeOnlyRadarId: 'IDR66' },
-  })),
 ];
 
 function fillSearchField(page: Page, query: string): Promise<void> {
