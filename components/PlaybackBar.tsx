@@ -15,7 +15,7 @@ interface PlaybackBarProps {
 
 export function PlaybackBar({ playback, isRefreshing }: PlaybackBarProps): ReactNode {
   const refreshFeeds = useRefreshFeeds();
-  const { frame, frameIndex, frameCount, canPlay, isPlaying, togglePlayback, seekFrame } = playback;
+  const { timeMs, stepIndex, stepCount, canPlay, isPlaying, togglePlayback, seekStep } = playback;
 
   return (
     <View style={styles.bar}>
@@ -27,14 +27,14 @@ export function PlaybackBar({ playback, isRefreshing }: PlaybackBarProps): React
       />
       <AppSlider
         accessibilityLabel="Radar image time"
-        valueText={frame ? formatClockTime(frame.timestamp) : ''}
+        valueText={timeMs === null ? '' : formatClockTime(timeMs)}
         minimumValue={0}
-        maximumValue={Math.max(1, frameCount - 1)}
+        maximumValue={Math.max(1, stepCount - 1)}
         step={1}
-        value={canPlay ? frameIndex : 1}
+        value={canPlay ? stepIndex : 1}
         disabled={!canPlay}
-        onSlidingStart={() => seekFrame(frameIndex)}
-        onValueChange={seekFrame}
+        onSlidingStart={() => seekStep(stepIndex)}
+        onValueChange={seekStep}
         style={styles.slider}
       />
       <IconButton icon="refresh" accessibilityLabel="Refresh" isBusy={isRefreshing} onPress={refreshFeeds} />

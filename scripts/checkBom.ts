@@ -54,7 +54,7 @@ async function checkProduct(): Promise<void> {
   const { productId, baseUrl } = parseArguments();
   const source = createBomRadarSource({ baseUrl, userAgent: `Rainward/${version}` });
 
-  const frames = await source.listFrames(productId);
+  const { frames } = await source.listFrames(productId);
   if (frames.length === 0)
     throw new Error(`The listing of ${productId} has no frames; the radar may be offline`);
   for (const frame of frames.slice(-LOOP_FRAME_COUNT)) await checkFrame(source, frame);

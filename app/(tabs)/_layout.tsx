@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppTabs } from '@/components/navigation/AppTabs';
 import { useDismissalReset } from '@/lib/hooks/app/useDismissalReset';
+import { usePlaybackReset } from '@/lib/hooks/app/usePlaybackReset';
 import { usePermissionSync } from '@/lib/hooks/location/usePermissionSync';
 import { usePositionWatch } from '@/lib/hooks/location/usePositionWatch';
 
@@ -9,5 +10,6 @@ export default function TabsLayout(): ReactNode {
   usePermissionSync();
   usePositionWatch();
   useDismissalReset();
+  usePlaybackReset();
   return <AppTabs />;
 }

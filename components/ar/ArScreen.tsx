@@ -6,6 +6,7 @@ import { SKY_GRADIENT } from '@/constants/theme';
 import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
 import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
+import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
 import type { Viewport } from '@/lib/rain/skyProjection';
 
@@ -14,10 +15,9 @@ import { ArView } from './ArView';
 export function ArScreen(): ReactNode {
   const isActive = useIsScreenActive();
   const product = useActiveProduct();
-  const feeds = useRadarFeeds(product ? [product] : [], {
-    frameCount: LOOP_FRAME_COUNT,
-    isEnabled: isActive,
-  });
+  const requests = product ? [{ product, frameCount: LOOP_FRAME_COUNT }] : [];
+  const feeds = useRadarFeeds(requests, { isEnabled: isActive });
+  const activeFeed = useRadarFailover(feeds.at(0) ?? null, isActive);
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
   // Unmounting ArView stops the camera, the sensors and playback. The frames stay loaded for the return.
@@ -28,7 +28,7 @@ export function ArScreen(): ReactNode {
       onLayout={(event) => setViewport(event.nativeEvent.layout)}
     >
       <LinearGradient colors={SKY_GRADIENT} style={StyleSheet.absoluteFill} />
-      {isActive && viewport && <ArView feed={feeds.at(0) ?? null} viewport={viewport} />}
+      {isActive && viewport && <ArView feed={activeFeed} viewport={viewport} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import type { RadarFeed } from '@/lib/feed/radarFeed';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
+import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
 
 import { MissingVantageMessage } from './MissingVantageMessage';
 
@@ -14,14 +15,15 @@ export function ArStateCard({ feed }: { feed: RadarFeed | null }): ReactNode {
   const refreshFeeds = useRefreshFeeds();
 
   if (!vantage || !feed) return <MissingVantageMessage />;
-  if (feed.status === 'loading') return <StateMessage icon="spinner" title="Loading radar" />;
+  if (feed.status === 'loading') {
+    const description = feed.failure === 'timeout' ? 'Your connection is slow. Still trying.' : undefined;
+    return <StateMessage icon="spinner" title="Loading radar" description={description} />;
+  }
   return (
     <StateMessage
-      icon={feed.isNotReporting ? 'radio-outline' : 'cloud-offline-outline'}
+      icon={feed.failure ? 'cloud-offline-outline' : 'radio-outline'}
       title="No radar data available"
-      description={
-        feed.isNotReporting ? 'This radar has no recent images.' : 'Check your connection and try again.'
-      }
+      description={feed.failure ? FAILURE_DESCRIPTIONS[feed.failure] : 'This radar has no recent images.'}
     >
       <Button label="Retry" onPress={refreshFeeds} />
     </StateMessage>

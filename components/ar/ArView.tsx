@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { PlaybackBar } from '@/components/PlaybackBar';
 import { useDependencies } from '@/lib/dependencies';
-import type { RadarFeed } from '@/lib/feed/radarFeed';
+import type { ActiveFeed } from '@/lib/feed/failover';
+import { findFrameAt, getStepTimesMs } from '@/lib/feed/timeline';
 import { useArNotice } from '@/lib/hooks/ar/useArNotice';
 import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
 import { useRainScene } from '@/lib/hooks/ar/useRainScene';
@@ -27,7 +28,7 @@ import { VantageChip } from './VantageChip';
 
 interface ArViewProps {
   /** Null until there is a radar to show. */
-  feed: RadarFeed | null;
+  feed: ActiveFeed | null;
   viewport: Viewport;
 }
 
@@ -41,11 +42,14 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
     watchAttitude,
     useDeclinationDeg(),
   );
-  const playback = usePlayback(feed?.frames ?? []);
-  const scene = useRainScene(playback.frame);
-  const notice = useArNotice({ feed, frame: playback.frame, attitudeStatus: status, hasCameraFailed });
+  const frames = feed?.frames ?? [];
+  const playback = usePlayback(getStepTimesMs(frames));
+  const frame = findFrameAt(frames, playback.timeMs);
+  const scene = useRainScene(frame);
+  const notice = useArNotice({ feed, frame, attitudeStatus: status, hasCameraFailed });
   const hasCompass = status !== 'unavailable';
-  const isCurrent = playback.frame === feed?.currentFrame;
+  const isCurrent = frame === feed?.currentFrame;
+  const isStale = feed?.isStale ?? false;
 
   return (
     <>
@@ -57,6 +61,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
         <SkyOverlay
           key={scene.frame.productId}
           sampler={scene.sampler}
+          loopFrames={frames}
           attitude={sharedAttitude}
           viewport={viewport}
         />
@@ -72,7 +77,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
             hasCompass={hasCompass}
           />
         }
-        summary={feed && <RadarSummary feed={feed} frame={playback.frame} />}
+        summary={feed && <RadarSummary feed={feed} frame={frame} />}
         notice={notice && <NoticeBanner notice={notice} />}
         chip={<VantageChip />}
         stateCard={<ArStateCard feed={feed} />}
@@ -83,6 +88,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
                 scene={scene}
                 throttledAttitudeStore={throttledAttitudeStore}
                 isCurrent={isCurrent}
+                isStale={isStale}
               />
             ),
             centreAction: <CoverageHelp />,
@@ -91,6 +97,7 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
                 scene={scene}
                 throttledAttitudeStore={throttledAttitudeStore}
                 isCurrent={isCurrent}
+                isStale={isStale}
               />
             ),
             playback: <PlaybackBar playback={playback} isRefreshing={feed?.isRefreshing} />,

@@ -18,15 +18,23 @@ interface CentreLabelProps {
   throttledAttitudeStore: ThrottledAttitudeStore;
   /** False when the frame is stale or not the newest. */
   isCurrent: boolean;
+  /** The feed's latest frame is stale. */
+  isStale: boolean;
 }
 
-export function CentreLabel({ scene, throttledAttitudeStore, isCurrent }: CentreLabelProps): ReactNode {
+export function CentreLabel({
+  scene,
+  throttledAttitudeStore,
+  isCurrent,
+  isStale,
+}: CentreLabelProps): ReactNode {
   const virtualHeightM = useSettingsStore((settings) => settings.virtualHeightM);
   const text = useStore(
     throttledAttitudeStore,
     useShallow(
       ({ attitude }) =>
-        attitude && describeCentre(getCentreReading({ ...scene, direction: attitude, virtualHeightM })),
+        attitude &&
+        describeCentre(getCentreReading({ ...scene, isStale, direction: attitude, virtualHeightM })),
     ),
   );
   if (!text) return null;

@@ -4,11 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
-import { RADARS } from '@/lib/radar/catalogue';
-import { findCoverageSuggestion, isCovered } from '@/lib/radar/coverage';
-import { findNearestRadar } from '@/lib/radar/selectRadar';
+import { findCoverageSuggestion, findOutOfRangeDistanceKm, isCovered } from '@/lib/radar/coverage';
 import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
-import { describeRadarDistance } from '@/lib/text/radarLabels';
+import { describeMissingCoverage } from '@/lib/text/radarLabels';
 
 /** Outside the active radar's coverage, offers the change that restores it, or says why none would. */
 export function CoverageHelp(): ReactNode {
@@ -21,6 +19,5 @@ export function CoverageHelp(): ReactNode {
   if (suggestion)
     return <Button label={suggestion.label} onPress={() => patchSettings(suggestion.changes)} />;
 
-  const distance = describeRadarDistance(findNearestRadar(RADARS, vantage), vantage);
-  return <Chip icon="radio-outline" label={`Nearest radar is ${distance}`} />;
+  return <Chip icon="radio-outline" label={describeMissingCoverage(findOutOfRangeDistanceKm(vantage))} />;
 }

@@ -25,6 +25,7 @@ interface NearestRainLineProps {
   scene: RainScene;
   throttledAttitudeStore: ThrottledAttitudeStore;
   isCurrent: boolean;
+  isStale: boolean;
 }
 
 function TurnArrow({
@@ -53,27 +54,29 @@ export function NearestRainLine({
   scene,
   throttledAttitudeStore,
   isCurrent,
+  isStale,
 }: NearestRainLineProps): ReactNode {
   const { nearestRain, isCovered, frame } = scene;
+  const asOf = !isCurrent && formatAsOf(frame.timestamp);
 
   if (nearestRain) {
     return (
       <View style={styles.line}>
         <Icon name="rainy-outline" color="muted" />
-        <AppText variant="smallLabel">{describeNearestRain(nearestRain, isCovered)}</AppText>
+        <AppText variant="smallLabel">
+          {joinDetails(describeNearestRain(nearestRain, isCovered), asOf)}
+        </AppText>
         {nearestRain.distanceKm > 0 && (
           <TurnArrow bearingDeg={nearestRain.bearingDeg} throttledAttitudeStore={throttledAttitudeStore} />
         )}
       </View>
     );
   }
-  if (!isCovered) return null;
+  if (!isCovered || isStale) return null;
 
   return (
     <View style={styles.line}>
-      <AppText variant="smallLabel">
-        {joinDetails('No rain on this radar', !isCurrent && formatAsOf(frame.timestamp))}
-      </AppText>
+      <AppText variant="smallLabel">{joinDetails('No rain on this radar', asOf)}</AppText>
       <TextButton label="Try sample data" onPress={() => patchSettings({ sampleData: true })} />
     </View>
   );

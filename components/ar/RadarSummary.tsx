@@ -8,9 +8,7 @@ import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
-import { isStale } from '@/lib/feed/frameAge';
 import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
-import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
 import { formatFrameTime, formatWholeKm } from '@/lib/text/format';
 
 interface RadarSummaryProps {
@@ -18,17 +16,16 @@ interface RadarSummaryProps {
   frame: DecodedFrame | null;
 }
 
-function getFreshnessColor(newestFrame: DecodedFrame | undefined, nowMs: number): ColorName {
-  if (!newestFrame || newestFrame.isSample) return 'muted';
-  return isStale(newestFrame, nowMs) ? 'warning' : 'success';
+function getFreshnessColor({ latestFrame, isStale }: RadarFeed): ColorName {
+  if (!latestFrame || latestFrame.isSample) return 'muted';
+  return isStale ? 'warning' : 'success';
 }
 
 export function RadarSummary({ feed, frame }: RadarSummaryProps): ReactNode {
   const router = useRouter();
-  const nowMs = useMinuteClock(true);
   const { radar, rangeKm } = feed.product;
   const range = formatWholeKm(rangeKm);
-  const frameTime = frame ? formatFrameTime(frame, nowMs) : 'No image yet';
+  const frameTime = frame ? formatFrameTime(frame, feed.nowMs) : 'No image yet';
 
   return (
     <Touchable
@@ -45,7 +42,7 @@ export function RadarSummary({ feed, frame }: RadarSummaryProps): ReactNode {
         </AppText>
       </View>
       <View style={styles.detailLine}>
-        <FreshnessPill label={frameTime} color={getFreshnessColor(feed.frames.at(-1), nowMs)} />
+        <FreshnessPill label={frameTime} color={getFreshnessColor(feed)} />
         <DataCredit />
       </View>
     </Touchable>

@@ -21,14 +21,13 @@ const PILL_BY_STATUS: Record<FeedStatus, { label: string; color: ColorName }> = 
 
 interface OverlayRowProps {
   overlay: OverlayFeed;
-  nowMs: number;
   onPress: () => void;
 }
 
-export function OverlayRow({ overlay, nowMs, onPress }: OverlayRowProps): ReactNode {
+export function OverlayRow({ overlay, onPress }: OverlayRowProps): ReactNode {
   const { radarId, visible, isActive, feed } = overlay;
   const { name } = feed.product.radar;
-  const frame = feed.frames.at(-1);
+  const { latestFrame: frame, nowMs } = feed;
   const pill = PILL_BY_STATUS[feed.status];
   const details = joinDetails(formatWholeKm(feed.product.rangeKm), frame && formatFrameTime(frame, nowMs));
 

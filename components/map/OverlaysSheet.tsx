@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TextButton } from '@/components/ui/TextButton';
-import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
 import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
@@ -16,7 +15,6 @@ import { Sheet } from './Sheet';
 
 export function OverlaysSheet(): ReactNode {
   const router = useRouter();
-  const nowMs = useMinuteClock(true);
   // The map under the sheet makes the requests.
   const overlays = useMapLayers('observe');
   const hasInactiveOverlays = overlays.some((overlay) => !overlay.isActive);
@@ -37,7 +35,6 @@ export function OverlaysSheet(): ReactNode {
           <OverlayRow
             key={overlay.radarId}
             overlay={overlay}
-            nowMs={nowMs}
             onPress={() => showOnMap(overlay.feed.product)}
           />
         ))}

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { ButtonRow } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
+import { useLiveProduct } from '@/lib/hooks/useActiveProduct';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { joinDetails } from '@/lib/text/format';
 
 export function RadarSection(): ReactNode {
   const router = useRouter();
-  const radarName = useActiveRadarStore((state) => state.radar?.name);
+  const radarName = useLiveProduct()?.radar.name;
   const isAutomatic = useSettingsStore((settings) => settings.radarOverrideId === null);
 
   return (

@@ -14,7 +14,8 @@ import { createMemoryFileStore } from './memoryFileStore';
 
 /** Caches the frames of the radar at the default fake position. */
 async function fillFrameStore(frameStore: FileStore, source: RadarSource): Promise<void> {
-  for (const frame of await source.listFrames(getRadar(SAMPLE_RADAR_ID).productIds[SAMPLE_RANGE_KM])) {
+  const { frames } = await source.listFrames(getRadar(SAMPLE_RADAR_ID).productIds[SAMPLE_RANGE_KM]);
+  for (const frame of frames) {
     await frameStore.writeFile(getFrameFileName(frame), await source.fetchFrame(frame));
   }
 }

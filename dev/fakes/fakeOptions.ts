@@ -16,6 +16,11 @@ export const fakeOptionsSchema = z.strictObject({
   networkError: z.boolean().default(false),
   httpStatus: z.number().default(200),
   frameAgeMinutes: z.number().default(3),
+  hasTruncatedFrames: z.boolean().default(false),
+  /** These radars list no frames. */
+  stoppedRadarIds: z.array(z.string()).default([]),
+  /** How far the device clock is ahead of the fake server's. */
+  clockErrorMinutes: z.number().default(0),
   hasCachedFrames: z.boolean().default(false),
   /** Oldest first. With this option, any other product lists no frames. */
   framesByProductId: z.record(z.string(), z.array(frameSchema)).optional(),

@@ -1,4 +1,7 @@
+import { REQUEST_TIMEOUT_MS } from '@/lib/source/bomRadarSource';
+import { getFrameFileName } from '@/lib/source/frameFileName';
 import type { RadarSource } from '@/lib/source/radarSource';
+import { createHttpError, createNetworkError, createTimeoutError } from '@/lib/source/requestError';
 import sampleFrames from '@/lib/source/sampleFrames.json';
 import { toByteArray } from 'base64-js';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -13,10 +16,14 @@ const SAMPLE_FRAMES: FakeFrame[] = sampleFrames.map(({ timestamp, pngBase64 }) =
 }));
 
 /** Serves the sample images, or `framesByProductId`, as live frames that end `frameAgeMinutes` before its creation. */
-export function createFakeRadarSource({ frameAgeMinutes, framesByProductId }: FakeOptions): RadarSource {
-  const newestDate = subMinutes(startOfMinute(new Date()), frameAgeMinutes);
+export function createFakeRadarSource(options: FakeOptions): RadarSource {
+  const { frameAgeMinutes, framesByProductId, hasTruncatedFrames, stoppedRadarIds, clockErrorMinutes } =
+    options;
+  const getServerDate = (): Date => subMinutes(new Date(), clockErrorMinutes);
+  const newestDate = subMinutes(startOfMinute(getServerDate()), frameAgeMinutes);
 
   function getPngsByTimestamp(productId: string): Map<string, Uint8Array> {
+    if (stoppedRadarIds.includes(productId.slice(0, -1))) return new Map();
     const frames = framesByProductId ? (framesByProductId[productId] ?? []) : SAMPLE_FRAMES;
     return new Map(
       frames.map(({ offsetMinutes, pngBase64 }) => [
@@ -29,29 +36,31 @@ export function createFakeRadarSource({ frameAgeMinutes, framesByProductId }: Fa
   return {
     async listFrames(productId) {
       const timestamps = [...getPngsByTimestamp(productId).keys()];
-      return timestamps.map((timestamp) => ({ productId, timestamp, isSample: false }));
+      const frames = timestamps.map((timestamp) => ({ productId, timestamp, isSample: false }));
+      return { frames, serverTimeMs: getServerDate().getTime() };
     },
-    async fetchFrame({ productId, timestamp }) {
-      const png = getPngsByTimestamp(productId).get(timestamp);
-      if (!png) throw new Error(`productId ${productId} has no frame at ${timestamp}`);
-      return png;
+    async fetchFrame(frame) {
+      const png = getPngsByTimestamp(frame.productId).get(frame.timestamp);
+      if (!png) throw createHttpError(getFrameFileName(frame), 404);
+      return hasTruncatedFrames ? png.slice(0, png.length / 2) : png;
     },
   };
 }
 
-/** Makes each request of `source` slow, failing or refused. */
+/** Makes each request of `source` slow, failing or refused, with the errors of the Bureau's source. */
 export function applyNetworkConditions(
   source: RadarSource,
   { latencyMs, networkError, httpStatus }: FakeOptions,
 ): RadarSource {
-  async function simulateRequest(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, latencyMs));
-    if (networkError) throw new TypeError('Network request failed');
-    if (httpStatus !== 200) throw new Error(`The request returned HTTP ${httpStatus}`);
+  async function simulateRequest(url: string): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve, Math.min(latencyMs, REQUEST_TIMEOUT_MS)));
+    if (latencyMs >= REQUEST_TIMEOUT_MS) throw createTimeoutError(url, REQUEST_TIMEOUT_MS);
+    if (networkError) throw createNetworkError(url, new TypeError('Network request failed'));
+    if (httpStatus !== 200) throw createHttpError(url, httpStatus);
   }
 
   return {
-    listFrames: (productId) => simulateRequest().then(() => source.listFrames(productId)),
-    fetchFrame: (frame) => simulateRequest().then(() => source.fetchFrame(frame)),
+    listFrames: (productId) => simulateRequest(productId).then(() => source.listFrames(productId)),
+    fetchFrame: (frame) => simulateRequest(getFrameFileName(frame)).then(() => source.fetchFrame(frame)),
   };
 }

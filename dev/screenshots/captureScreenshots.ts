@@ -6,6 +6,7 @@ import { chromium } from 'playwright-core';
 
 import { AR_SCENARIOS } from './arScenarios';
 import { captureScenario } from './captureScenario';
+import { FEED_SCENARIOS } from './feedScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
 import { OTHER_SCENARIOS } from './otherScenarios';
 import { createRecordedScenarios } from './recordedScenarios';
@@ -28,9 +29,13 @@ function findChromium(): string {
 function selectScenarios(namePattern: RegExp): Scenario[] {
   const fixturesDirectory = process.env.RADAR_FIXTURES_DIR;
   const recordedScenarios = fixturesDirectory ? createRecordedScenarios(fixturesDirectory) : [];
-  const scenarios = [...AR_SCENARIOS, ...MAP_SCENARIOS, ...OTHER_SCENARIOS, ...recordedScenarios].filter(
-    ({ name }) => namePattern.test(name),
-  );
+  const scenarios = [
+    ...AR_SCENARIOS,
+    ...FEED_SCENARIOS,
+    ...MAP_SCENARIOS,
+    ...OTHER_SCENARIOS,
+    ...recordedScenarios,
+  ].filter(({ name }) => namePattern.test(name));
   if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
   return scenarios;
 }

@@ -1,35 +1,44 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-export const LOOP_FRAME_COUNT = 6;
+import type { RadarFrame } from '@/lib/source/radarSource';
 
-const STALE_AGE_MS = 20 * millisecondsInMinute;
+export const LOOP_FRAME_COUNT = 6;
+export const STALE_AGE_MS = 20 * millisecondsInMinute;
+
 const EXPIRED_AGE_MS = 3 * millisecondsInHour;
+const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
 const MAX_LOOP_DURATION_MS = millisecondsInHour;
 
-interface Timestamped {
-  timestamp: string;
+export function getFrameTimeMs(frame: RadarFrame): number {
+  return Date.parse(frame.timestamp);
 }
 
-function getAgeMs(frame: Timestamped, nowMs: number): number {
-  return nowMs - Date.parse(frame.timestamp);
+/** Sample frames have fixed timestamps, and never age. */
+function getAgeMs(frame: RadarFrame, nowMs: number): number {
+  return frame.isSample ? 0 : nowMs - getFrameTimeMs(frame);
 }
 
-export function isStale(frame: Timestamped, nowMs: number): boolean {
+export function isStale(frame: RadarFrame, nowMs: number): boolean {
   return getAgeMs(frame, nowMs) >= STALE_AGE_MS;
 }
 
-export function isExpired(frame: Timestamped, nowMs: number): boolean {
+export function isExpired(frame: RadarFrame, nowMs: number): boolean {
   return getAgeMs(frame, nowMs) >= EXPIRED_AGE_MS;
 }
 
+export function isFutureDated(frame: RadarFrame, nowMs: number): boolean {
+  return getAgeMs(frame, nowMs) < -FUTURE_TOLERANCE_MS;
+}
+
 /** Returns the newest `frameCount` of `frames` that are within an hour of the newest, oldest first. */
-export function selectLoopFrames<Frame extends Timestamped>(
+export function selectLoopFrames<Frame extends RadarFrame>(
   frames: readonly Frame[],
   frameCount: number,
 ): Frame[] {
-  const newestMs = Math.max(...frames.map((frame) => Date.parse(frame.timestamp)));
+  const newestMs = Math.max(...frames.map(getFrameTimeMs));
   return frames
-    .filter((frame) => getAgeMs(frame, newestMs) <= MAX_LOOP_DURATION_MS)
-    .sort((first, second) => Date.parse(first.timestamp) - Date.parse(second.timestamp))
-    .slice(-frameCount);
+    .filter((frame) => newestMs - getFrameTimeMs(frame) <= MAX_LOOP_DURATION_MS)
+    .sort((first, second) => getFrameTimeMs(second) - getFrameTimeMs(first))
+    .slice(0, frameCount)
+    .reverse();
 }

@@ -1,8 +1,12 @@
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 import type { RadarFrame } from '@/lib/source/radarSource';
+import type { FailureCause } from '@/lib/source/requestError';
 
-import { isExpired, isStale, selectLoopFrames } from './frameAge';
+import type { FeedInput } from './feedInput';
+import { isStale, selectLoopFrames } from './frameAge';
+import { getRadarHealth, type RadarHealth } from './radarHealth';
+import { planFrameRequests } from './requestPlan';
 
 /** A grid together with its own product, so that it cannot be drawn with another's geometry. */
 export interface DecodedFrame extends RadarFrame {
@@ -16,107 +20,56 @@ export type FeedStatus = 'loading' | 'noData' | 'offline' | 'stale' | 'current';
 /** What the app can show of one product now. */
 export interface RadarFeed {
   product: RadarProduct;
-  /** Oldest first. */
+  /** Oldest first. A frame keeps its identity while it is in the feed; the array does not. */
   frames: DecodedFrame[];
-  status: FeedStatus;
-  /** The frame that needs no "as of": fresh, with no newer frame known to exist. */
+  /** The latest observation that has decoded, whatever its age. */
+  latestFrame: DecodedFrame | null;
+  /** `latestFrame` if it needs no "as of": it is not stale, and no newer frame is known to exist. */
   currentFrame: DecodedFrame | null;
-  /** A recent listing succeeded but named no fresh frame. */
-  isNotReporting: boolean;
+  /** `latestFrame` is too old to describe the present. */
+  isStale: boolean;
+  /** The time to measure ages from, in whole minutes. It corrects a slow device clock. */
+  nowMs: number;
+  isDeviceClockFast: boolean;
+  status: FeedStatus;
+  /** Why the listing, or else the newest frame, failed. */
+  failure: FailureCause | null;
+  health: RadarHealth;
+  /** The requested frames that have neither loaded nor exhausted their retries. */
+  pendingFrameCount: number;
   isRefreshing: boolean;
 }
 
-interface RequestState {
-  /** The latest attempt failed, even if a retry is under way. */
-  hasFailed: boolean;
-  isLoading: boolean;
+function getStatus(feed: Omit<RadarFeed, 'status'>): FeedStatus {
+  if (!feed.latestFrame) return feed.isRefreshing ? 'loading' : 'noData';
+  if (feed.failure) return 'offline';
+  return feed.isStale ? 'stale' : 'current';
 }
 
-export interface ListingState extends RequestState {
-  /** From the last successful request, or null before it. */
-  result: { frames: RadarFrame[]; receivedAtMs: number } | null;
-}
-
-export interface FrameState extends RequestState {
-  frame: RadarFrame;
-  decodedFrame: DecodedFrame | null;
-}
-
-export interface FeedInput {
-  product: RadarProduct;
-  listing: ListingState;
-  frameStates: FrameState[];
-  frameCount: number;
-  nowMs: number;
-}
-
-/** Sample frames have fixed timestamps, and never age. */
-function isFresh(frame: RadarFrame, nowMs: number): boolean {
-  return frame.isSample || !isStale(frame, nowMs);
-}
-
-/**
- * Returns the newest `frameCount` of each list, newest first.
- * The cached frames are kept beside the listed ones so that they stay on screen until those have loaded.
- */
-export function selectFramesToLoad(
-  { listedFrames, cachedFrames }: { listedFrames: RadarFrame[]; cachedFrames: RadarFrame[] },
-  frameCount: number,
-  nowMs: number,
-): RadarFrame[] {
-  // A cached frame dated after `nowMs` would sort as the newest, so it is used only if `listedFrames` is empty.
-  const validCachedFrames = cachedFrames.filter(
-    (frame) => listedFrames.length === 0 || Date.parse(frame.timestamp) <= nowMs,
-  );
-  const frames = [listedFrames, validCachedFrames]
-    .flatMap((frameList) => selectLoopFrames(frameList, frameCount))
-    .filter((frame) => frame.isSample || !isExpired(frame, nowMs));
-  const frameByTimestamp = new Map(frames.map((frame) => [frame.timestamp, frame]));
-  return [...frameByTimestamp.values()].sort(
-    (first, second) => Date.parse(second.timestamp) - Date.parse(first.timestamp),
-  );
-}
-
-function haveListedFramesFailed({ listing, frameStates }: FeedInput): boolean {
-  const listedStates = frameStates.filter(({ frame }) =>
-    listing.result?.frames.some(({ timestamp }) => timestamp === frame.timestamp),
-  );
-  return listedStates.length > 0 && listedStates.every((state) => state.hasFailed);
-}
-
-function isNotReporting({ listing: { result, hasFailed }, nowMs }: FeedInput): boolean {
-  if (result === null || hasFailed) return false;
-  // A listing from before a long suspension says nothing about the radar now.
-  if (isStale({ timestamp: new Date(result.receivedAtMs).toISOString() }, nowMs)) return false;
-  return !result.frames.some((frame) => isFresh(frame, result.receivedAtMs));
-}
-
-function getStatus(
-  input: FeedInput,
-  newestFrame: DecodedFrame | undefined,
-  isRefreshing: boolean,
-): FeedStatus {
-  if (!newestFrame) return isRefreshing ? 'loading' : 'noData';
-  if (input.listing.hasFailed || haveListedFramesFailed(input)) return 'offline';
-  return isFresh(newestFrame, input.nowMs) ? 'current' : 'stale';
-}
-
-/** `input.frameStates` is in the order of `selectFramesToLoad`. */
 export function buildRadarFeed(input: FeedInput): RadarFeed {
-  const { product, listing, frameStates, frameCount, nowMs } = input;
+  const { product, frameCount, listing, getFrameState, clock } = input;
+  const frameStates = planFrameRequests(input).map(({ frame }) => getFrameState(frame));
+  const newestState = frameStates.at(0);
   const frames = selectLoopFrames(
-    frameStates.flatMap((state) => state.decodedFrame ?? []),
+    frameStates.flatMap((state) => state.result ?? []),
     frameCount,
   );
-  const newestKnownFrame = frameStates.at(0)?.decodedFrame;
-  const isRefreshing = listing.isLoading || frameStates.some((state) => state.isLoading);
+  const latestFrame = frames.at(-1) ?? null;
+  const isLatestStale = latestFrame !== null && isStale(latestFrame, clock.nowMs);
+  const pendingFrameCount = frameStates.filter((state) => state.isLoading).length;
 
-  return {
+  const feed = {
     product,
     frames,
-    status: getStatus(input, frames.at(-1), isRefreshing),
-    currentFrame: newestKnownFrame && isFresh(newestKnownFrame, nowMs) ? newestKnownFrame : null,
-    isNotReporting: isNotReporting(input),
-    isRefreshing,
+    latestFrame,
+    currentFrame: isLatestStale ? null : (newestState?.result ?? null),
+    isStale: isLatestStale,
+    nowMs: clock.nowMs,
+    isDeviceClockFast: clock.isDeviceClockFast,
+    failure: listing.failure ?? newestState?.failure ?? null,
+    health: getRadarHealth(input, latestFrame),
+    pendingFrameCount,
+    isRefreshing: (frameCount > 0 && listing.isLoading) || pendingFrameCount > 0,
   };
+  return { ...feed, status: getStatus(feed) };
 }

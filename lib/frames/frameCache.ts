@@ -1,24 +1,12 @@
 import type { AppDependencies, FileStore } from '@/lib/dependencies';
-import { isExpired } from '@/lib/feed/frameAge';
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
 import type { RainGrid } from '@/lib/rain/rainGrid';
-import { getFrameFileName, parseFrameFileName } from '@/lib/source/frameFileName';
+import { getFrameFileName } from '@/lib/source/frameFileName';
 import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { tryDeleteFile } from './tryDeleteFile';
 
 export type FrameDependencies = Pick<AppDependencies, 'radarSource' | 'frameStore'>;
-
-/** Deletes every file that is not an unexpired frame, and returns the frames that remain. */
-export function pruneFrameCache(frameStore: FileStore, nowMs: number): RadarFrame[] {
-  const frames: RadarFrame[] = [];
-  for (const fileName of frameStore.listFileNames()) {
-    const frame = parseFrameFileName(fileName);
-    if (frame && !isExpired(frame, nowMs)) frames.push(frame);
-    else tryDeleteFile(frameStore, fileName);
-  }
-  return frames;
-}
 
 /** Returns null if the file is missing or invalid, and deletes an invalid file. */
 async function readCachedGrid(frameStore: FileStore, fileName: string): Promise<RainGrid | null> {

@@ -3,16 +3,17 @@ import { useMemo } from 'react';
 import { getRadar } from '@/lib/radar/catalogue';
 import { type RadarProduct, selectProduct } from '@/lib/radar/selectRadar';
 import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
-import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+import { useRadarSelection } from './useRadarSelection';
 
 const SAMPLE_PRODUCT = selectProduct(getRadar(SAMPLE_RADAR_ID), SAMPLE_RANGE_KM);
 
-/** Returns the product of the user's own radar, whether or not sample data is on. */
+/** Returns the active product of the live radars, whether or not sample data is on. */
 export function useLiveProduct(): RadarProduct | null {
-  const radar = useActiveRadarStore((state) => state.radar);
-  const rangePreference = useSettingsStore((settings) => settings.rangePreference);
-  return useMemo(() => radar && selectProduct(radar, rangePreference), [radar, rangePreference]);
+  const { radar, rangeKm } = useRadarSelection().activeProduct ?? {};
+  // The product keeps its identity when a new selection has the same result.
+  return useMemo(() => (radar && rangeKm ? selectProduct(radar, rangeKm) : null), [radar, rangeKm]);
 }
 
 /** Returns the product that the AR View shows. */

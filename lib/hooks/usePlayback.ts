@@ -1,57 +1,50 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import type { DecodedFrame } from '@/lib/feed/radarFeed';
-import type { RadarFrame } from '@/lib/source/radarSource';
+import { advanceCursor, findStepIndex, getCursorAtStep } from '@/lib/feed/timeline';
+import { usePlaybackStore } from '@/lib/stores/playbackStore';
 
-const FRAME_DURATION_MS = 500;
+const STEP_DURATION_MS = 500;
 
 export interface Playback {
-  frame: DecodedFrame | null;
-  frameIndex: number;
-  frameCount: number;
+  /** The time of the step at the cursor, or null if there are no steps. */
+  timeMs: number | null;
+  stepIndex: number;
+  stepCount: number;
   canPlay: boolean;
   isPlaying: boolean;
   togglePlayback: () => void;
-  /** Pauses on the frame at `frameIndex`. */
-  seekFrame: (frameIndex: number) => void;
+  /** Pauses on the step at `stepIndex`. */
+  seekStep: (stepIndex: number) => void;
 }
 
-/** `frames` is ordered oldest first. */
-export function usePlayback(frames: DecodedFrame[]): Playback {
-  // Null follows the newest frame. An index would name another frame after a refresh.
-  const [selectedFrame, setSelectedFrame] = useState<RadarFrame | null>(null);
-  const [isPlayRequested, setIsPlayRequested] = useState(false);
-
-  const newestIndex = frames.length - 1;
-  const selectedIndex = frames.findIndex(
-    (frame) => frame.timestamp === selectedFrame?.timestamp && frame.productId === selectedFrame.productId,
-  );
-  const frameIndex = selectedIndex >= 0 ? selectedIndex : Math.max(0, newestIndex);
-  const canPlay = frames.length > 1;
+/** Moves the shared cursor along the ascending `stepTimesMs`. Each caller runs a timer, so mount one at a time. */
+export function usePlayback(stepTimesMs: number[]): Playback {
+  const { cursorMs, isPlaying: isPlayRequested } = usePlaybackStore();
+  const stepIndex = findStepIndex(stepTimesMs, cursorMs);
+  const canPlay = stepTimesMs.length > 1;
   const isPlaying = isPlayRequested && canPlay;
 
-  function selectFrame(index: number): void {
-    setSelectedFrame(index < newestIndex ? frames[index] : null);
-  }
-
-  const advanceFrame = useEffectEvent(() => selectFrame((frameIndex + 1) % frames.length));
+  const advanceStep = useEffectEvent(() =>
+    usePlaybackStore.setState({ cursorMs: advanceCursor(stepTimesMs, cursorMs) }),
+  );
 
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setInterval(() => advanceFrame(), FRAME_DURATION_MS);
+    const timer = setInterval(() => advanceStep(), STEP_DURATION_MS);
     return () => clearInterval(timer);
   }, [isPlaying]);
 
   return {
-    frame: frames.at(frameIndex) ?? null,
-    frameIndex,
-    frameCount: frames.length,
+    timeMs: stepTimesMs.at(stepIndex) ?? null,
+    stepIndex,
+    stepCount: stepTimesMs.length,
     canPlay,
     isPlaying,
-    togglePlayback: () => setIsPlayRequested(!isPlaying),
-    seekFrame(index) {
-      setIsPlayRequested(false);
-      selectFrame(Math.round(index));
-    },
+    togglePlayback: () => usePlaybackStore.setState({ isPlaying: !isPlaying }),
+    seekStep: (index) =>
+      usePlaybackStore.setState({
+        isPlaying: false,
+        cursorMs: getCursorAtStep(stepTimesMs, Math.round(index)),
+      }),
   };
 }

@@ -1,8 +1,9 @@
 import type { AttitudeStatus } from '@/lib/attitude/attitudeTracker';
-import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
+import type { ActiveFeed } from '@/lib/feed/failover';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import type { LocationConditions } from '@/lib/location/locationConditions';
 
-import { getFeedNotice, getRangeFallbackNotice } from './feedNotices';
+import { FAST_CLOCK_NOTICE, getFeedNotice, getRangeFallbackNotice } from './feedNotices';
 import { getApproximatePositionNotice, LOCATION_OFF_NOTICE } from './locationNotices';
 import { type Notice, OPEN_APP_SETTINGS } from './notice';
 
@@ -27,8 +28,9 @@ const CAMERA_DENIED_NOTICE: Notice = {
 const CAMERA_FAILED_NOTICE: Notice = { ...CAMERA_DENIED_NOTICE, message: 'The camera didn’t start' };
 
 export interface ArConditions {
-  feed: RadarFeed | null;
+  feed: ActiveFeed | null;
   frame: DecodedFrame | null;
+  failoverNotice: Notice | null;
   attitudeStatus: AttitudeStatus;
   hasCameraFailed: boolean;
   isCameraDenied: boolean;
@@ -46,10 +48,12 @@ export function getArNotice(conditions: ArConditions): Notice | null {
   // Hidden rain comes first, then old rain, then misplaced rain, then whatever leaves the rain correct.
   const notices = [
     attitudeStatus === 'stalled' ? STALLED_SENSORS_NOTICE : null,
-    feed ? getFeedNotice(feed, frame) : null,
+    feed ? getFeedNotice(feed, frame, rangePreference) : null,
     isLive && location.position && location.areServicesOff ? LOCATION_OFF_NOTICE : null,
     attitudeStatus === 'uncalibrated' ? CALIBRATION_NOTICE : null,
     isLive ? getApproximatePositionNotice(location) : null,
+    isLive && feed?.isDeviceClockFast ? FAST_CLOCK_NOTICE : null,
+    isLive ? conditions.failoverNotice : null,
     conditions.isCameraDenied ? CAMERA_DENIED_NOTICE : null,
     conditions.hasCameraFailed ? CAMERA_FAILED_NOTICE : null,
     isLive && feed ? getRangeFallbackNotice(feed.product, rangePreference) : null,

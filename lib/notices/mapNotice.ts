@@ -2,23 +2,26 @@ import type { RadarFeed } from '@/lib/feed/radarFeed';
 import type { LocationConditions } from '@/lib/location/locationConditions';
 import { isOutsideRadarNetwork } from '@/lib/radar/coverage';
 
-import { describeOutage, getOfflineNotice } from './feedNotices';
+import { describeOutage, FAST_CLOCK_NOTICE, getOfflineNotice } from './feedNotices';
 import { LOCATION_OFF_NOTICE } from './locationNotices';
 import type { Notice } from './notice';
 
 function getFeedFailureNotice(failingFeeds: RadarFeed[]): Notice {
   if (failingFeeds.every((feed) => feed.status === 'offline')) {
-    const frames = failingFeeds.flatMap((feed) => feed.frames);
+    const frames = failingFeeds.flatMap((feed) => feed.latestFrame ?? []);
     return getOfflineNotice(
       frames.reduce((oldest, frame) => (frame.timestamp < oldest.timestamp ? frame : oldest)),
+      failingFeeds[0].failure,
     );
+  }
+  if (failingFeeds.every((feed) => feed.isDeviceClockFast && feed.health === 'reporting')) {
+    return { ...FAST_CLOCK_NOTICE, isDismissible: false };
   }
   if (failingFeeds.length > 1)
     return { topic: 'radar', message: `${failingFeeds.length} radars have no current image` };
   const [feed] = failingFeeds;
-  const message = feed.isNotReporting
-    ? describeOutage(feed)
-    : `${feed.product.radar.name} has no current image`;
+  const message =
+    feed.health === 'notReporting' ? describeOutage(feed) : `${feed.product.radar.name} has no current image`;
   return { topic: 'radar', message };
 }
 

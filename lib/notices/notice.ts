@@ -1,9 +1,17 @@
+import type { CoverageSuggestion } from '@/lib/radar/coverage';
+
 export type NoticeDestination = 'map' | 'overlays' | 'appSettings' | 'locationSettings';
 
+export type NoticeAction = { label: string; destination: NoticeDestination } | CoverageSuggestion;
+
 export interface Notice {
-  topic: 'sensors' | 'calibration' | 'offline' | 'radar' | 'location' | 'camera';
+  topic: 'sensors' | 'calibration' | 'offline' | 'radar' | 'clock' | 'location' | 'camera';
   message: string;
-  action?: { label: string; destination: NoticeDestination };
+  /** A second line: the cause or the consequence. */
+  detail?: string;
+  /** What a screen reader announces in place of a `message` that changes during playback. */
+  announcement?: string;
+  action?: NoticeAction;
   isDismissible?: boolean;
 }
 

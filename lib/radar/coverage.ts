@@ -1,9 +1,10 @@
 import { AUSTRALIA_BOUNDS, isWithinBounds } from '@/lib/geo/bounds';
-import type { LatLon } from '@/lib/geo/sphere';
+import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
 import { getGroundToCellMatrix, isCellCovered, projectToCell } from '@/lib/rain/gridProjection';
 
 import { RADARS } from './catalogue';
 import {
+  findNearestRadar,
   LARGE_RANGE_KM,
   type RadarPreferences,
   type RadarProduct,
@@ -17,8 +18,6 @@ export interface CoverageSuggestion {
   changes: Partial<RadarPreferences>;
 }
 
-const WIDEST_COVERAGE: RadarPreferences = { radarOverrideId: null, rangePreference: LARGE_RANGE_KM };
-
 const USE_NEAREST_RADAR: CoverageSuggestion = {
   label: 'Use nearest radar',
   changes: { radarOverrideId: null },
@@ -29,7 +28,7 @@ const USE_LARGE_RANGE: CoverageSuggestion = {
 };
 const USE_WIDEST_COVERAGE: CoverageSuggestion = {
   label: `Use nearest radar at ${LARGE_RANGE_KM} km`,
-  changes: WIDEST_COVERAGE,
+  changes: { radarOverrideId: null, rangePreference: LARGE_RANGE_KM },
 };
 
 export function isCovered(point: LatLon, product: RadarProduct): boolean {
@@ -39,6 +38,30 @@ export function isCovered(point: LatLon, product: RadarProduct): boolean {
 function isCoveredWith(point: LatLon, preferences: RadarPreferences): boolean {
   const radar = selectRadar(RADARS, point, preferences);
   return radar !== null && isCovered(point, selectProduct(radar, preferences.rangePreference));
+}
+
+/** Returns the radars that cover `point` at `rangeKm`, then the others that do at 256 km, each nearest first. */
+export function listCoveringProducts(point: LatLon, rangeKm: number): RadarProduct[] {
+  const nearbyRadars = RADARS.filter((radar) => getDistanceKm(point, radar) <= LARGE_RANGE_KM).sort(
+    (first, second) => getDistanceKm(point, first) - getDistanceKm(point, second),
+  );
+  const products = [rangeKm, LARGE_RANGE_KM]
+    .flatMap((productRangeKm) => nearbyRadars.map((radar) => selectProduct(radar, productRangeKm)))
+    .filter((product) => isCovered(point, product));
+  return products.filter((product) => product === products.find(({ radar }) => radar === product.radar));
+}
+
+/** Returns the change to `rangePreference` and the override that makes `product` active. */
+export function suggestProduct(
+  { radar, rangeKm }: RadarProduct,
+  rangePreference: number,
+): CoverageSuggestion {
+  if (rangeKm <= rangePreference)
+    return { label: `Use ${radar.name}`, changes: { radarOverrideId: radar.id } };
+  return {
+    label: `Use ${radar.name} at ${LARGE_RANGE_KM} km`,
+    changes: { radarOverrideId: radar.id, rangePreference: LARGE_RANGE_KM },
+  };
 }
 
 /** Returns the smallest change to `preferences` that covers `point`, or null if no change does. */
@@ -54,14 +77,23 @@ export function findCoverageSuggestion(
     isStandardRange ? USE_LARGE_RANGE : null,
     hasOverride && isStandardRange ? USE_WIDEST_COVERAGE : null,
   ];
-  return (
-    suggestions.find(
-      (suggestion) => suggestion && isCoveredWith(point, { ...preferences, ...suggestion.changes }),
-    ) ?? null
+  const suggestion = suggestions.find(
+    (candidate) => candidate && isCoveredWith(point, { ...preferences, ...candidate.changes }),
   );
+  if (suggestion) return suggestion;
+
+  // A point under the nearest radar's copyright strip can still be covered by a more distant radar.
+  const product = listCoveringProducts(point, preferences.rangePreference).at(0);
+  return product ? suggestProduct(product, preferences.rangePreference) : null;
+}
+
+/** Returns the distance to the nearest radar, or null if that is within 256 km and so explains no lack of coverage. */
+export function findOutOfRangeDistanceKm(point: LatLon): number | null {
+  const distanceKm = Math.round(getDistanceKm(point, findNearestRadar(RADARS, point)));
+  return distanceKm > LARGE_RANGE_KM ? distanceKm : null;
 }
 
 /** True outside Australia's bounding box, unless a radar reaches there, as Norfolk Island's does. */
 export function isOutsideRadarNetwork(point: LatLon): boolean {
-  return !isWithinBounds(point, AUSTRALIA_BOUNDS) && !isCoveredWith(point, WIDEST_COVERAGE);
+  return !isWithinBounds(point, AUSTRALIA_BOUNDS) && listCoveringProducts(point, LARGE_RANGE_KM).length === 0;
 }

@@ -12,6 +12,8 @@ const MAX_GRID_DISTANCE_IN_RANGES = 1 + Math.SQRT2;
 export interface CentreReadingInput {
   sampler: RainSampler;
   isCovered: boolean;
+  /** The radar's latest frame is too old to show that a heading is dry. */
+  isStale: boolean;
   direction: { headingDeg: number; pitchDeg: number };
   virtualHeightM: number;
 }
@@ -27,11 +29,13 @@ export interface DryReading {
 export type CentreReading =
   | { kind: 'outOfRange'; crosshairRain: CrosshairRain | null }
   | { kind: 'rain'; distanceKm: number; crosshairRain: CrosshairRain | null }
+  | { kind: 'outOfDate' }
   | DryReading;
 
 export function getCentreReading({
   sampler,
   isCovered,
+  isStale,
   direction,
   virtualHeightM,
 }: CentreReadingInput): CentreReading {
@@ -42,6 +46,7 @@ export function getCentreReading({
   // The crosshair can be on rain that lies between two steps of the search, or past its end.
   const distanceKm = findRainDistanceKm(sampler, headingDeg) ?? crosshairRain?.groundDistanceKm;
   if (distanceKm !== undefined) return { kind: 'rain', distanceKm, crosshairRain };
+  if (isStale) return { kind: 'outOfDate' };
   return {
     kind: 'dry',
     coverageEndKm: findCoverageEndKm(sampler, headingDeg),

@@ -2,11 +2,12 @@ import { concatenateBytes } from './concatenateBytes';
 import { getFrameFileName } from './frameFileName';
 import { parseFrameListing } from './frameListing';
 import type { RadarSource } from './radarSource';
+import { createHttpError, createNetworkError, createTimeoutError } from './requestError';
 
 export const DEFAULT_RADAR_BASE_URL = 'https://reg.bom.gov.au';
 
 /** From the start of a request to the last byte of its body. */
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A listing is about 70 kB, and a frame under 20 kB. */
 const MAX_RESPONSE_BYTES = 1_000_000;
@@ -21,34 +22,43 @@ interface RequestOptions {
   signal?: AbortSignal;
 }
 
+interface CompleteResponse {
+  headers: Headers;
+  body: Uint8Array;
+}
+
 export function createBomRadarSource({ baseUrl, userAgent }: BomRadarSourceOptions): RadarSource {
   const rootUrl = baseUrl.trim().replace(/\/+$/, '');
 
   return {
     async listFrames(productId, signal) {
-      const body = await fetchBodyWithTimeout(`${rootUrl}/products/${productId}.loop.shtml`, {
+      const { headers, body } = await fetchWithTimeout(`${rootUrl}/products/${productId}.loop.shtml`, {
         headers: { 'User-Agent': userAgent, 'Cache-Control': 'no-cache' },
         signal,
       });
-      return parseFrameListing(new TextDecoder().decode(body), productId);
+      return {
+        frames: parseFrameListing(new TextDecoder().decode(body), productId),
+        serverTimeMs: Date.parse(headers.get('Date') ?? '') || null,
+      };
     },
 
-    fetchFrame(frame, signal) {
-      return fetchBodyWithTimeout(`${rootUrl}/radar/${getFrameFileName(frame)}`, {
+    async fetchFrame(frame, signal) {
+      const { body } = await fetchWithTimeout(`${rootUrl}/radar/${getFrameFileName(frame)}`, {
         headers: { 'User-Agent': userAgent },
         signal,
       });
+      return body;
     },
   };
 }
 
-async function fetchBodyWithTimeout(url: string, { headers, signal }: RequestOptions): Promise<Uint8Array> {
+async function fetchWithTimeout(url: string, { headers, signal }: RequestOptions): Promise<CompleteResponse> {
   signal?.throwIfAborted();
 
   const controller = new AbortController();
   const requestSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
   const timer = setTimeout(
-    () => controller.abort(new Error(`GET ${url} timed out after ${REQUEST_TIMEOUT_MS} ms`)),
+    () => controller.abort(createTimeoutError(url, REQUEST_TIMEOUT_MS)),
     REQUEST_TIMEOUT_MS,
   );
 
@@ -56,7 +66,7 @@ async function fetchBodyWithTimeout(url: string, { headers, signal }: RequestOpt
     // Aborted before the headers, expo/fetch waits for the native side and then rejects without the reason.
     return await Promise.race([
       rejectOnAbort(requestSignal),
-      fetchBody(url, { headers, signal: requestSignal }),
+      fetchCompleteResponse(url, { headers, signal: requestSignal }),
     ]);
   } finally {
     clearTimeout(timer);
@@ -69,9 +79,13 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
-async function fetchBody(url: string, options: RequestOptions): Promise<Uint8Array> {
-  const response = await fetch(url, options);
-  if (!response.ok) throw new Error(`GET ${url} returned HTTP status ${response.status}`);
+async function fetchCompleteResponse(url: string, options: RequestOptions): Promise<CompleteResponse> {
+  function throwNetworkError(cause: unknown): never {
+    throw createNetworkError(url, cause);
+  }
+
+  const response = await fetch(url, options).catch(throwNetworkError);
+  if (!response.ok) throw createHttpError(url, response.status);
   if (!response.body) throw new Error(`GET ${url} returned no body`);
   validateResponseSize(url, Number(response.headers.get('Content-Length')));
 
@@ -79,12 +93,13 @@ async function fetchBody(url: string, options: RequestOptions): Promise<Uint8Arr
   const reader = response.body.getReader();
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+  while (true) {
+    const result = await reader.read().catch(throwNetworkError);
+    if (result.done) return { headers: response.headers, body: concatenateBytes(chunks) };
     byteCount += result.value.length;
     validateResponseSize(url, byteCount);
     chunks.push(result.value);
   }
-  return concatenateBytes(chunks);
 }
 
 function validateResponseSize(url: string, byteCount: number): void {

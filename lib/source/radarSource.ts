@@ -6,10 +6,16 @@ export interface RadarFrame {
   isSample: boolean;
 }
 
-/** Each method makes one attempt, and rejects with an error that names the cause. */
+export interface FrameListing {
+  /** Oldest first. Empty during a radar outage. */
+  frames: RadarFrame[];
+  /** The response's `Date` header, or null without one. */
+  serverTimeMs: number | null;
+}
+
+/** Each method makes one attempt. `getFailureCause` classifies the error that it rejects with. */
 export interface RadarSource {
-  /** Returns the frames on offer, oldest first. The list is empty during a radar outage. */
-  listFrames: (productId: string, signal?: AbortSignal) => Promise<RadarFrame[]>;
+  listFrames: (productId: string, signal?: AbortSignal) => Promise<FrameListing>;
   /** Returns the response body. The caller validates it as a PNG. */
   fetchFrame: (frame: RadarFrame, signal?: AbortSignal) => Promise<Uint8Array>;
 }

@@ -26,7 +26,7 @@ let frames;
 let images;
 
 beforeAll(async () => {
-  frames = await sampleRadarSource.listFrames('IDR663');
+  ({ frames } = await sampleRadarSource.listFrames('IDR663'));
   const pngs = await Promise.all(frames.map((frame) => sampleRadarSource.fetchFrame(frame)));
   images = pngs.map((png) => PNG.sync.read(Buffer.from(png)));
 });

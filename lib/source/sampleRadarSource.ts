@@ -9,7 +9,8 @@ export const SAMPLE_RANGE_KM = 128;
 /** Serves the frames that `npm run generate:sample` writes. Every product id gets the same images. */
 export const sampleRadarSource: RadarSource = {
   async listFrames(productId) {
-    return sampleFrames.map(({ timestamp }) => ({ productId, timestamp, isSample: true }));
+    const frames = sampleFrames.map(({ timestamp }) => ({ productId, timestamp, isSample: true }));
+    return { frames, serverTimeMs: null };
   },
 
   async fetchFrame(frame) {

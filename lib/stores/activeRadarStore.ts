@@ -1,29 +1,30 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
+import type { Failover } from '@/lib/feed/failover';
+import { type RadarSelection, selectActiveRadar } from '@/lib/feed/radarSelection';
 import type { LatLon } from '@/lib/geo/sphere';
-import { type Radar, RADARS } from '@/lib/radar/catalogue';
-import { getSelectionPoint, selectRadar } from '@/lib/radar/selectRadar';
+import { getSelectionPoint } from '@/lib/radar/selectRadar';
 
 import { useSettingsStore } from './settingsStore';
-import { getSavedVantage, useVantageStore } from './vantageStore';
+import { getSavedVantage } from './vantageStore';
 
 interface ActiveRadarState {
   /** Where the vantage point was when the radar was last selected. */
   selectionPoint: LatLon | null;
-  /** The user's own radar, whether or not sample data is on. */
-  radar: Radar | null;
+  failover: Failover | null;
 }
 
-function selectActiveRadar(previousPoint: LatLon | null): ActiveRadarState {
-  const selectionPoint = getSelectionPoint(previousPoint, getSavedVantage());
-  return { selectionPoint, radar: selectRadar(RADARS, selectionPoint, useSettingsStore.getState()) };
+/** The history that the active radar depends on, besides the vantage point and the settings. It is not persisted. */
+export const useActiveRadarStore = create<ActiveRadarState>(() => ({ selectionPoint: null, failover: null }));
+
+export function setFailover(failover: Failover | null): void {
+  if (!shallow(failover, useActiveRadarStore.getState().failover)) useActiveRadarStore.setState({ failover });
 }
 
-export const useActiveRadarStore = create<ActiveRadarState>(() => selectActiveRadar(null));
-
-function updateActiveRadar(): void {
-  useActiveRadarStore.setState(({ selectionPoint }) => selectActiveRadar(selectionPoint));
+/** The equivalent of `useRadarSelection` for store actions. */
+export function getRadarSelection(): RadarSelection {
+  const { selectionPoint, failover } = useActiveRadarStore.getState();
+  const point = getSelectionPoint(selectionPoint, getSavedVantage());
+  return selectActiveRadar(point, useSettingsStore.getState(), failover);
 }
-
-useSettingsStore.subscribe(updateActiveRadar);
-useVantageStore.subscribe(updateActiveRadar);

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { RADARS } from '@/lib/radar/catalogue';
 import { listOverlays } from '@/lib/radar/overlays';
 
-import { useActiveRadarStore } from './activeRadarStore';
+import { getRadarSelection } from './activeRadarStore';
 import {
   activateRadar,
   hideRadarOverlay,
@@ -45,7 +45,7 @@ function assertAfterEachStep(checkState) {
           actionName,
           radar,
           overlays,
-          listed: listOverlays(overlays, useActiveRadarStore.getState().radar.id),
+          listed: listOverlays(overlays, getRadarSelection().activeProduct.radar.id),
         });
       }
     }),

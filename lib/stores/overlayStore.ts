@@ -1,7 +1,7 @@
 import { getRadar } from '@/lib/radar/catalogue';
 import { addOverlay, removeOverlay, setOverlayVisibility } from '@/lib/radar/overlays';
 
-import { useActiveRadarStore } from './activeRadarStore';
+import { getRadarSelection } from './activeRadarStore';
 import { createPersistedStore } from './createPersistedStore';
 import { chooseRadar, patchSettings } from './settingsStore';
 import { overlaysSchema } from './storedSchemas';
@@ -10,7 +10,7 @@ import { showToast } from './toastStore';
 export const useOverlayStore = createPersistedStore('rainward.overlays', overlaysSchema);
 
 function getActiveRadarId(): string | null {
-  return useActiveRadarStore.getState().radar?.id ?? null;
+  return getRadarSelection().activeProduct?.radar.id ?? null;
 }
 
 export function showRadarOverlay(radarId: string): void {

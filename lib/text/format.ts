@@ -6,8 +6,8 @@ import type { RadarFrame } from '@/lib/source/radarSource';
 const integerFormat = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
 
 /** Returns 24-hour `HH:mm` in the device's time zone. */
-export function formatClockTime(timestamp: string): string {
-  return lightFormat(new Date(timestamp), 'HH:mm');
+export function formatClockTime(time: string | number): string {
+  return lightFormat(new Date(time), 'HH:mm');
 }
 
 export function formatAsOf(timestamp: string): string {

@@ -6,10 +6,16 @@ import { describeCentre } from './rainLabels';
 
 const FAR_SOUTH = getDestination(MELBOURNE_RADAR, 180, 120.2);
 
-function describeView({ vantage, headingDeg = 0, pitchDeg = 0, isCovered = true }) {
+function describeView({ vantage, headingDeg = 0, pitchDeg = 0, isCovered = true, isStale = false }) {
   const sampler = buildSampler(buildGrid(HEAVY_RAIN_NORTH), { vantage });
   return describeCentre(
-    getCentreReading({ sampler, isCovered, direction: { headingDeg, pitchDeg }, virtualHeightM: 3000 }),
+    getCentreReading({
+      sampler,
+      isCovered,
+      isStale,
+      direction: { headingDeg, pitchDeg },
+      virtualHeightM: 3000,
+    }),
   );
 }
 
@@ -23,6 +29,17 @@ test('on painted rain, the detail gives the intensity and the line of sight', ()
 
 test('a dry heading says that there is no rain in view', () => {
   expect(describeView({ headingDeg: 180 })).toEqual({ label: 'No rain in view', detail: null });
+});
+
+test('a dry heading of a stale radar is out of date', () => {
+  expect(describeView({ headingDeg: 180, isStale: true })).toEqual({
+    label: 'Radar out of date',
+    detail: null,
+  });
+});
+
+test('a stale radar keeps its distance', () => {
+  expect(describeView({ isStale: true }).label).toBe('Rain 14.0 km');
 });
 
 test('a dry heading says where coverage ends within 50 km', () => {

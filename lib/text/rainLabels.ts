@@ -19,6 +19,7 @@ function describeDryHeading({ coverageEndKm, distantRainKm }: DryReading): strin
 }
 
 export function describeCentre(reading: CentreReading): CentreText {
+  if (reading.kind === 'outOfDate') return { label: 'Radar out of date', detail: null };
   if (reading.kind === 'dry') return { label: 'No rain in view', detail: describeDryHeading(reading) };
 
   const { crosshairRain } = reading;

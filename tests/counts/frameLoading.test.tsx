@@ -39,3 +39,13 @@ test('two playback loops decode each of the six frames once', async () => {
   expect(new Set(summaries).size).toBe(6);
   expect(decodeSpy).toHaveBeenCalledTimes(6);
 });
+
+test('a second playback loop creates no texture', async () => {
+  await pressControl('Play');
+  await advanceTime(LOOP_DURATION_MS, 500);
+  const textureSpy = jest.spyOn(Skia.Image, 'MakeImage');
+
+  await advanceTime(LOOP_DURATION_MS, 500);
+
+  expect(textureSpy.mock.calls.length).toBe(0);
+});

@@ -3,7 +3,6 @@ import { PNG } from 'pngjs';
 import { NO_DATA } from '@/lib/rain/rainGrid';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
-import { advanceTime } from '../support/app';
 import { buildGrid } from '../support/grids';
 
 const LOGIN_PAGE = '<!DOCTYPE html><html><body><form>Sign in to use this Wi-Fi</form></body></html>';
@@ -35,29 +34,32 @@ function encodeTallPng() {
 export const stallRequest = () => new Promise(() => undefined);
 export const createErrorResponse = (status) => new Response('Refused', { status });
 
-/** Each entry is a name and a request handler for `radarServerMock`. These apply to a listing and to a frame. */
+/** Each entry is a name, the expected `FailureCause` and a handler for a listing or a frame. */
 export const REQUEST_FAULTS = [
-  ['a stall before the headers', stallRequest],
-  ['a stall in the body', () => createPartialResponse(() => undefined)],
-  ['a reset before the headers', () => Promise.reject(new TypeError('Connection reset'))],
+  ['a stall before the headers', 'timeout', stallRequest],
+  ['a stall in the body', 'timeout', () => createPartialResponse(() => undefined)],
+  ['a reset before the headers', 'network', () => Promise.reject(new TypeError('Connection reset'))],
   [
     'a reset in the body',
+    'network',
     () => createPartialResponse((controller) => controller.error(new TypeError('Connection reset'))),
   ],
-  ...[403, 404, 429, 500].map((status) => [`HTTP ${status}`, () => createErrorResponse(status)]),
-  ['a Wi-Fi login page', () => new Response(LOGIN_PAGE)],
+  ['HTTP 403', 'refused', () => createErrorResponse(403)],
+  ['HTTP 404', 'notFound', () => createErrorResponse(404)],
+  ['HTTP 429', 'refused', () => createErrorResponse(429)],
+  ['HTTP 500', 'serverError', () => createErrorResponse(500)],
+  ['a Wi-Fi login page', 'unreadable', () => new Response(LOGIN_PAGE)],
 ];
 
 export const IMAGE_FAULTS = [
-  ['a truncated PNG', () => new Response(DRY_PNG.slice(0, DRY_PNG.length / 2))],
-  ['a corrupted PNG', () => new Response(corruptImageData(DRY_PNG))],
-  ['a PNG of the wrong size', () => new Response(TALL_PNG)],
-  ['a PNG padded to over 1 MB', () => new Response(Buffer.concat([DRY_PNG, Buffer.alloc(1_000_000)]))],
-  ['a PNG without the copyright strip', () => new Response(BLANK_PNG)],
-  ['a PNG with an outage notice', () => new Response(NOTICE_PNG)],
+  ['a truncated PNG', 'unreadable', () => new Response(DRY_PNG.slice(0, DRY_PNG.length / 2))],
+  ['a corrupted PNG', 'unreadable', () => new Response(corruptImageData(DRY_PNG))],
+  ['a PNG of the wrong size', 'unreadable', () => new Response(TALL_PNG)],
+  [
+    'a PNG padded to over 1 MB',
+    'unreadable',
+    () => new Response(Buffer.concat([DRY_PNG, Buffer.alloc(1_000_000)])),
+  ],
+  ['a PNG without the copyright strip', 'unreadable', () => new Response(BLANK_PNG)],
+  ['a PNG with an outage notice', 'unreadable', () => new Response(NOTICE_PNG)],
 ];
-
-/** Outlasts three timeouts of 15 s and the delays of 2 s and 5 s between them. */
-export function exhaustRetries() {
-  return advanceTime(53_000, 10_000);
-}

@@ -3,12 +3,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
 import { radarServerMock, DEFAULT_PNG, getNewestFileName } from '../mocks/radarServer';
-import { advanceTime, getSlider, launchApp, MINUTE_MS, navigateTo, pressControl } from '../support/app';
+import {
+  advanceTime,
+  enterBackground,
+  enterForeground,
+  getSlider,
+  launchApp,
+  MINUTE_MS,
+  navigateTo,
+  pressControl,
+} from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
 const seekFrame = (frameIndex) => fireEvent(getSlider('Radar image time'), 'valueChange', frameIndex);
-const waitForRefresh = () => advanceTime(6 * MINUTE_MS, MINUTE_MS);
+const waitForRefresh = () => advanceTime(5 * MINUTE_MS, 5 * MINUTE_MS);
 
 test('one frame disables play', async () => {
   radarServerMock.setListing({ frameCount: 1 });
@@ -41,7 +50,7 @@ test('only a frame before the newest carries "as of"', async () => {
 test.each([
   ['keeps a paused older frame', 2, '13:45'],
   ['follows the newest frame', 5, '14:05'],
-  ['moves to the newest frame when the paused one leaves the loop', 0, '14:05'],
+  ['moves to the oldest frame when the paused one leaves the loop', 0, '13:40'],
 ])('a refresh %s', async (_behaviour, frameIndex, expectedTime) => {
   await launchApp();
   await seekFrame(frameIndex);
@@ -60,12 +69,22 @@ test('another radar opens on its newest frame', async () => {
   expect(getRadarSummary()).toMatch('14:00');
 });
 
-test('returning to the view shows the newest frame', async () => {
+test('a pause persists through a visit to Settings', async () => {
   await launchApp();
   await seekFrame(0);
 
   await navigateTo('/settings');
   await navigateTo('/');
+
+  expect(getRadarSummary()).toMatch('13:35');
+});
+
+test('a return from the background shows the newest frame', async () => {
+  await launchApp();
+  await seekFrame(0);
+
+  await enterBackground();
+  await enterForeground();
 
   expect(getRadarSummary()).toMatch('14:00');
 });

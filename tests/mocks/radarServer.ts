@@ -9,10 +9,13 @@ const PUBLICATION_DELAY_MS = 72_000;
 
 export const DEFAULT_PNG = encodeFramePng(buildGrid(HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST));
 
+let deviceClockErrorMs = 0;
+const getServerTimeMs = () => Date.now() - deviceClockErrorMs;
+
 /** Returns the frames that a working radar lists `ageMs` before now, oldest first. */
 export function buildFrames(productId, { frameCount = 7, ageMs = 0 } = {}) {
   const newestMs =
-    Math.floor((Date.now() - ageMs - PUBLICATION_DELAY_MS) / FRAME_INTERVAL_MS) * FRAME_INTERVAL_MS;
+    Math.floor((getServerTimeMs() - ageMs - PUBLICATION_DELAY_MS) / FRAME_INTERVAL_MS) * FRAME_INTERVAL_MS;
   return Array.from({ length: frameCount }, (_, index) => ({
     productId,
     timestamp: new Date(newestMs - (frameCount - 1 - index) * FRAME_INTERVAL_MS).toISOString(),
@@ -24,6 +27,12 @@ export function getNewestFileName(productId) {
   return getFrameFileName(buildFrames(productId).at(-1));
 }
 
+export function createListingResponse(frames) {
+  return new Response(buildListingPage(frames), {
+    headers: { Date: new Date(getServerTimeMs()).toUTCString() },
+  });
+}
+
 /** Replaces `fetch`. By default every radar works, and every frame is `DEFAULT_PNG`. */
 export const radarServerMock = {
   /** The product id of each listing request and the file name of each frame request, in order. */
@@ -33,6 +42,7 @@ export const radarServerMock = {
   handleFrame: null,
 
   reset() {
+    deviceClockErrorMs = 0;
     radarServerMock.requests = [];
     radarServerMock.restoreService();
     global.fetch = async (url) => {
@@ -49,8 +59,13 @@ export const radarServerMock = {
 
   /** Takes the options of `buildFrames`. */
   setListing(options) {
-    radarServerMock.handleListing = (productId) =>
-      new Response(buildListingPage(buildFrames(productId, options)));
+    radarServerMock.handleListing = (productId) => createListingResponse(buildFrames(productId, options));
+  },
+
+  /** Sets the device clock `errorMs` ahead of the server's, which keeps the true time. */
+  setDeviceClockError(errorMs) {
+    jest.setSystemTime(getServerTimeMs() + errorMs);
+    deviceClockErrorMs = errorMs;
   },
 
   setGrid(grid) {

@@ -14,9 +14,11 @@ import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
 import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
+import { usePlaybackStore } from '@/lib/stores/playbackStore';
 import { useToastStore } from '@/lib/stores/toastStore';
 
 import { DEFAULT_POSITION } from './geography';
+import './queryLog';
 import { appState } from '../mocks/appState';
 import { cameraPermission } from '../mocks/camera';
 import { location } from '../mocks/location';
@@ -96,6 +98,7 @@ export async function renderApp() {
     useDeviceStore,
     useDismissedNoticeStore,
     useMapCameraStore,
+    usePlaybackStore,
     useToastStore,
   ]) {
     store.setState(store.getInitialState(), true);

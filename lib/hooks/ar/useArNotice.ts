@@ -1,4 +1,5 @@
 import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
+import { useFailoverNotice } from '@/lib/hooks/useFailoverNotice';
 import { type ArConditions, getArNotice } from '@/lib/notices/arNotice';
 import type { Notice } from '@/lib/notices/notice';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
@@ -9,6 +10,7 @@ type ViewConditions = Pick<ArConditions, 'feed' | 'frame' | 'attitudeStatus' | '
 
 export function useArNotice(viewConditions: ViewConditions): Notice | null {
   const location = useLocationConditions();
+  const failoverNotice = useFailoverNotice();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const rangePreference = useSettingsStore((settings) => settings.rangePreference);
   const isCameraDenied = useDeviceStore((state) => state.isCameraGranted === false);
@@ -17,6 +19,7 @@ export function useArNotice(viewConditions: ViewConditions): Notice | null {
   return getArNotice({
     ...viewConditions,
     location,
+    failoverNotice,
     isSample,
     rangePreference,
     isCameraDenied,

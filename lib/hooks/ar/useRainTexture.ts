@@ -1,14 +1,20 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 
-import { createRainTexture } from '@/lib/graphics/rainTexture';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
+import { createRainTextureCache } from '@/lib/graphics/rainTextureCache';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 
-export function useRainTexture(grid: RainGrid, normalise: boolean): SkImage {
-  const texture = useMemo(() => createRainTexture(grid, normalise), [grid, normalise]);
+/** Returns the texture of `grid`, and keeps it while its frame is in `loopFrames`, so that playback reuses it. */
+export function useRainTexture(grid: RainGrid, loopFrames: DecodedFrame[], normalise: boolean): SkImage {
+  const cache = useMemo(() => createRainTextureCache(normalise), [normalise]);
 
-  // The cleanup runs after the commit that replaced the prop; the native recording holds its own reference.
-  useEffect(() => () => texture.dispose(), [texture]);
+  // Both run after the commit that replaced the prop; the native recording holds its own reference.
+  useEffect(
+    () => cache.retainTextures([grid, ...loopFrames.map((frame) => frame.grid)]),
+    [cache, grid, loopFrames],
+  );
+  useEffect(() => () => cache.retainTextures([]), [cache]);
 
-  return texture;
+  return cache.getTexture(grid);
 }

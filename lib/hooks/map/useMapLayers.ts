@@ -19,7 +19,8 @@ function buildMapLayer(overlay: OverlayFeed, imageQuery: UseQueryResult<string> 
   const layer = { ...overlay, imageUri: null };
   if (!imageQuery || !overlay.visible) return layer;
   if (imageQuery.isSuccess) return { ...layer, imageUri: imageQuery.data };
-  if (imageQuery.isError) return { ...layer, feed: { ...feed, frames: [], status: 'noData' } };
+  if (imageQuery.isError)
+    return { ...layer, feed: { ...feed, frames: [], latestFrame: null, status: 'noData' } };
   return feed.status === 'current' ? { ...layer, feed: { ...feed, status: 'loading' } } : layer;
 }
 

@@ -1,4 +1,6 @@
 import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { REUSABLE_LISTING_AGE_MS } from '@/lib/feed/refreshSchedule';
+import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
 import { getRadar } from '@/lib/radar/catalogue';
 import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
@@ -21,7 +23,12 @@ export function useOverlayFeeds({ isEnabled }: { isEnabled: boolean }): OverlayF
   );
 
   const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
-  const products = overlays.map(({ radarId }) => selectProduct(getRadar(radarId), rangeKm));
-  const feeds = useRadarFeeds(products, { frameCount: 1, isEnabled });
-  return overlays.map((overlay, index) => ({ ...overlay, feed: feeds[index] }));
+  const requests = overlays.map(({ radarId }) => ({
+    product: selectProduct(getRadar(radarId), rangeKm),
+    frameCount: 1,
+  }));
+  const feeds = useRadarFeeds(requests, { isEnabled, maxListingAgeMs: REUSABLE_LISTING_AGE_MS });
+  const overlayFeeds = overlays.map((overlay, index) => ({ ...overlay, feed: feeds[index] }));
+  useRadarFailover(overlayFeeds.find(({ isActive }) => isActive)?.feed ?? null, isEnabled);
+  return overlayFeeds;
 }

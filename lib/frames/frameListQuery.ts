@@ -1,0 +1,51 @@
+import type { QueryClient, QueryState, UseQueryOptions } from '@tanstack/react-query';
+
+import type { ReceivedListing } from '@/lib/feed/feedClock';
+import { getFailedListingDelayMs, type ScheduledListing, scheduleRefresh } from '@/lib/feed/refreshSchedule';
+import { getFailureCause } from '@/lib/source/requestError';
+import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
+
+import type { FrameDependencies } from './frameCache';
+import { QUERY_NAMES } from './queryClient';
+import { getRefetchInterval, REQUEST_OPTIONS } from './requestQuery';
+
+interface ListingData extends ScheduledListing {
+  /** The query's `errorUpdateCount` on arrival, from which consecutive failures are counted. */
+  priorErrorCount: number;
+}
+
+function getListingRefetchInterval(state: QueryState<ListingData | null>): number | false {
+  const { data, error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
+  if (fetchStatus !== 'idle') return false;
+  if (!error) return data ? getRefetchInterval(data.receivedAtMs, data.refreshDelayMs) : false;
+
+  const failureCount = errorUpdateCount - (data?.priorErrorCount ?? 0);
+  return getRefetchInterval(errorUpdatedAt, getFailedListingDelayMs(getFailureCause(error), failureCount));
+}
+
+export function getFrameListQuery(
+  { radarSource }: FrameDependencies,
+  productId: string,
+  isSample: boolean,
+): UseQueryOptions<ListingData | null> {
+  return {
+    queryKey: [QUERY_NAMES.frameList, { productId, isSample }],
+    queryFn: async ({ client, queryKey, signal }) => {
+      const listing = await (isSample ? sampleRadarSource : radarSource).listFrames(productId, signal);
+      const previousState = client.getQueryState<ListingData | null>(queryKey);
+      return {
+        ...scheduleRefresh({ ...listing, receivedAtMs: Date.now() }, previousState?.data ?? null),
+        priorErrorCount: previousState?.errorUpdateCount ?? 0,
+      };
+    },
+    refetchInterval: ({ state }) => getListingRefetchInterval(state),
+    ...REQUEST_OPTIONS,
+  };
+}
+
+/** Returns the latest listing of every product that any screen has loaded. */
+export function readListings(queryClient: QueryClient): ReceivedListing[] {
+  return queryClient
+    .getQueriesData<ListingData | null>({ queryKey: [QUERY_NAMES.frameList] })
+    .flatMap(([, listing]) => listing ?? []);
+}

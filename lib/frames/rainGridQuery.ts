@@ -1,0 +1,55 @@
+import type { QueryClient, QueryKey, QueryState, UseQueryOptions } from '@tanstack/react-query';
+
+import type { RequestState } from '@/lib/feed/feedInput';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
+import { getBackoffDelayMs } from '@/lib/feed/refreshSchedule';
+import { decodeFrame } from '@/lib/graphics/decodeFrame';
+import type { RadarProduct } from '@/lib/radar/selectRadar';
+import type { RadarFrame } from '@/lib/source/radarSource';
+import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
+
+import { addCachedFrame } from './cachedFramesQuery';
+import { type FrameDependencies, loadRainGrid } from './frameCache';
+import { QUERY_NAMES } from './queryClient';
+import { getRefetchInterval, getRequestState, REQUEST_OPTIONS } from './requestQuery';
+
+function getFrameRefetchInterval(state: QueryState<DecodedFrame | null>): number | false {
+  const { error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
+  if (fetchStatus !== 'idle' || !error) return false;
+  return getRefetchInterval(errorUpdatedAt, getBackoffDelayMs(errorUpdateCount));
+}
+
+function getRainGridKey(frame: RadarFrame): QueryKey {
+  return [QUERY_NAMES.rainGrid, frame];
+}
+
+export function getRainGridQuery(
+  dependencies: FrameDependencies,
+  product: RadarProduct,
+  frame: RadarFrame,
+): UseQueryOptions<DecodedFrame | null> {
+  return {
+    queryKey: getRainGridKey(frame),
+    queryFn: async ({ client, signal }) => {
+      if (frame.isSample)
+        return { ...frame, product, grid: decodeFrame(await sampleRadarSource.fetchFrame(frame)) };
+      const grid = await loadRainGrid(dependencies, frame, signal);
+      addCachedFrame(client, frame);
+      return { ...frame, product, grid };
+    },
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+    refetchInterval: ({ state }) => getFrameRefetchInterval(state),
+    ...REQUEST_OPTIONS,
+  };
+}
+
+/** Reads the state of `frame` without subscribing to it. A frame that has no query yet is loading. */
+export function readFrameState(queryClient: QueryClient, frame: RadarFrame): RequestState<DecodedFrame> {
+  const state = queryClient.getQueryState<DecodedFrame | null>(getRainGridKey(frame));
+  return getRequestState({
+    data: state?.data,
+    error: state?.error ?? null,
+    failureReason: state?.fetchFailureReason ?? null,
+    isFetching: state?.fetchStatus === 'fetching',
+  });
+}
