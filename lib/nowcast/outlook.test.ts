@@ -31,6 +31,7 @@ describe('without a forecast', () => {
   });
 
   test.each([
+    ['a single stale frame', [], { frameStatus: 'stale', motion: 'tooFewFrames' }, 'staleFrame'],
     ['a stale frame', [], { frameStatus: 'stale' }, 'staleFrame'],
     ['an uncovered vantage point', [], { vantage: UNCOVERED_POSITION }, 'uncoveredPoint'],
     ['a corner of the image', [], { vantage: getDestination(MELBOURNE_RADAR, 135, 140) }, 'uncoveredPoint'],
@@ -102,6 +103,12 @@ describe('chances', () => {
     const vantage = getDestination(MELBOURNE_RADAR, 270, 100);
 
     expect(formatChances(buildOutlook([APPROACHING_BAND], { vantage }))).toBe('0000????????');
+  });
+
+  test('are null when the radar is dry, even where a step is unknown', () => {
+    const vantage = getDestination(MELBOURNE_RADAR, 270, 100);
+
+    expect(buildOutlook([FAINT_ECHO], { vantage }).chances).toBeNull();
   });
 
   test('are null when rain is improbable and no step is unknown', () => {

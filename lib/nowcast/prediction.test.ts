@@ -24,6 +24,10 @@ describe('at a dry point', () => {
     expect(getHeadline([buildBand(5, -60, -7)], { ageMin: 15 })).toBe('Rain likely about now');
   });
 
+  test('a shower that reaches just over half of the members is likely', () => {
+    expect(getHeadline([{ ...GLANCING_SHOWER, north: [0, 12] }])).toMatch(/^Rain likely/);
+  });
+
   test('a shower that reaches under half of the members is possible', () => {
     expect(getHeadline([GLANCING_SHOWER])).toBe('Rain possible within 30 min');
   });

@@ -1,5 +1,6 @@
 import { createUniformField } from '@/lib/nowcast/motionField';
-import { GRID_SIZE } from '@/lib/rain/rainGrid';
+import { STRIP_ROW_COUNT } from '@/lib/rain/imageLayout';
+import { GRID_SIZE, NO_DATA } from '@/lib/rain/rainGrid';
 
 const NEWEST_FRAME_MS = Date.parse('2026-10-19T10:00:00Z');
 
@@ -32,7 +33,7 @@ export function buildStormGrid(storm, ageMin = 0) {
       grid[row * GRID_SIZE + column] = Math.max(0, Math.ceil(peakLevel * (1 - distance / radius)));
     }
   }
-  return grid;
+  return grid.fill(NO_DATA, 0, STRIP_ROW_COUNT * GRID_SIZE);
 }
 
 /** Returns one frame for each of `agesMin`, which are measured from the newest frame. */
