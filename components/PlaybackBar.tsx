@@ -11,11 +11,19 @@ import { formatClockTime } from '@/lib/text/format';
 interface PlaybackBarProps {
   playback: Playback;
   isRefreshing: boolean | undefined;
+  /** What a screen reader says for the slider, if its steps are not image times. */
+  sliderText?: { label: string; value: string };
+  /** Shown after the slider. */
+  children?: ReactNode;
 }
 
-export function PlaybackBar({ playback, isRefreshing }: PlaybackBarProps): ReactNode {
+export function PlaybackBar({ playback, isRefreshing, sliderText, children }: PlaybackBarProps): ReactNode {
   const refreshFeeds = useRefreshFeeds();
   const { timeMs, stepIndex, stepCount, canPlay, isPlaying, togglePlayback, seekStep } = playback;
+  const { label, value } = sliderText ?? {
+    label: 'Radar image time',
+    value: timeMs === null ? '' : formatClockTime(timeMs),
+  };
 
   return (
     <View style={styles.bar}>
@@ -26,8 +34,8 @@ export function PlaybackBar({ playback, isRefreshing }: PlaybackBarProps): React
         onPress={togglePlayback}
       />
       <AppSlider
-        accessibilityLabel="Radar image time"
-        valueText={timeMs === null ? '' : formatClockTime(timeMs)}
+        accessibilityLabel={label}
+        valueText={value}
         minimumValue={0}
         maximumValue={Math.max(1, stepCount - 1)}
         step={1}
@@ -37,6 +45,7 @@ export function PlaybackBar({ playback, isRefreshing }: PlaybackBarProps): React
         onValueChange={seekStep}
         style={styles.slider}
       />
+      {children}
       <IconButton icon="refresh" accessibilityLabel="Refresh" isBusy={isRefreshing} onPress={refreshFeeds} />
     </View>
   );

@@ -9,11 +9,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
 import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
-import { formatFrameTime, formatWholeKm } from '@/lib/text/format';
+import { formatFrameTime, formatLead, formatWholeKm } from '@/lib/text/format';
+
+import { EstimateBadge } from './EstimateBadge';
 
 interface RadarSummaryProps {
   feed: RadarFeed;
   frame: DecodedFrame | null;
+  /** Replaces the frame's time while an estimate is shown. */
+  estimateLeadMin?: number;
 }
 
 function getFreshnessColor({ latestFrame, isStale }: RadarFeed): ColorName {
@@ -21,15 +25,16 @@ function getFreshnessColor({ latestFrame, isStale }: RadarFeed): ColorName {
   return isStale ? 'warning' : 'success';
 }
 
-export function RadarSummary({ feed, frame }: RadarSummaryProps): ReactNode {
+export function RadarSummary({ feed, frame, estimateLeadMin }: RadarSummaryProps): ReactNode {
   const router = useRouter();
   const { radar, rangeKm } = feed.product;
   const range = formatWholeKm(rangeKm);
   const frameTime = frame ? formatFrameTime(frame, feed.nowMs) : 'No image yet';
+  const shownTime = estimateLeadMin ? `estimate ${formatLead(estimateLeadMin)}` : frameTime;
 
   return (
     <Touchable
-      accessibilityLabel={`${radar.name} radar, ${range}, ${frameTime}`}
+      accessibilityLabel={`${radar.name} radar, ${range}, ${shownTime}`}
       accessibilityHint="Opens the map"
       onPress={() => router.navigate('/map')}
       style={styles.summary}
@@ -42,7 +47,11 @@ export function RadarSummary({ feed, frame }: RadarSummaryProps): ReactNode {
         </AppText>
       </View>
       <View style={styles.detailLine}>
-        <FreshnessPill label={frameTime} color={getFreshnessColor(feed)} />
+        {estimateLeadMin ? (
+          <EstimateBadge leadMin={estimateLeadMin} />
+        ) : (
+          <FreshnessPill label={frameTime} color={getFreshnessColor(feed)} />
+        )}
         <DataCredit />
       </View>
     </Touchable>

@@ -18,6 +18,11 @@ function getAgeMs(frame: RadarFrame, nowMs: number): number {
   return frame.isSample ? 0 : nowMs - getFrameTimeMs(frame);
 }
 
+/** 0 for a frame that is dated after `nowMs`. */
+export function getAgeMin(frame: RadarFrame, nowMs: number): number {
+  return Math.max(0, getAgeMs(frame, nowMs)) / millisecondsInMinute;
+}
+
 export function isStale(frame: RadarFrame, nowMs: number): boolean {
   return getAgeMs(frame, nowMs) >= STALE_AGE_MS;
 }

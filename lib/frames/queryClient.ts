@@ -7,6 +7,7 @@ export const QUERY_NAMES = {
   cachedFrames: 'cachedFrames',
   frameList: 'frameList',
   rainGrid: 'rainGrid',
+  motionField: 'motionField',
   mapImage: 'mapImage',
   cacheSize: 'cacheSize',
 } as const;

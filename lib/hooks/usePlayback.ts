@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
 import { advanceCursor, findStepIndex, getCursorAtStep } from '@/lib/feed/timeline';
-import { usePlaybackStore } from '@/lib/stores/playbackStore';
+import { type PlaybackStore, usePlaybackStore } from '@/lib/stores/playbackStore';
 
 const STEP_DURATION_MS = 500;
 
@@ -17,15 +18,15 @@ export interface Playback {
   seekStep: (stepIndex: number) => void;
 }
 
-/** Moves the shared cursor along the ascending `stepTimesMs`. Each caller runs a timer, so mount one at a time. */
-export function usePlayback(stepTimesMs: number[]): Playback {
-  const { cursorMs, isPlaying: isPlayRequested } = usePlaybackStore();
+/** Moves the cursor along the ascending `stepTimesMs`. Each caller runs a timer, so mount one for each `store`. */
+export function usePlayback(stepTimesMs: number[], store: PlaybackStore = usePlaybackStore): Playback {
+  const { cursorMs, isPlaying: isPlayRequested } = useStore(store);
   const stepIndex = findStepIndex(stepTimesMs, cursorMs);
   const canPlay = stepTimesMs.length > 1;
   const isPlaying = isPlayRequested && canPlay;
 
   const advanceStep = useEffectEvent(() =>
-    usePlaybackStore.setState({ cursorMs: advanceCursor(stepTimesMs, cursorMs) }),
+    store.setState({ cursorMs: advanceCursor(stepTimesMs, cursorMs) }),
   );
 
   useEffect(() => {
@@ -40,9 +41,9 @@ export function usePlayback(stepTimesMs: number[]): Playback {
     stepCount: stepTimesMs.length,
     canPlay,
     isPlaying,
-    togglePlayback: () => usePlaybackStore.setState({ isPlaying: !isPlaying }),
+    togglePlayback: () => store.setState({ isPlaying: !isPlaying }),
     seekStep: (index) =>
-      usePlaybackStore.setState({
+      store.setState({
         isPlaying: false,
         cursorMs: getCursorAtStep(stepTimesMs, Math.round(index)),
       }),

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import type { TimeCursor } from '@/lib/feed/timeline';
 
@@ -7,8 +7,14 @@ interface PlaybackState {
   isPlaying: boolean;
 }
 
-/** Shared by every screen that has a playback bar. It is not persisted. */
-export const usePlaybackStore = create<PlaybackState>(() => ({ cursorMs: null, isPlaying: false }));
+export type PlaybackStore = UseBoundStore<StoreApi<PlaybackState>>;
+
+export function createPlaybackStore(): PlaybackStore {
+  return create<PlaybackState>(() => ({ cursorMs: null, isPlaying: false }));
+}
+
+/** The cursor on the observed frames, shared by every screen that has a playback bar. It is not persisted. */
+export const usePlaybackStore = createPlaybackStore();
 
 /** Pauses on the newest frame. */
 export function resetPlayback(): void {

@@ -14,6 +14,11 @@ export function formatAsOf(timestamp: string): string {
   return `as of ${formatClockTime(timestamp)}`;
 }
 
+/** For an estimate's time: "+15 min". */
+export function formatLead(leadMin: number): string {
+  return `+${leadMin} min`;
+}
+
 export function formatAge(timestamp: string, nowMs: number): string {
   const minuteCount = differenceInMinutes(nowMs, timestamp);
   const hourCount = Math.floor(minuteCount / 60);
