@@ -1,6 +1,6 @@
 import { buildFeed, NEWCASTLE, SYDNEY, WOLLONGONG } from '@/tests/support/feeds';
 
-import { getFailoverNotice, getFeedNotice } from './feedNotices';
+import { getFailoverNotice, getFeedNotice, getRangeFallbackNotice } from './feedNotices';
 
 const SYDNEY_CITY = { lat: -33.87, lon: 151.21 };
 
@@ -80,4 +80,8 @@ describe('getFailoverNotice', () => {
 
     expect(notice.detail).toMatch('light rain may be missed');
   });
+});
+
+test('getRangeFallbackNotice returns null for a 256 km fallback radar that also offers the preferred range', () => {
+  expect(getRangeFallbackNotice(NEWCASTLE, 128)).toBeNull();
 });

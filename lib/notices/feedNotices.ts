@@ -80,7 +80,7 @@ export function getRangeFallbackNotice(
   { radar, rangeKm }: RadarProduct,
   rangePreference: number,
 ): Notice | null {
-  if (rangeKm === rangePreference) return null;
+  if (radar.ranges.includes(rangePreference)) return null;
   return {
     topic: 'radar',
     message: `${radar.name} has no ${rangePreference} km range. Showing ${rangeKm} km.`,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { location } from '../mocks/location';
-import { radarServerMock } from '../mocks/radarServer';
+import { createListingResponse, radarServerMock } from '../mocks/radarServer';
 import { advanceTime, launchApp, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { getTown } from '../support/geography';
@@ -9,13 +9,13 @@ import { getOverlayProductIds } from '../support/map';
 
 const FAILOVER_MESSAGE = 'Sydney (Terrey Hills) is not reporting. Showing Wollongong (Appin).';
 
-function setSydneyListing(createResponse) {
+function setProductListing(targetProductId, createResponse) {
   const { handleListing } = radarServerMock;
   radarServerMock.handleListing = (productId) =>
-    productId === 'IDR713' ? createResponse() : handleListing(productId);
+    productId === targetProductId ? createResponse() : handleListing(productId);
 }
 
-const stopSydney = () => setSydneyListing(() => new Response('nImages = 0'));
+const stopProduct = (productId) => setProductListing(productId, () => createListingResponse([]));
 const waitForRefresh = () => advanceTime(6.1 * MINUTE_MS, 6 * MINUTE_MS);
 
 beforeEach(() => {
@@ -25,7 +25,7 @@ beforeEach(() => {
 
 describe('when the nearest radar is not reporting', () => {
   beforeEach(async () => {
-    stopSydney();
+    stopProduct('IDR713');
     await launchApp();
   });
 
@@ -58,7 +58,7 @@ describe('when the nearest radar is not reporting', () => {
 });
 
 test('a 404 listing fails over after its retries', async () => {
-  setSydneyListing(() => new Response('', { status: 404 }));
+  setProductListing('IDR713', () => new Response('', { status: 404 }));
   await launchApp();
 
   await advanceTime(9000);
@@ -66,19 +66,19 @@ test('a 404 listing fails over after its retries', async () => {
   expect(screen.getByText(FAILOVER_MESSAGE)).toBeOnTheScreen();
 });
 
-test('an outage that starts while the map is open fails over there', async () => {
+test('an outage that starts while the map is open fails over there, also to a 256 km product', async () => {
   await launchApp();
   await navigateTo('/map');
-  stopSydney();
+  ['IDR713', 'IDR033'].forEach(stopProduct);
 
   await waitForRefresh();
 
-  expect(getOverlayProductIds()).toEqual(['IDR033']);
+  expect(getOverlayProductIds()).toEqual(['IDR042']);
 });
 
 describe('with an override that is not reporting', () => {
   beforeEach(async () => {
-    stopSydney();
+    stopProduct('IDR713');
     await launchApp({ settings: { radarOverrideId: 'IDR71' } });
   });
 

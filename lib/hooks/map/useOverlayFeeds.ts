@@ -1,11 +1,12 @@
 import type { RadarFeed } from '@/lib/feed/radarFeed';
 import { REUSABLE_LISTING_AGE_MS } from '@/lib/feed/refreshSchedule';
+import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
 import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
 import { getRadar } from '@/lib/radar/catalogue';
 import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
 import { selectProduct } from '@/lib/radar/selectRadar';
-import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM } from '@/lib/source/sampleRadarSource';
+import { SAMPLE_RADAR_ID } from '@/lib/source/sampleRadarSource';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { useListedOverlays } from './useListedOverlays';
@@ -18,13 +19,13 @@ export interface OverlayFeed extends ListedOverlay {
 export function useOverlayFeeds({ isEnabled }: { isEnabled: boolean }): OverlayFeed[] {
   const liveOverlays = useListedOverlays();
   const isSample = useSettingsStore((settings) => settings.sampleData);
-  const rangeKm = useSettingsStore((settings) =>
-    settings.sampleData ? SAMPLE_RANGE_KM : settings.rangePreference,
-  );
+  const rangeKm = useSettingsStore((settings) => settings.rangePreference);
+  // A fallback radar can be active at a range other than `rangeKm`.
+  const activeProduct = useActiveProduct();
 
   const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
-  const requests = overlays.map(({ radarId }) => ({
-    product: selectProduct(getRadar(radarId), rangeKm),
+  const requests = overlays.map(({ radarId, isActive }) => ({
+    product: isActive && activeProduct ? activeProduct : selectProduct(getRadar(radarId), rangeKm),
     frameCount: 1,
   }));
   const feeds = useRadarFeeds(requests, { isEnabled, maxListingAgeMs: REUSABLE_LISTING_AGE_MS });
