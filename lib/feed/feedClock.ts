@@ -37,15 +37,12 @@ function getClockOffsetMs(listing: ReceivedListing): number {
   return Math.round(offsetMs / millisecondsInMinute) * millisecondsInMinute;
 }
 
-/** Corrects `deviceMinuteMs`, the start of the device's current minute, by the latest of `listings`. */
-export function getFeedClock(listings: ReceivedListing[], deviceMinuteMs: number): FeedClock {
-  const latestListing = listings
-    .filter(({ serverTimeMs }) => serverTimeMs !== null)
-    // A `receivedAtMs` in the future means that the device clock has been set back, which voids the offset.
-    .filter(({ receivedAtMs }) => receivedAtMs < deviceMinuteMs + millisecondsInMinute)
-    .sort((first, second) => first.receivedAtMs - second.receivedAtMs)
-    .at(-1);
-  const offsetMs = latestListing ? getClockOffsetMs(latestListing) : 0;
+/** Corrects `deviceMinuteMs`, the start of the device's current minute, by the latest listing of any product. */
+export function getFeedClock(latestListing: ReceivedListing | null, deviceMinuteMs: number): FeedClock {
+  // A `receivedAtMs` in the future means that the device clock has been set back, which invalidates the offset.
+  const isOffsetValid =
+    latestListing !== null && latestListing.receivedAtMs < deviceMinuteMs + millisecondsInMinute;
+  const offsetMs = isOffsetValid ? getClockOffsetMs(latestListing) : 0;
 
   return {
     nowMs: deviceMinuteMs + Math.max(0, offsetMs),

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryState, UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryState, skipToken, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { ReceivedListing } from '@/lib/feed/feedClock';
 import { getFailedListingDelayMs, type ScheduledListing, scheduleRefresh } from '@/lib/feed/refreshSchedule';
@@ -13,6 +13,12 @@ interface ListingData extends ScheduledListing {
   /** The query's `errorUpdateCount` on arrival, from which consecutive failures are counted. */
   priorErrorCount: number;
 }
+
+/** The live listing that arrived last, of any product. `receivedAtMs` cannot order them, as the clock can change. */
+export const LATEST_LISTING_QUERY = queryOptions<ReceivedListing>({
+  queryKey: [QUERY_NAMES.latestListing],
+  queryFn: skipToken,
+});
 
 function getListingRefetchInterval(state: QueryState<ListingData | null>): number | false {
   const { data, error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
@@ -31,21 +37,17 @@ export function getFrameListQuery(
   return {
     queryKey: [QUERY_NAMES.frameList, { productId, isSample }],
     queryFn: async ({ client, queryKey, signal }) => {
-      const listing = await (isSample ? sampleRadarSource : radarSource).listFrames(productId, signal);
+      const source = isSample ? sampleRadarSource : radarSource;
+      const listing = { ...(await source.listFrames(productId, signal)), receivedAtMs: Date.now() };
+      if (!isSample) client.setQueryData(LATEST_LISTING_QUERY.queryKey, listing);
+
       const previousState = client.getQueryState<ListingData | null>(queryKey);
       return {
-        ...scheduleRefresh({ ...listing, receivedAtMs: Date.now() }, previousState?.data ?? null),
+        ...scheduleRefresh(listing, previousState?.data ?? null),
         priorErrorCount: previousState?.errorUpdateCount ?? 0,
       };
     },
     refetchInterval: ({ state }) => getListingRefetchInterval(state),
     ...REQUEST_OPTIONS,
   };
-}
-
-/** Returns the latest listing of every product that any screen has loaded. */
-export function readListings(queryClient: QueryClient): ReceivedListing[] {
-  return queryClient
-    .getQueriesData<ListingData | null>({ queryKey: [QUERY_NAMES.frameList] })
-    .flatMap(([, listing]) => listing ?? []);
 }

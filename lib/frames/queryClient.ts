@@ -6,6 +6,7 @@ import { getFailureCause } from '@/lib/source/requestError';
 export const QUERY_NAMES = {
   cachedFrames: 'cachedFrames',
   frameList: 'frameList',
+  latestListing: 'latestListing',
   rainGrid: 'rainGrid',
   motionField: 'motionField',
   mapImage: 'mapImage',

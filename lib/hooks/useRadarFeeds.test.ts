@@ -1,6 +1,6 @@
 import { radarServerMock } from '@/tests/mocks/radarServer';
 import { advanceSeconds, renderFeed } from '@/tests/support/feedHook';
-import { MINUTE_MS, NOW_MS } from '@/tests/support/feeds';
+import { MINUTE_MS, NOW_MS, WOLLONGONG } from '@/tests/support/feeds';
 
 const countListings = () => radarServerMock.requests.filter((request) => request === 'IDR713').length;
 
@@ -89,3 +89,14 @@ test.each([-25, 25, 240])(
     expect(getFeed()).toMatchObject({ status: 'current', nowMs: NOW_MS, isDeviceClockFast: false });
   },
 );
+
+test('the listing of a hidden radar does not restore a clock error that has been corrected', async () => {
+  radarServerMock.setDeviceClockError(5 * MINUTE_MS);
+  const { getFeed, setProps } = await renderFeed({ otherRequests: [{ product: WOLLONGONG, frameCount: 1 }] });
+  await setProps({ otherRequests: [{ product: WOLLONGONG, frameCount: 0 }] });
+
+  radarServerMock.setDeviceClockError(0);
+  await advanceSeconds(310);
+
+  expect(getFeed().isDeviceClockFast).toBe(false);
+});

@@ -8,7 +8,7 @@ import type { FeedInput, FeedRequest } from '@/lib/feed/feedInput';
 import { buildRadarFeed, type RadarFeed } from '@/lib/feed/radarFeed';
 import { planFrameRequests } from '@/lib/feed/requestPlan';
 import { deleteCachedFrames, getCachedFramesQuery } from '@/lib/frames/cachedFramesQuery';
-import { getFrameListQuery, readListings } from '@/lib/frames/frameListQuery';
+import { getFrameListQuery, LATEST_LISTING_QUERY } from '@/lib/frames/frameListQuery';
 import { getRainGridQuery, readFrameState } from '@/lib/frames/rainGridQuery';
 import { getRequestState } from '@/lib/frames/requestQuery';
 import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
@@ -29,7 +29,8 @@ export function useRadarFeeds(
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
   const isSample = useSettingsStore((settings) => settings.sampleData);
-  const deviceMinuteMs = useMinuteClock(true);
+  const { data: latestListing = null } = useQuery(LATEST_LISTING_QUERY);
+  const clock = getFeedClock(latestListing, useMinuteClock(true));
 
   const cacheQuery = useQuery({ ...getCachedFramesQuery(dependencies.frameStore), enabled: isEnabled });
   const cachedFrames = isSample ? [] : (cacheQuery.data ?? []);
@@ -40,7 +41,6 @@ export function useRadarFeeds(
       staleTime: maxListingAgeMs,
     })),
   }).map((query) => getRequestState(query));
-  const clock = getFeedClock(readListings(queryClient), deviceMinuteMs);
 
   const inputs = requests.map<FeedInput>((request, index) => ({
     ...request,

@@ -37,8 +37,8 @@ export async function renderFeed(initialProps = {}) {
   const queryClient = createQueryClient();
   const radarSource = createBomRadarSource({ baseUrl: 'https://radar.invalid', userAgent: 'Rainward' });
   const { result, rerender, unmount } = await renderHook(
-    ({ frameCount = 1, ...options }) =>
-      useRadarFeeds([{ product: SYDNEY, frameCount }], { isEnabled: true, ...options })[0],
+    ({ frameCount = 1, otherRequests = [], ...options }) =>
+      useRadarFeeds([{ product: SYDNEY, frameCount }, ...otherRequests], { isEnabled: true, ...options })[0],
     {
       initialProps,
       wrapper: ({ children }) => (

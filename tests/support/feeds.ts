@@ -70,7 +70,7 @@ export function buildFeedInput({
     listing: buildRequestState({ result, ...listingState }),
     cachedFrames: buildAgedFrames(cachedAges, product),
     getFrameState,
-    clock: getFeedClock(result ? [result] : [], NOW_MS + clockErrorMs),
+    clock: getFeedClock(result, NOW_MS + clockErrorMs),
   };
 }
 
