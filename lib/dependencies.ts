@@ -5,6 +5,7 @@ import type { MapCircleProps, MapMarkerProps, MapOverlayProps, MapViewProps } fr
 import type { WatchAttitude } from '@/lib/attitude/types';
 import type { MapRegion } from '@/lib/geo/mapRegion';
 import type { DeviceLocationSource, Position } from '@/lib/geo/position';
+import type { LocationAccess } from '@/lib/location/locationState';
 import type { RadarSource } from '@/lib/source/radarSource';
 
 /** One flat directory of cache files. */
@@ -21,21 +22,15 @@ export interface FileStore {
 }
 
 export interface PositionListener {
-  /** Also receives the last known position, which may be of any age. */
   onPosition: (position: Position) => void;
+  /** The system's cached position, which may be of any age and from any source. */
+  onLastKnownPosition: (position: Position) => void;
   /** The watch has ended. */
   onError: () => void;
 }
 
 /** Starts a position watch and returns the function that stops it. */
 export type WatchPosition = (source: DeviceLocationSource, listener: PositionListener) => () => void;
-
-export interface LocationAccess {
-  isGranted: boolean;
-  canAskAgain: boolean;
-  isApproximate: boolean;
-  areServicesEnabled: boolean;
-}
 
 export interface Permissions {
   getCameraAccess: () => Promise<boolean>;

@@ -1,25 +1,23 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
-import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
+import { LocationChip } from '@/components/LocationChip';
 import { SampleBadge } from '@/components/SampleBadge';
-import { Chip } from '@/components/ui/Chip';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
+import { usePinPlacement } from '@/lib/hooks/location/usePinPlacement';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 /** Shows when the vantage point may not be where the user is. It is a chip so that no notice hides it. */
 export function VantageChip(): ReactNode {
-  const router = useRouter();
-  const { sampleData, locationSource } = useSettingsStore();
+  const isSample = useSettingsStore((settings) => settings.sampleData);
+  const { locationSource, isAwaitingFix } = useLocationConditions();
+  const { hasMap, openPlacementScreen } = usePinPlacement();
 
-  if (sampleData) return <SampleBadge />;
-  if (locationSource !== 'manual') return <LastKnownLocationChip />;
+  if (isSample) return <SampleBadge />;
+  if (locationSource !== 'manual') return isAwaitingFix && <LocationChip />;
   return (
-    <Chip
-      icon={LOCATION_SOURCE_ICONS.manual}
-      label="Manual location"
-      accessibilityHint="Opens the map"
-      onPress={() => router.navigate('/map')}
+    <LocationChip
+      accessibilityHint={hasMap ? 'Opens the map' : 'Opens the list of radars'}
+      onPress={openPlacementScreen}
     />
   );
 }

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DataCredit } from '@/components/DataCredit';
-import { LastKnownLocationChip } from '@/components/LastKnownLocationChip';
-import { LOCATION_SOURCE_ICONS } from '@/components/locationSourceIcons';
+import { LocationChip } from '@/components/LocationChip';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { SampleBadge } from '@/components/SampleBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -20,10 +19,10 @@ import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
 import { getMapNotice } from '@/lib/notices/mapNotice';
 import { MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
 import { followVantage } from '@/lib/stores/mapCameraStore';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { useVantageStore } from '@/lib/stores/vantageStore';
-import { LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
 
 import { MapLegend } from './MapLegend';
 
@@ -32,7 +31,7 @@ const PROVIDER_LOGO_HEIGHT = 28;
 
 function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
   const router = useRouter();
-  const { locationSource, radarOverrideId } = useSettingsStore();
+  const radarOverrideId = useSettingsStore((settings) => settings.radarOverrideId);
 
   return (
     <>
@@ -42,11 +41,7 @@ function MapChips({ overlayCount }: { overlayCount: number }): ReactNode {
         badge={`${overlayCount}/${MAX_OVERLAY_COUNT}`}
         onPress={() => router.navigate('/overlays')}
       />
-      <Chip
-        icon={LOCATION_SOURCE_ICONS[locationSource]}
-        label={`${LOCATION_SOURCE_LABELS[locationSource]} location`}
-      />
-      <LastKnownLocationChip />
+      <LocationChip />
       {radarOverrideId !== null && (
         <Chip icon="radio-outline" label="Use nearest radar" onPress={() => chooseRadar(null)} />
       )}
@@ -59,10 +54,11 @@ export function MapControls({ layers }: { layers: MapLayer[] }): ReactNode {
   const location = useLocationConditions();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const lastDeviceLocationSource = useVantageStore((state) => state.lastDeviceLocationSource);
+  const dismissedMessages = useDismissedNoticeStore((state) => state.messages);
   const chooseLocationSource = useChooseLocationSource();
   const refreshFeeds = useRefreshFeeds();
   const feeds = layers.filter((layer) => layer.visible).map((layer) => layer.feed);
-  const notice = isSample ? null : getMapNotice(location, feeds);
+  const notice = isSample ? null : getMapNotice(location, feeds, dismissedMessages);
 
   function returnToDeviceLocation(): void {
     followVantage();
@@ -79,7 +75,7 @@ export function MapControls({ layers }: { layers: MapLayer[] }): ReactNode {
       </View>
       <View style={styles.bottom}>
         <Panel style={styles.legend}>
-          {vantage && <AppText variant="caption">Touch and hold to move your pin</AppText>}
+          {vantage && !isSample && <AppText variant="caption">Touch and hold to move your pin</AppText>}
           <MapLegend />
           <DataCredit />
         </Panel>

@@ -1,15 +1,12 @@
-import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useDependencies } from '@/lib/dependencies';
 import { useFollowTargetSync } from '@/lib/hooks/map/useFollowTargetSync';
 import { useIsMapVisible } from '@/lib/hooks/map/useIsMapVisible';
 import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 
+import { MapUnavailableMessage } from './MapUnavailableMessage';
 import { RadarMap } from './RadarMap';
 
 /**
@@ -23,23 +20,12 @@ function useIsMapMounted(isVisible: boolean): boolean {
 }
 
 export function MapScreen(): ReactNode {
-  const router = useRouter();
   const { map } = useDependencies();
   const isVisible = useIsMapVisible();
   const layers = useMapLayers(isVisible && map ? 'load' : 'idle');
   const isMounted = useIsMapMounted(isVisible);
   useFollowTargetSync(isVisible);
 
-  if (map) return isMounted && <RadarMap map={map} layers={layers} isVisible={isVisible} />;
-  return (
-    <ScrollScreen isStandalone>
-      <StateMessage
-        icon="map-outline"
-        title="The map isn’t available"
-        description="This copy of Rainward was built without a Google Maps key. You can still choose a radar and a location source in Settings."
-      >
-        <Button label="Open Settings" onPress={() => router.navigate('/settings')} />
-      </StateMessage>
-    </ScrollScreen>
-  );
+  if (!map) return <MapUnavailableMessage />;
+  return isMounted && <RadarMap map={map} layers={layers} isVisible={isVisible} />;
 }

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MapPressEvent } from 'react-native-maps';
 
 import { playSelectionHaptic } from '@/components/ui/playSelectionHaptic';
 import { colors } from '@/constants/theme';
@@ -12,8 +11,9 @@ import { useMapCamera } from '@/lib/hooks/map/useMapCamera';
 import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
 import { RADARS } from '@/lib/radar/catalogue';
 import { getRadarDisplayState } from '@/lib/radar/overlays';
+import { placePin } from '@/lib/stores/locationActions';
 import { focusMapOnPoint, releaseMapCamera } from '@/lib/stores/mapCameraStore';
-import { setManualVantage } from '@/lib/stores/vantageStore';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { MapControls } from './MapControls';
 import { RadarMarker } from './RadarMarker';
@@ -28,9 +28,12 @@ interface RadarMapProps {
 export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
   const router = useRouter();
   const vantage = useVantagePoint();
+  const isSample = useSettingsStore((settings) => settings.sampleData);
   const cameraProps = useMapCamera(isVisible);
   // The order is fixed because Android resets a reordered circle to its first color and radius.
   const sortedLayers = [...layers].sort((first, second) => first.radarId.localeCompare(second.radarId));
+  // Markers cover every capital, and would intercept the tap that places the first pin.
+  const markedRadars = vantage ? RADARS : [];
 
   const openRadarSheet = useCallback(
     (radarId: string) => {
@@ -41,15 +44,12 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
   );
 
   function placeVantage(event: { nativeEvent: { coordinate: MapCoordinate } }): void {
-    releaseMapCamera();
+    const point = fromMapCoordinate(event.nativeEvent.coordinate);
     playSelectionHaptic();
-    setManualVantage(fromMapCoordinate(event.nativeEvent.coordinate));
-  }
-
-  function handlePress(event: MapPressEvent): void {
-    if (vantage || event.nativeEvent.action === 'marker-press') return;
-    placeVantage(event);
-    focusMapOnPoint(fromMapCoordinate(event.nativeEvent.coordinate));
+    placePin(point);
+    // The first pin is placed on the map of all Australia, so it may need correcting.
+    if (vantage) releaseMapCamera();
+    else focusMapOnPoint(point);
   }
 
   return (
@@ -65,13 +65,13 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
           toolbarEnabled={false}
           moveOnMarkerPress={false}
           poiClickEnabled={false}
-          onPress={handlePress}
+          onPress={(event) => !vantage && placeVantage(event)}
           onLongPress={placeVantage}
         >
           {sortedLayers.map((layer) => (
             <RadarOverlay key={layer.radarId} map={map} layer={layer} isShown={isVisible && layer.visible} />
           ))}
-          {RADARS.map((radar) => (
+          {markedRadars.map((radar) => (
             <RadarMarker
               key={radar.id}
               map={map}
@@ -89,7 +89,7 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
               // On iOS the default shape is the balloon of an overlaid radar, which has the same color.
               useLegacyPinView
               zIndex={1}
-              draggable
+              draggable={!isSample}
               onDragEnd={placeVantage}
             />
           )}

@@ -7,29 +7,26 @@ import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
 import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
 import { useChooseLocationSource } from '@/lib/hooks/location/useChooseLocationSource';
 import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
-import { useVantageStore } from '@/lib/stores/vantageStore';
-import { joinDetails } from '@/lib/text/format';
-import { describePosition, LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
-
-const SOURCE_OPTIONS = [
-  { source: 'gps', description: 'Most accurate, and best outdoors' },
-  { source: 'network', description: 'Works indoors, and uses less battery' },
-  { source: 'manual', description: 'A point that you place on the map' },
-] as const;
+import { usePinPlacement } from '@/lib/hooks/location/usePinPlacement';
+import { describeLocation, LOCATION_SOURCE_LABELS } from '@/lib/text/locationLabels';
 
 export function LocationSection(): ReactNode {
   const conditions = useLocationConditions();
-  const isAwaitingPermission = useVantageStore((state) => state.isAwaitingPermission);
   const chooseLocationSource = useChooseLocationSource();
+  const { hasMap } = usePinPlacement();
   const nowMs = useMinuteClock(useIsScreenActive());
-  const footer = joinDetails(
-    describePosition(conditions, nowMs),
-    isAwaitingPermission && 'GPS and Network need location access',
-  );
+  const sourceOptions = [
+    { source: 'gps', description: 'Most accurate, and best outdoors' },
+    { source: 'network', description: 'Works indoors, and uses less battery' },
+    {
+      source: 'manual',
+      description: hasMap ? 'A point that you place on the map' : 'The site of a radar that you choose',
+    },
+  ] as const;
 
   return (
-    <Section title="Location source" footer={footer}>
-      {SOURCE_OPTIONS.map(({ source, description }) => (
+    <Section title="Location source" footer={describeLocation(conditions, nowMs)}>
+      {sourceOptions.map(({ source, description }) => (
         <OptionRow
           key={source}
           icon={LOCATION_SOURCE_ICONS[source]}

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useLiveProduct } from '@/lib/hooks/useActiveProduct';
 import { getRangeFallbackNotice } from '@/lib/notices/feedNotices';
 import { LARGE_RANGE_KM, STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
-import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
+import { chooseRange, useSettingsStore } from '@/lib/stores/settingsStore';
 
 const RANGE_OPTIONS = [
   {
@@ -39,7 +39,7 @@ export function RangeSection(): ReactNode {
           label={`${name} (${rangeKm} km)`}
           description={description}
           isSelected={rangeKm === rangePreference}
-          onSelect={() => patchSettings({ rangePreference: rangeKm })}
+          onSelect={() => chooseRange(rangeKm)}
         />
       ))}
       {fallbackNotice && (

@@ -11,12 +11,14 @@ import { LocationSection } from './LocationSection';
 import { OverlaySection } from './OverlaySection';
 import { RadarSection } from './RadarSection';
 import { RangeSection } from './RangeSection';
+import { SampleModeSection } from './SampleModeSection';
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();
 
   return (
     <ScrollScreen>
+      <SampleModeSection />
       <RadarSection />
       <RangeSection />
       <LocationSection />

@@ -1,5 +1,6 @@
 import type { WatchAttitude } from '@/lib/attitude/types';
-import type { LocationAccess, Permissions, WatchPosition } from '@/lib/dependencies';
+import type { Permissions, WatchPosition } from '@/lib/dependencies';
+import type { LocationAccess } from '@/lib/location/locationState';
 import { showToast } from '@/lib/stores/toastStore';
 import { subMinutes } from 'date-fns/subMinutes';
 

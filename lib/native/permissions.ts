@@ -3,7 +3,8 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import type { LocationAccess, Permissions } from '@/lib/dependencies';
+import type { Permissions } from '@/lib/dependencies';
+import type { LocationAccess } from '@/lib/location/locationState';
 
 async function toLocationAccess(response: Location.LocationPermissionResponse): Promise<LocationAccess> {
   return {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import type { PositionListener } from '@/lib/dependencies';
-import type { DeviceLocationSource } from '@/lib/geo/position';
+import type { DeviceLocationSource, Position } from '@/lib/geo/position';
 
 const DISTANCE_INTERVAL_M = 100;
 
@@ -10,14 +10,20 @@ const ACCURACY_BY_SOURCE: Record<DeviceLocationSource, Location.Accuracy> = {
   network: Location.Accuracy.Balanced,
 };
 
+function toPosition({ coords, timestamp }: Location.LocationObject): Position {
+  const updatedAt = new Date(timestamp).toISOString();
+  return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy, updatedAt };
+}
+
 export function watchPosition(source: DeviceLocationSource, listener: PositionListener): () => void {
   let isStopped = false;
 
-  function handleLocation(location: Location.LocationObject | null): void {
-    if (isStopped || !location) return;
-    const { latitude, longitude, accuracy } = location.coords;
-    const updatedAt = new Date(location.timestamp).toISOString();
-    listener.onPosition({ lat: latitude, lon: longitude, accuracyM: accuracy, updatedAt });
+  function handleLocation(location: Location.LocationObject): void {
+    if (!isStopped) listener.onPosition(toPosition(location));
+  }
+
+  function handleLastKnownLocation(location: Location.LocationObject | null): void {
+    if (!isStopped && location) listener.onLastKnownPosition(toPosition(location));
   }
 
   function handleError(): void {
@@ -25,7 +31,7 @@ export function watchPosition(source: DeviceLocationSource, listener: PositionLi
   }
 
   // Only the watch reports errors: it can succeed without a last known position.
-  Location.getLastKnownPositionAsync().then(handleLocation, () => undefined);
+  Location.getLastKnownPositionAsync().then(handleLastKnownLocation, () => undefined);
   const subscriptionPromise = Location.watchPositionAsync(
     {
       accuracy: ACCURACY_BY_SOURCE[source],

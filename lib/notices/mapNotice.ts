@@ -3,7 +3,7 @@ import type { LocationConditions } from '@/lib/location/locationConditions';
 import { isOutsideRadarNetwork } from '@/lib/radar/coverage';
 
 import { describeOutage, FAST_CLOCK_NOTICE, getOfflineNotice } from './feedNotices';
-import { LOCATION_OFF_NOTICE } from './locationNotices';
+import { getPositionNotice } from './locationNotices';
 import type { Notice } from './notice';
 
 function getFeedFailureNotice(failingFeeds: RadarFeed[]): Notice {
@@ -32,11 +32,15 @@ function describeMissingVantage({ isAwaitingFix, areServicesOff }: LocationCondi
 }
 
 /** Returns the most serious notice for a map that displays the live `feeds`. */
-export function getMapNotice(location: LocationConditions, feeds: RadarFeed[]): Notice | null {
+export function getMapNotice(
+  location: LocationConditions,
+  feeds: RadarFeed[],
+  dismissedMessages: string[],
+): Notice | null {
   if (!location.position) return { topic: 'location', message: describeMissingVantage(location) };
 
   const failingFeeds = feeds.filter((feed) => feed.status !== 'current' && feed.status !== 'loading');
   if (isOutsideRadarNetwork(location.position)) return { topic: 'location', message: 'No radar coverage' };
-  if (failingFeeds.length === 0) return location.areServicesOff ? LOCATION_OFF_NOTICE : null;
+  if (failingFeeds.length === 0) return getPositionNotice(location, dismissedMessages);
   return { ...getFeedFailureNotice(failingFeeds), action: { label: 'Details', destination: 'overlays' } };
 }

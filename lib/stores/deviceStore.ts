@@ -1,14 +1,10 @@
 import { create } from 'zustand';
 
-import type { LocationAccess } from '@/lib/dependencies';
+import type { LocationState } from '@/lib/location/locationState';
 
-interface DeviceState {
+interface DeviceState extends Pick<LocationState, 'locationAccess' | 'fixStatus' | 'fixSource'> {
   /** Null until it has been checked. */
   isCameraGranted: boolean | null;
-  /** Null from entering the background until it has been checked again. */
-  locationAccess: LocationAccess | null;
-  /** `timedOut` after 10 s without a fresh position, or when the watch fails. */
-  fixStatus: 'waiting' | 'timedOut' | 'fresh';
 }
 
 /** What the device reports now. None of it is persisted. */
@@ -16,4 +12,5 @@ export const useDeviceStore = create<DeviceState>(() => ({
   isCameraGranted: null,
   locationAccess: null,
   fixStatus: 'waiting',
+  fixSource: null,
 }));

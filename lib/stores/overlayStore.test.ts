@@ -4,6 +4,7 @@ import { RADARS } from '@/lib/radar/catalogue';
 import { listOverlays } from '@/lib/radar/overlays';
 
 import { getRadarSelection } from './activeRadarStore';
+import { placePin } from './locationActions';
 import {
   activateRadar,
   hideRadarOverlay,
@@ -12,7 +13,6 @@ import {
   useOverlayStore,
 } from './overlayStore';
 import { chooseRadar } from './settingsStore';
-import { setManualVantage } from './vantageStore';
 
 jest.useFakeTimers();
 
@@ -23,7 +23,7 @@ const ACTIONS = {
   activate: (radar) => activateRadar(radar.id),
   move(radar) {
     chooseRadar(null);
-    setManualVantage(radar);
+    placePin(radar);
   },
 };
 

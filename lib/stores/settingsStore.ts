@@ -1,5 +1,6 @@
 import { createPersistedStore } from './createPersistedStore';
 import { type Settings, settingsSchema } from './storedSchemas';
+import { showToast } from './toastStore';
 
 export const useSettingsStore = createPersistedStore('rainward.settings', settingsSchema);
 
@@ -7,7 +8,20 @@ export function patchSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
 
-/** Sets the override, or with null the automatic choice. Choosing a radar ends sample mode. */
+/** For a choice that has no effect on sample data. The message reports that it also ended sample mode. */
+export function endSampleMode(): void {
+  if (!useSettingsStore.getState().sampleData) return;
+  patchSettings({ sampleData: false });
+  showToast('Sample data is now off.');
+}
+
+export function chooseRange(rangePreference: Settings['rangePreference']): void {
+  patchSettings({ rangePreference });
+  endSampleMode();
+}
+
+/** Sets the override, or with null the automatic choice. */
 export function chooseRadar(radarOverrideId: string | null): void {
-  patchSettings({ radarOverrideId, sampleData: false });
+  patchSettings({ radarOverrideId });
+  endSampleMode();
 }

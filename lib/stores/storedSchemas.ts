@@ -40,11 +40,11 @@ export const settingsSchema = z.object({
   sampleData: z.boolean().catch(false),
 });
 
+/** `LocationState` documents these fields. */
 export const vantageSchema = z.object({
   manualPosition: positionSchema.nullable().catch(null),
   lastDevicePosition: positionSchema.nullable().catch(null),
   lastDeviceLocationSource: z.enum(['gps', 'network']).catch('gps'),
-  /** A missing permission forced Manual mode, so granting it restores `lastDeviceLocationSource`. */
   isAwaitingPermission: z.boolean().catch(false),
 });
 
@@ -59,4 +59,3 @@ export const onboardingSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type VantageState = z.infer<typeof vantageSchema>;

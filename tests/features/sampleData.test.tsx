@@ -15,8 +15,8 @@ import {
 import { getRadarSummary } from '../support/arView';
 import { DEFAULT_POSITION, getTown } from '../support/geography';
 import { buildGrid } from '../support/grids';
-import { dragVantageMarker, getOverlays, pressRadarAction } from '../support/map';
-import { toggleSwitch } from '../support/settings';
+import { dragVantageMarker, getMarker, getOverlays, pressRadarAction, touchMap } from '../support/map';
+import { chooseOption, toggleSwitch } from '../support/settings';
 
 const launchInSampleMode = () => launchApp({ settings: { sampleData: true }, overlayRadarIds: ['IDR49'] });
 
@@ -60,6 +60,27 @@ test('sample mode leaves the stored vantage point, override and overlays untouch
   expect(await readState()).toEqual(expectedState);
 });
 
+test('a long press on the sample map leaves the stored point and mode untouched', async () => {
+  await launchInSampleMode();
+  await navigateTo('/map');
+  const readState = () => Promise.all(['settings', 'vantage'].map(readStoredState));
+  const expectedState = await readState();
+
+  await touchMap('onLongPress', getTown('Brisbane'));
+
+  expect(await readState()).toEqual(expectedState);
+  expect(screen.getByText('Turn off sample data to move your pin.')).toBeOnTheScreen();
+});
+
+test('the sample map does not offer to move the pin', async () => {
+  await launchInSampleMode();
+
+  await navigateTo('/map');
+
+  expect(getMarker('vantage').draggable).toBe(false);
+  expect(screen.queryByText('Touch and hold to move your pin')).toBeNull();
+});
+
 test('the map shows only the sample overlay', async () => {
   await launchInSampleMode();
 
@@ -69,7 +90,6 @@ test('the map shows only the sample overlay', async () => {
 });
 
 test.each([
-  ['a position', () => dragVantageMarker(getTown('Sydney'))],
   ['the device position', () => pressControl('Use my location')],
   ['a radar', () => pressRadarAction('IDR66', 'Make active')],
 ])('choosing %s on the map ends sample mode', async (_choice, makeChoice) => {
@@ -112,4 +132,36 @@ test('turning sample data off while offline at the sample radar shows no data', 
 
   expect(getRadarSummary()).toMatch('Mt Stapylton');
   expect(screen.getByText('No radar data available')).toBeOnTheScreen();
+});
+
+describe('Settings in sample mode', () => {
+  beforeEach(async () => {
+    await launchInSampleMode();
+    await navigateTo('/settings');
+  });
+
+  test('has a card that turns sample data off', async () => {
+    await pressControl('Turn off');
+
+    expect(screen.getByRole('switch', { name: 'Sample data' })).not.toBeChecked();
+    expect(screen.queryByText('Sample data is on')).toBeNull();
+  });
+
+  test.each([
+    ['a location source', () => chooseOption('Network')],
+    ['a range', () => chooseOption('Large')],
+    ['a radar', () => pressControl(/^Radar\./).then(() => pressControl(/^Automatic/, 'radio'))],
+  ])('shows a message when choosing %s ends sample mode', async (_choice, makeChoice) => {
+    await makeChoice();
+
+    expect(screen.getByText('Sample data is now off.')).toBeOnTheScreen();
+  });
+
+  test('does not count the sample map image as saved for offline use', async () => {
+    await navigateTo('/map');
+
+    await navigateTo('/settings');
+
+    expect(screen.getByText('No images saved')).toBeOnTheScreen();
+  });
 });

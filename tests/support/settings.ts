@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { getSlider, navigateTo, pressControl } from './app';
+import { enterBackground, enterForeground, getSlider, navigateTo, pressControl } from './app';
 
 export async function chooseOption(name) {
   await navigateTo('/settings');
@@ -15,4 +15,11 @@ export async function toggleSwitch(name) {
 export async function moveSlider(name, value) {
   await navigateTo('/settings');
   await fireEvent(getSlider(name), 'valueChange', value);
+}
+
+/** Runs `applyChange` while the app is in the background. */
+export async function changeSystemSettings(applyChange) {
+  await enterBackground();
+  applyChange();
+  await enterForeground();
 }

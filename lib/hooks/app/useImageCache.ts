@@ -8,7 +8,7 @@ import { formatByteCount } from '@/lib/text/format';
 import { useIsScreenActive } from './useIsScreenActive';
 
 interface ImageCache {
-  /** Undefined until it has been measured. */
+  /** The size of the frames, from which map images are only rendered. Undefined until it is measured. */
   byteCount: number | undefined;
   clearCache: () => void;
 }
@@ -18,23 +18,21 @@ export function useImageCache(): ImageCache {
   const queryClient = useQueryClient();
   const isActive = useIsScreenActive();
 
-  function getByteCount(): number {
-    return frameStore.getByteCount() + mapImageStore.getByteCount();
-  }
-
-  const sizeQuery = useQuery({ queryKey: [QUERY_NAMES.cacheSize], queryFn: getByteCount, enabled: isActive });
+  const sizeQuery = useQuery({
+    queryKey: [QUERY_NAMES.cacheSize],
+    queryFn: frameStore.getByteCount,
+    enabled: isActive,
+  });
   const clearMutation = useMutation({
     mutationFn: async () => {
-      const byteCount = getByteCount();
+      const byteCount = frameStore.getByteCount();
       for (const store of [frameStore, mapImageStore]) store.listFileNames().forEach(store.deleteFile);
       return byteCount;
     },
-    onSuccess: (byteCount) =>
-      showToast(
-        byteCount > 0
-          ? `Cleared ${formatByteCount(byteCount)} of radar images.`
-          : 'There was nothing to clear.',
-      ),
+    // The second tap of a double tap finds 0 bytes, and must not replace the first one's message.
+    onSuccess: (byteCount) => {
+      if (byteCount > 0) showToast(`Cleared ${formatByteCount(byteCount)} of radar images.`);
+    },
     onError: () => showToast('Couldn’t clear the cached images. Try again.'),
     onSettled: () => queryClient.resetQueries(),
   });

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useDependencies } from '@/lib/dependencies';
 import { useIsForeground } from '@/lib/hooks/app/useIsForeground';
-import { useDeviceStore } from '@/lib/stores/deviceStore';
+import { dispatchLocationEvent } from '@/lib/stores/locationActions';
 import { syncPermissions } from '@/lib/stores/permissionActions';
 
 /** Checks the permissions at launch and on each return to the foreground. */
@@ -15,7 +15,7 @@ export function usePermissionSync(): void {
   useEffect(() => {
     if (isSyncing.current) return;
     if (!isForeground) {
-      useDeviceStore.setState({ locationAccess: null });
+      dispatchLocationEvent({ type: 'appBackgrounded' });
       return;
     }
     isSyncing.current = true;

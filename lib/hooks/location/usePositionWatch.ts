@@ -1,56 +1,40 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/lib/dependencies';
-import type { Position } from '@/lib/geo/position';
 import { useIsForeground } from '@/lib/hooks/app/useIsForeground';
+import { selectWatchedSource } from '@/lib/location/vantage';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
+import { dispatchLocationEvent } from '@/lib/stores/locationActions';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
-import { recordDevicePosition, useVantageStore } from '@/lib/stores/vantageStore';
 
 const FIX_TIMEOUT_MS = 10_000;
 const RESTART_DELAY_MS = 10_000;
-const MAX_FRESH_FIX_AGE_MS = millisecondsInMinute;
-
-function isFreshFix(position: Position | null): boolean {
-  return position !== null && Math.abs(Date.now() - Date.parse(position.updatedAt)) <= MAX_FRESH_FIX_AGE_MS;
-}
-
-function handlePosition(position: Position): void {
-  recordDevicePosition(position);
-  if (isFreshFix(position)) useDeviceStore.setState({ fixStatus: 'fresh' });
-}
-
-function markFixTimedOut(): void {
-  useDeviceStore.setState({ fixStatus: 'timedOut' });
-}
 
 /** Runs the app's one position watch, unless the mode is Manual, sample data is on, or the app is hidden. */
 export function usePositionWatch(): void {
   const { watchPosition } = useDependencies();
   const isForeground = useIsForeground();
-  const source = useSettingsStore(({ locationSource, sampleData }) =>
-    isForeground && !sampleData && locationSource !== 'manual' ? locationSource : null,
-  );
+  const source = useSettingsStore((settings) => (isForeground ? selectWatchedSource(settings) : null));
   const locationAccess = useDeviceStore((state) => state.locationAccess);
   const [hasWatchFailed, setHasWatchFailed] = useState(false);
 
   useEffect(() => {
     if (!source) return;
-    const { lastDevicePosition } = useVantageStore.getState();
-    useDeviceStore.setState({ fixStatus: isFreshFix(lastDevicePosition) ? 'fresh' : 'waiting' });
-    const timer = setTimeout(() => {
-      if (useDeviceStore.getState().fixStatus === 'waiting') markFixTimedOut();
-    }, FIX_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    const timer = setTimeout(() => dispatchLocationEvent({ type: 'fixTimedOut' }), FIX_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      dispatchLocationEvent({ type: 'watchStopped' });
+    };
   }, [source]);
 
   useEffect(() => {
     if (!source || !locationAccess?.isGranted || hasWatchFailed) return;
     return watchPosition(source, {
-      onPosition: handlePosition,
+      onPosition: (position) => dispatchLocationEvent({ type: 'fixReceived', source, position }),
+      onLastKnownPosition: (position) =>
+        dispatchLocationEvent({ type: 'lastKnownFixReceived', source, position }),
       onError() {
-        markFixTimedOut();
+        dispatchLocationEvent({ type: 'watchFailed' });
         setHasWatchFailed(true);
       },
     });

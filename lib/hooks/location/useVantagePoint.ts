@@ -1,9 +1,10 @@
 import type { Position } from '@/lib/geo/position';
 import type { LatLon } from '@/lib/geo/sphere';
+import { selectSavedVantage } from '@/lib/location/vantage';
 import { getRadar } from '@/lib/radar/catalogue';
 import { SAMPLE_RADAR_ID } from '@/lib/source/sampleRadarSource';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
-import { selectSavedVantage, useVantageStore } from '@/lib/stores/vantageStore';
+import { useVantageStore } from '@/lib/stores/vantageStore';
 
 /** Returns the user's own vantage point, whether or not sample data is on. */
 export function useSavedVantagePoint(): Position | null {
