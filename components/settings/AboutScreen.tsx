@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ButtonRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME } from '@/constants/app';
+import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME, GEONAMES_LICENCE_URL } from '@/constants/app';
 import { spacing } from '@/constants/theme';
 import { INTENSITY_NAMES } from '@/lib/rain/palette';
 
@@ -37,6 +37,18 @@ export function AboutScreen(): ReactNode {
           label="Copyright notice"
           description="On the Bureau’s website"
           onPress={() => Linking.openURL(BUREAU_COPYRIGHT_URL)}
+        >
+          <Icon name="open-outline" />
+        </ButtonRow>
+      </Section>
+      <Section title="Town names">
+        <AppText style={styles.padded}>
+          The towns in the radar search are selected from GeoNames (geonames.org).
+        </AppText>
+        <ButtonRow
+          label="Creative Commons licence"
+          description="Attribution 4.0 (CC BY 4.0)"
+          onPress={() => Linking.openURL(GEONAMES_LICENCE_URL)}
         >
           <Icon name="open-outline" />
         </ButtonRow>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/ui/Section';
+import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
 import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
 import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
 import { OPACITY_LIMITS_PCT, VIRTUAL_HEIGHT_LIMITS_M } from '@/lib/stores/storedSchemas';
@@ -11,7 +12,8 @@ import { SwitchRow } from './SwitchRow';
 
 export function OverlaySection(): ReactNode {
   const settings = useSettingsStore();
-  const maxDistanceKm = getProjectedDistanceKm(settings.virtualHeightM, MIN_ELEVATION_DEG);
+  const rangeKm = useActiveProduct()?.rangeKm ?? settings.rangePreference;
+  const maxDistanceKm = Math.min(getProjectedDistanceKm(settings.virtualHeightM, MIN_ELEVATION_DEG), rangeKm);
 
   return (
     <Section title="Rain overlay">

@@ -1,109 +1,68 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { RadarSearchList } from '@/components/RadarSearchList';
+import { AppText } from '@/components/ui/AppText';
 import { OptionRow } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { StateMessage } from '@/components/ui/StateMessage';
-import { sizes, spacing } from '@/constants/theme';
-import { useSavedVantagePoint } from '@/lib/hooks/location/useVantagePoint';
-import { type RadarGroup, searchRadars } from '@/lib/radar/searchRadars';
+import { spacing } from '@/constants/theme';
+import { useLocationConditions } from '@/lib/hooks/location/useLocationConditions';
+import { usePinPlacement } from '@/lib/hooks/location/usePinPlacement';
+import { needsManualPlacement } from '@/lib/location/locationConditions';
+import type { Radar } from '@/lib/radar/catalogue';
+import { placePin } from '@/lib/stores/locationActions';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
-import { describeRadarDistance } from '@/lib/text/radarLabels';
-
-import { SearchField } from './SearchField';
-
-interface RadarOptionProps {
-  /** Null is the automatic choice. */
-  radarId: string | null;
-  label: string;
-  description: string;
-}
-
-function RadarOption({ radarId, label, description }: RadarOptionProps): ReactNode {
-  const router = useRouter();
-  const isSelected = useSettingsStore((settings) => settings.radarOverrideId === radarId);
-
-  function handleSelect(): void {
-    chooseRadar(radarId);
-    router.dismissTo('/settings');
-  }
-
-  return (
-    <OptionRow label={label} description={description} isSelected={isSelected} onSelect={handleSelect} />
-  );
-}
-
-function StateGroup({ group }: { group: RadarGroup }): ReactNode {
-  const vantage = useSavedVantagePoint();
-  return (
-    <View style={styles.group}>
-      <Section title={group.stateName}>
-        {group.radars.map((radar) => (
-          <RadarOption
-            key={radar.id}
-            radarId={radar.id}
-            label={radar.name}
-            description={describeRadarDistance(radar, vantage)}
-          />
-        ))}
-      </Section>
-    </View>
-  );
-}
-
-function AutomaticGroup(): ReactNode {
-  return (
-    <View style={styles.group}>
-      <Section>
-        <RadarOption radarId={null} label="Automatic (nearest)" description="Changes radar as you move" />
-      </Section>
-    </View>
-  );
-}
 
 export function RadarPicker(): ReactNode {
-  const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<RadarGroup>>(null);
+  const router = useRouter();
+  const radarOverrideId = useSettingsStore((settings) => settings.radarOverrideId);
+  const { hasMap } = usePinPlacement();
+  const location = useLocationConditions();
+  const isPlacingPin = !hasMap && needsManualPlacement(location);
 
-  function changeQuery(nextQuery: string): void {
-    setQuery(nextQuery);
-    listRef.current?.scrollToTop();
+  /** A null `radar` is the automatic choice. */
+  function handleSelect(radar: Radar | null): void {
+    chooseRadar(radar?.id ?? null);
+    router.dismissTo('/settings');
+    if (radar && isPlacingPin) {
+      placePin(radar);
+      router.navigate('/');
+    }
   }
 
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.screen}>
-      <View style={styles.content}>
-        <SearchField label="Search by name or state" value={query} onChange={changeQuery} />
-        <FlashList
-          ref={listRef}
-          data={searchRadars(query)}
-          keyExtractor={(group) => group.stateName}
-          renderItem={({ item }) => <StateGroup group={item} />}
-          ListHeaderComponent={query.trim() === '' ? AutomaticGroup : null}
-          ListEmptyComponent={
-            <StateMessage
-              icon="search-outline"
-              title="No radars found"
-              description="Try a nearby city, or a state such as Queensland."
+    <>
+      {isPlacingPin && (
+        <AppText variant="caption" color="muted" isCentred style={styles.note}>
+          You’ll see the rain from the site of the radar you choose.
+        </AppText>
+      )}
+      <RadarSearchList
+        initialRadarId={radarOverrideId}
+        header={
+          <Section>
+            <OptionRow
+              label="Automatic (nearest)"
+              description="Changes radar as you move"
+              isSelected={radarOverrideId === null}
+              onSelect={() => handleSelect(null)}
             />
-          }
-          contentInsetAdjustmentBehavior="automatic"
-          maintainVisibleContentPosition={{ disabled: true }}
-          // iOS sets this inset only when the keyboard moves, so the list must not remount while typing.
-          automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-        />
-      </View>
-    </SafeAreaView>
+          </Section>
+        }
+        renderRadar={(radar, description) => (
+          <OptionRow
+            label={radar.name}
+            description={description}
+            isSelected={radar.id === radarOverrideId}
+            onSelect={() => handleSelect(radar)}
+          />
+        )}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center' },
-  content: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
-  group: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  note: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

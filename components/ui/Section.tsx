@@ -11,15 +11,26 @@ interface SectionProps {
   children: ReactNode;
 }
 
+interface SectionItemProps {
+  title: string;
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <AppText variant="section" color="muted" role="heading" style={styles.outsideText}>
+      {title}
+    </AppText>
+  );
+}
+
 /** A grouped card with a separator between its children. */
 export function Section({ title, footer, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      {title && (
-        <AppText variant="section" color="muted" role="heading" style={styles.outsideText}>
-          {title}
-        </AppText>
-      )}
+      {title && <SectionTitle title={title} />}
       <View style={styles.card}>
         {Children.map(
           children,
@@ -35,6 +46,18 @@ export function Section({ title, footer, children }: SectionProps): ReactNode {
   );
 }
 
+/** One row of a `Section`, for a list that renders each row separately. */
+export function SectionItem({ title, isFirst, isLast, children }: SectionItemProps): ReactNode {
+  return (
+    <View style={styles.section}>
+      {isFirst && <SectionTitle title={title} />}
+      <View style={[styles.card, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+        <View style={!isFirst && styles.separated}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   outsideText: { marginHorizontal: spacing.xs },
@@ -44,5 +67,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: colors.card,
   },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   separated: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
 });

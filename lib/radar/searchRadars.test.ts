@@ -1,21 +1,11 @@
+import { RADARS } from './catalogue';
+import radarTowns from './radarTowns.json';
 import { searchRadars } from './searchRadars';
 
-const findNames = (query) => searchRadars(query).flatMap((group) => group.radars.map((radar) => radar.name));
+const findNames = (query) => searchRadars(query).map(({ radar }) => radar.name);
 
 test('an empty query lists all radars', () => {
   expect(findNames('  ')).toHaveLength(64);
-});
-
-test('radars are grouped by state and sorted by name', () => {
-  const { radars } = searchRadars('').find((group) => group.stateName === 'Victoria');
-
-  expect(radars.map((radar) => radar.name)).toEqual([
-    'Bairnsdale',
-    'Melbourne',
-    'Mildura',
-    'Rainbow (Wimmera)',
-    'Yarrawonga',
-  ]);
 });
 
 test.each([
@@ -43,4 +33,47 @@ test.each(['TAS', 'tasmania'])('"%s" finds the radars of the state', (query) => 
 
 test.each(['Auckland', '東京'])('"%s" finds nothing', (query) => {
   expect(searchRadars(query)).toEqual([]);
+});
+
+test.each(['WA', 'sa', 'NT', 'Vic', 'Victoria'])('"%s" finds the radars of one state only', (query) => {
+  const state = query.slice(0, 3).toUpperCase();
+  const expectedNames = RADARS.filter((radar) => radar.state === state).map((radar) => radar.name);
+
+  expect(findNames(query).sort()).toEqual(expectedNames.sort());
+});
+
+test('an unfinished word that equals a state abbreviation matches as a prefix', () => {
+  expect(findNames('wagga wa')).toEqual(['Wagga Wagga']);
+});
+
+test.each(['Sydney radar', 'sydney rad', 'radar sydney'])('"%s" ignores the word "radar"', (query) => {
+  expect(findNames(query)).toEqual(['Sydney (Terrey Hills)']);
+});
+
+test.each([
+  ['ACT', 'Canberra (Captains Flat)', 'ACT'],
+  ['Canberra ACT', 'Canberra (Captains Flat)', 'ACT'],
+  ['Gold Coast', 'Brisbane (Mt Stapylton)', 'Gold Coast'],
+  ['Geelong', 'Melbourne', 'Geelong'],
+  ['geelong, vic', 'Melbourne', 'Geelong'],
+  ['Albury NSW', 'Yarrawonga', 'Albury'],
+  ['Mt Barker', 'Adelaide (Sellicks Hill)', 'Mount Barker'],
+])('"%s" finds %s through the town %s', (query, name, townName) => {
+  expect(searchRadars(query)).toMatchObject([{ radar: { name }, townName }]);
+});
+
+test('a match on the radar name has no townName', () => {
+  expect(searchRadars('adelaide').map((match) => match.townName)).toEqual([undefined, undefined]);
+});
+
+test('the words of two towns do not combine', () => {
+  expect(searchRadars('Geelong Bendigo')).toEqual([]);
+});
+
+test('every town finds its radar', () => {
+  const missedTownNames = Object.entries(radarTowns).flatMap(([radarId, townNames]) =>
+    townNames.filter((townName) => !searchRadars(townName).some(({ radar }) => radar.id === radarId)),
+  );
+
+  expect(missedTownNames).toEqual([]);
 });

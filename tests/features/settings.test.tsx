@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 
 import { radarServerMock } from '../mocks/radarServer';
 import {
@@ -15,6 +15,10 @@ import { getRadarSummary, readOverlayPixel } from '../support/arView';
 import { chooseOption, moveSlider, toggleSwitch } from '../support/settings';
 
 const clearCache = () => navigateTo('/settings').then(() => pressControl(/^Clear cached images/));
+
+function getCachedKilobyteCount() {
+  return Math.ceil(listCacheFiles('frames').reduce((byteCount, file) => byteCount + file.size, 0) / 1000);
+}
 
 beforeEach(() => launchApp());
 
@@ -36,10 +40,13 @@ test('a screen reader steps a slider', async () => {
   expect(slider).toHaveAccessibilityValue({ text: '2,500 m' });
 });
 
-test('the virtual height says how far it draws', async () => {
-  await moveSlider('Virtual height', 1000);
+test.each([
+  [1000, 57],
+  [10_000, 128],
+])('a virtual height of %d m reports rain up to %d km on the 128 km product', async (heightM, expectedKm) => {
+  await moveSlider('Virtual height', heightM);
 
-  expect(screen.getByText('Shows rain up to 57 km away')).toBeOnTheScreen();
+  expect(screen.getByText(`Shows rain up to ${expectedKm} km away`)).toBeOnTheScreen();
 });
 
 test('the opacity applies to the AR overlay', async () => {
@@ -70,17 +77,25 @@ describe('"Clear cached images"', () => {
     expect([...listCacheFiles('frames'), ...listCacheFiles('map-images')]).toEqual([]);
   });
 
-  test('shows the size before, and the result after', async () => {
-    const kilobyteCount = Math.ceil(
-      listCacheFiles('frames').reduce((byteCount, file) => byteCount + file.size, 0) / 1000,
-    );
+  test('shows the size of the cached frames', async () => {
     await navigateTo('/settings');
-    expect(screen.getByText(`${kilobyteCount} kB saved for offline use`)).toBeOnTheScreen();
 
+    expect(screen.getByText(`${getCachedKilobyteCount()} kB saved for offline use`)).toBeOnTheScreen();
+  });
+
+  test('shows an empty cache afterwards', async () => {
     await clearCache();
 
-    expect(screen.getByText(`Cleared ${kilobyteCount} kB of radar images.`)).toBeOnTheScreen();
     expect(screen.getByText('No images saved')).toBeOnTheScreen();
+  });
+
+  test('reports the cleared size, also after a double tap', async () => {
+    const kilobyteCount = getCachedKilobyteCount();
+
+    await clearCache();
+    await pressControl(/^Clear cached images/);
+
+    expect(screen.getByText(`Cleared ${kilobyteCount} kB of radar images.`)).toBeOnTheScreen();
   });
 
   test('also drops the frames in memory', async () => {
@@ -106,6 +121,31 @@ describe('the radar picker', () => {
 
     expect(screen.getByRole('heading', { name: 'Victoria' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Bairnsdale. 247 km away' })).toBeOnTheScreen();
+  });
+
+  test('names the town that matched the query', async () => {
+    await searchPicker('Geelong');
+
+    expect(
+      screen.getByRole('radio', { name: 'Melbourne. Nearest to Geelong · 0 km away' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens scrolled to the chosen radar', async () => {
+    await searchPicker('watheroo');
+    await pressControl(/^Watheroo/, 'radio');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await pressControl(/^Radar\./);
+
+    expect(screen.getByRole('radio', { name: /^Watheroo/ })).toBeChecked();
+    expect(ScrollView.prototype.scrollTo.mock.lastCall[0].y).toBeGreaterThan(0);
+  });
+
+  test('opens with the "Nearby" group first', async () => {
+    await searchPicker('');
+
+    expect(screen.getAllByRole('heading')[0]).toHaveTextContent('Nearby');
   });
 
   test('has an empty state', async () => {
@@ -141,4 +181,13 @@ test('About credits the Bureau and links to its copyright notice', async () => {
 
   expect(screen.getByText('Radar data © Commonwealth of Australia, Bureau of Meteorology')).toBeOnTheScreen();
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.bom.gov.au/copyright');
+});
+
+test('About credits GeoNames and links to its licence', async () => {
+  await navigateTo('/about');
+
+  await pressControl(/^Creative Commons/);
+
+  expect(screen.getByText(/GeoNames/)).toBeOnTheScreen();
+  expect(Linking.openURL).toHaveBeenCalledWith('https://creativecommons.org/licenses/by/4.0/');
 });

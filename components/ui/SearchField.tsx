@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   label: string;
