@@ -4,10 +4,12 @@ module.exports = [
   'lib/feed',
   'lib/geo',
   'lib/location',
+  'lib/map',
   'lib/notices',
   'lib/nowcast',
   'lib/radar',
   'lib/rain',
+  'lib/sky',
   'lib/source',
   'lib/text',
 ];

@@ -6,6 +6,8 @@ export const colors = {
   raised: '#1D2939',
   /** Opaque enough that muted text keeps a 4.5:1 contrast over a white sky. */
   panel: 'rgba(10, 16, 24, 0.86)',
+  /** Behind light text and lines on the sky canvas. */
+  scrim: 'rgba(10, 16, 24, 0.62)',
   separator: 'rgba(255, 255, 255, 0.1)',
   track: '#4A5A6E',
   text: '#E8EEF5',
@@ -42,6 +44,9 @@ export const typography = {
   section: { fontSize: 12, fontWeight: '600', letterSpacing: 0.6, textTransform: 'uppercase' },
   footnote: { fontSize: 11 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Controls over the camera and the map cannot scroll, and larger text would cover the crosshair. */
+export const MAX_FLOATING_FONT_SCALE = 1.3;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

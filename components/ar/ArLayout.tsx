@@ -3,18 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ui/Chip';
 import { FloatingControls } from '@/components/ui/FloatingControls';
-import { FontScaleLimitProvider } from '@/components/ui/FontScaleLimitProvider';
 import { Panel } from '@/components/ui/Panel';
-import { sizes, spacing } from '@/constants/theme';
-import type { Viewport } from '@/lib/rain/skyProjection';
+import { colors, sizes, spacing } from '@/constants/theme';
+import type { ArGeometry } from '@/lib/hooks/ar/useArGeometry';
 
-import { Crosshair, CROSSHAIR_SIZE } from './Crosshair';
-
-/** A landscape viewport below this height puts its controls side by side, to leave the centre clear. */
-const MIN_STACKED_HEIGHT = 500;
+import { CentreMarks } from './CentreMarks';
 
 interface ArLayoutProps {
-  viewport: Viewport;
+  geometry: ArGeometry;
   headingStrip: ReactNode;
   summary: ReactNode;
   notice: ReactNode;
@@ -23,87 +19,116 @@ interface ArLayoutProps {
   stateCard: ReactNode;
   rain: {
     centreLabel: ReactNode;
-    centreAction: ReactNode;
+    coverageHelp: ReactNode;
+    /** Replaces the crosshair and its label. */
+    expandedPlanView: ReactNode;
     nearestRain: ReactNode;
     playback: ReactNode;
   } | null;
 }
 
-export function ArLayout({
-  viewport,
-  headingStrip,
-  summary,
-  notice,
-  chip,
-  stateCard,
-  rain,
-}: ArLayoutProps): ReactNode {
-  const isSideBySide = viewport.height < MIN_STACKED_HEIGHT && viewport.width > viewport.height;
-  const groupStyle = [styles.group, !isSideBySide && styles.narrow];
-  const panelStyle = isSideBySide && styles.row;
-  const cellStyle = isSideBySide && styles.fill;
+function TopControls({ geometry, headingStrip, summary, notice, chip }: ArLayoutProps): ReactNode {
+  const { arrangement } = geometry;
+  if (arrangement === 'wide') {
+    return (
+      <Panel style={styles.topRow}>
+        <View style={styles.fill}>{headingStrip}</View>
+        {summary && <View style={styles.fill}>{summary}</View>}
+      </Panel>
+    );
+  }
+  return (
+    <View style={styles.stack}>
+      <Panel>
+        {headingStrip}
+        {summary}
+      </Panel>
+      {arrangement === 'tall' && notice && <View style={styles.topNotice}>{notice}</View>}
+      <ChipRow>{chip}</ChipRow>
+    </View>
+  );
+}
+
+function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactNode {
+  const { arrangement } = geometry;
+  const coverageHelp = <View style={styles.coverageHelp}>{rain?.coverageHelp}</View>;
+  if (arrangement === 'wide') {
+    const isStacked = Boolean(rain?.expandedPlanView);
+    return (
+      <View style={isStacked ? [styles.side, styles.spaced] : styles.bottomRow}>
+        <Panel style={!isStacked && styles.side}>{rain?.nearestRain}</Panel>
+        <View style={[styles.spaced, !isStacked && styles.side]}>
+          <ChipRow>
+            {chip}
+            {coverageHelp}
+          </ChipRow>
+          {notice}
+          <Panel>{rain?.playback}</Panel>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.stack, styles.spaced]}>
+      {coverageHelp}
+      {arrangement === 'short' && notice}
+      <Panel>
+        {rain?.nearestRain}
+        {rain?.playback}
+      </Panel>
+    </View>
+  );
+}
+
+/** Fills the space between the top and bottom controls. */
+function MiddleArea({ geometry, stateCard, rain }: ArLayoutProps): ReactNode {
+  if (!rain) {
+    return (
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stateArea}>
+        <Panel style={styles.stateCard}>{stateCard}</Panel>
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={styles.fill} onLayout={geometry.onClearAreaLayout}>
+      {rain.expandedPlanView}
+    </View>
+  );
+}
+
+export function ArLayout(props: ArLayoutProps): ReactNode {
+  const { geometry, rain } = props;
+  const hasPlanView = Boolean(rain?.expandedPlanView);
+  const body = (
+    <>
+      <MiddleArea {...props} />
+      <BottomControls {...props} />
+    </>
+  );
 
   return (
     <>
-      {rain && (
-        <FontScaleLimitProvider>
-          <View style={styles.centre}>
-            <Crosshair />
-            <View style={[styles.centreLabels, isSideBySide && styles.row]}>
-              {rain.centreLabel}
-              {rain.centreAction}
-            </View>
-          </View>
-        </FontScaleLimitProvider>
-      )}
+      {hasPlanView && <View style={[StyleSheet.absoluteFill, styles.planBackdrop]} />}
+      {rain && !hasPlanView && <CentreMarks geometry={geometry}>{rain.centreLabel}</CentreMarks>}
       <FloatingControls>
-        <View style={groupStyle}>
-          <Panel style={panelStyle}>
-            <View style={cellStyle}>{headingStrip}</View>
-            {summary && <View style={cellStyle}>{summary}</View>}
-          </Panel>
-          <View style={[styles.messages, isSideBySide && styles.messageRow]}>
-            {notice && <View style={isSideBySide && styles.besideCrosshair}>{notice}</View>}
-            <View style={[styles.chipArea, isSideBySide && styles.besideCrosshair]}>
-              <ChipRow>{chip}</ChipRow>
-            </View>
-          </View>
-        </View>
-        {rain ? (
-          <Panel style={[groupStyle, panelStyle]}>
-            <View style={cellStyle}>{rain.nearestRain}</View>
-            <View style={cellStyle}>{rain.playback}</View>
-          </Panel>
-        ) : (
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stateArea}>
-            <Panel style={styles.stateCard}>{stateCard}</Panel>
-          </ScrollView>
-        )}
+        <TopControls {...props} />
+        {hasPlanView && geometry.arrangement === 'wide' ? <View style={styles.planRow}>{body}</View> : body}
       </FloatingControls>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { width: '100%', alignSelf: 'center', pointerEvents: 'box-none' },
-  narrow: { maxWidth: sizes.maxContentWidth },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-  messages: { gap: 2, marginTop: 6, pointerEvents: 'box-none' },
-  messageRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  besideCrosshair: { width: '45%' },
-  chipArea: { pointerEvents: 'box-none' },
-  centre: {
-    position: 'absolute',
-    top: '50%',
-    left: spacing.sm,
-    right: spacing.sm,
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: -CROSSHAIR_SIZE / 2,
-    pointerEvents: 'box-none',
-  },
-  centreLabels: { alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  stack: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', pointerEvents: 'box-none' },
+  spaced: { gap: spacing.xs, pointerEvents: 'box-none' },
+  topRow: { flexDirection: 'row', alignItems: 'center' },
+  topNotice: { marginTop: spacing.xs },
+  bottomRow: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  side: { width: '46%', alignSelf: 'flex-end' },
+  coverageHelp: { alignSelf: 'center' },
+  planRow: { flex: 1, flexDirection: 'row-reverse', gap: spacing.sm, pointerEvents: 'box-none' },
+  planBackdrop: { backgroundColor: colors.panel, pointerEvents: 'none' },
   stateArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   stateCard: { width: '100%', maxWidth: 340 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SKY_GRADIENT } from '@/constants/theme';
 import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
 import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
+import { useCanvasFont } from '@/lib/hooks/ar/useCanvasFont';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
 import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
@@ -19,8 +20,9 @@ export function ArScreen(): ReactNode {
   const feeds = useRadarFeeds(requests, { isEnabled: isActive });
   const activeFeed = useRadarFailover(feeds.at(0) ?? null, isActive);
   const [viewport, setViewport] = useState<Viewport | null>(null);
+  const font = useCanvasFont();
 
-  // Unmounting ArView stops the camera, the sensors and playback. The frames stay loaded for the return.
+  // Unmounting ArView stops the camera, the sensors and playback. The frames and font stay loaded for the return.
   return (
     <View
       testID="ar-screen"
@@ -28,7 +30,7 @@ export function ArScreen(): ReactNode {
       onLayout={(event) => setViewport(event.nativeEvent.layout)}
     >
       <LinearGradient colors={SKY_GRADIENT} style={StyleSheet.absoluteFill} />
-      {isActive && viewport && <ArView feed={activeFeed} viewport={viewport} />}
+      {isActive && viewport && <ArView feed={activeFeed} viewport={viewport} font={font} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { SkFont } from '@shopify/react-native-skia';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,12 +8,15 @@ import { PlaybackBar } from '@/components/PlaybackBar';
 import { useDependencies } from '@/lib/dependencies';
 import type { ActiveFeed } from '@/lib/feed/failover';
 import { findFrameAt, getStepTimesMs } from '@/lib/feed/timeline';
+import { useArGeometry } from '@/lib/hooks/ar/useArGeometry';
 import { useArNotice } from '@/lib/hooks/ar/useArNotice';
 import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
+import { usePlanViewMode } from '@/lib/hooks/ar/usePlanViewMode';
 import { useRainScene } from '@/lib/hooks/ar/useRainScene';
 import { useDeclinationDeg } from '@/lib/hooks/location/useDeclinationDeg';
 import { usePlayback } from '@/lib/hooks/usePlayback';
 import type { Viewport } from '@/lib/rain/skyProjection';
+import { selectPlanScale } from '@/lib/sky/planView';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
 import { ArLayout } from './ArLayout';
@@ -22,17 +26,20 @@ import { CoverageHelp } from './CoverageHelp';
 import { DragToRotate } from './DragToRotate';
 import { HeadingStrip } from './HeadingStrip';
 import { NearestRainLine } from './NearestRainLine';
+import { CompactPlanView } from './plan/CompactPlanView';
+import { ExpandedPlanView } from './plan/ExpandedPlanView';
 import { RadarSummary } from './RadarSummary';
-import { SkyOverlay } from './SkyOverlay';
+import { SkyCanvas } from './sky/SkyCanvas';
 import { VantageChip } from './VantageChip';
 
 interface ArViewProps {
   /** Null until there is a radar to show. */
   feed: ActiveFeed | null;
   viewport: Viewport;
+  font: SkFont | null;
 }
 
-export function ArView({ feed, viewport }: ArViewProps): ReactNode {
+export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
   // On Android, deactivation rejects when the activity has already been destroyed.
   useKeepAwake('ar-view', { suppressDeactivateWarnings: true });
   const { CameraView, watchAttitude } = useDependencies();
@@ -50,30 +57,48 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
   const hasCompass = status !== 'unavailable';
   const isCurrent = frame === feed?.currentFrame;
   const isStale = feed?.isStale ?? false;
+  const hasCameraImage = isCameraGranted === true && !hasCameraFailed;
+  const target = scene?.nearestRain?.distanceKm ? scene.nearestRain : null;
+  const geometry = useArGeometry(sharedAttitude, viewport);
+  const [planViewMode, setPlanViewMode] = usePlanViewMode(throttledAttitudeStore);
+  const isSkyVisible = planViewMode === 'compact';
+  const planProps = {
+    loopFrames: frames,
+    attitude: sharedAttitude,
+    viewport,
+    scale: selectPlanScale(target?.distanceKm ?? 0),
+    travelBearingDeg: null,
+    font,
+  };
 
   return (
     <>
-      {isCameraGranted && !hasCameraFailed && (
+      {hasCameraImage && (
         <CameraView style={StyleSheet.absoluteFill} onMountError={() => setHasCameraFailed(true)} />
       )}
       {/* The key stops a new product's texture from being drawn with the previous product's uniforms. */}
-      {scene && (
-        <SkyOverlay
+      {scene && isSkyVisible && (
+        <SkyCanvas
           key={scene.frame.productId}
           sampler={scene.sampler}
           loopFrames={frames}
           attitude={sharedAttitude}
-          viewport={viewport}
+          geometry={geometry}
+          font={font}
+          hasCameraImage={hasCameraImage}
+          isEstimate={false}
+          hasCallouts={!playback.isPlaying && !isStale}
         />
       )}
       {!hasCompass && <DragToRotate viewport={viewport} onRotate={rotateHeading} />}
       <ArLayout
-        viewport={viewport}
+        geometry={geometry}
         headingStrip={
           <HeadingStrip
             attitude={sharedAttitude}
             throttledAttitudeStore={throttledAttitudeStore}
-            sectorLevels={scene?.sectorLevels}
+            sampler={scene?.sampler}
+            targetBearingDeg={target?.bearingDeg}
             hasCompass={hasCompass}
           />
         }
@@ -89,11 +114,28 @@ export function ArView({ feed, viewport }: ArViewProps): ReactNode {
                 throttledAttitudeStore={throttledAttitudeStore}
                 isCurrent={isCurrent}
                 isStale={isStale}
+                arrangement={geometry.arrangement}
               />
             ),
-            centreAction: <CoverageHelp />,
+            coverageHelp: <CoverageHelp />,
+            expandedPlanView: !isSkyVisible && (
+              <ExpandedPlanView
+                {...planProps}
+                sampler={scene.sampler}
+                onCollapse={planViewMode === 'tapped' ? () => setPlanViewMode('compact') : null}
+              />
+            ),
             nearestRain: (
               <NearestRainLine
+                planView={
+                  isSkyVisible && (
+                    <CompactPlanView
+                      {...planProps}
+                      sampler={scene.sampler}
+                      onExpand={() => setPlanViewMode('tapped')}
+                    />
+                  )
+                }
                 scene={scene}
                 throttledAttitudeStore={throttledAttitudeStore}
                 isCurrent={isCurrent}

@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { RainScene } from '@/lib/feed/rainScene';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
 import { getCentreReading } from '@/lib/rain/centreReading';
+import type { Arrangement } from '@/lib/sky/arrangement';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { formatAsOf, joinDetails } from '@/lib/text/format';
 import { describeCentre } from '@/lib/text/rainLabels';
@@ -20,6 +21,7 @@ interface CentreLabelProps {
   isCurrent: boolean;
   /** The feed's latest frame is stale. */
   isStale: boolean;
+  arrangement: Arrangement;
 }
 
 export function CentreLabel({
@@ -27,6 +29,7 @@ export function CentreLabel({
   throttledAttitudeStore,
   isCurrent,
   isStale,
+  arrangement,
 }: CentreLabelProps): ReactNode {
   const virtualHeightM = useSettingsStore((settings) => settings.virtualHeightM);
   const text = useStore(
@@ -41,8 +44,8 @@ export function CentreLabel({
 
   const detail = joinDetails(text.detail, !isCurrent && formatAsOf(scene.frame.timestamp));
   return (
-    <Panel accessible role="summary" style={styles.panel}>
-      <AppText variant="title" isCentred>
+    <Panel accessible role="summary" style={[styles.panel, styles[arrangement]]}>
+      <AppText variant={arrangement === 'tall' ? 'title' : 'label'} isCentred>
         {text.label}
       </AppText>
       {detail !== '' && (
@@ -55,5 +58,8 @@ export function CentreLabel({
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.md, paddingVertical: 6, pointerEvents: 'none' },
+  panel: { paddingHorizontal: spacing.md, pointerEvents: 'none' },
+  tall: { paddingVertical: 6 },
+  short: { paddingVertical: spacing.xs },
+  wide: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, paddingVertical: 6 },
 });

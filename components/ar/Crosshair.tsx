@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/constants/theme';
+import { CROSSHAIR_SIZE } from '@/lib/sky/centreLabelPlacement';
 
-export const CROSSHAIR_SIZE = 44;
 const ARM_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
 /** Light marks with a dark outline, which show on a white sky and on a night sky. */

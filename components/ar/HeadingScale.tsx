@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
 import { getCompassPoint, wrapDegrees } from '@/lib/geo/angles';
 
-import { listBearings, POINTS_PER_DEGREE } from './headingAxis';
+import { BAND_HEIGHT, listBearings, POINTS_PER_DEGREE } from './headingAxis';
 
 const TICK_INTERVAL_DEG = 15;
 const TICK_WIDTH = TICK_INTERVAL_DEG * POINTS_PER_DEGREE;
@@ -30,11 +30,11 @@ const styles = StyleSheet.create({
   tick: {
     position: 'absolute',
     top: 0,
-    bottom: 8,
+    bottom: BAND_HEIGHT + 1,
     width: TICK_WIDTH,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
   },
-  tickMark: { width: 1, height: 5, backgroundColor: colors.muted },
+  tickMark: { width: 1, height: 3, backgroundColor: colors.muted },
 });

@@ -8,15 +8,19 @@ import { colors, spacing } from '@/constants/theme';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { getCompassPoint } from '@/lib/geo/angles';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
+import type { RainSampler } from '@/lib/rain/rainSampler';
 
 import { POINTS_PER_DEGREE } from './headingAxis';
 import { HeadingScale } from './HeadingScale';
 import { RainBand } from './RainBand';
+import { TargetMark } from './TargetMark';
 
 interface HeadingStripProps {
   attitude: SharedValue<CameraAttitude | null>;
   throttledAttitudeStore: ThrottledAttitudeStore;
-  sectorLevels: Uint8Array | undefined;
+  sampler: RainSampler | undefined;
+  /** Where the turn arrow leads. */
+  targetBearingDeg: number | undefined;
   hasCompass: boolean;
 }
 
@@ -39,7 +43,8 @@ function HeadingPointer({
 export const HeadingStrip = memo(function HeadingStrip({
   attitude,
   throttledAttitudeStore,
-  sectorLevels,
+  sampler,
+  targetBearingDeg,
   hasCompass,
 }: HeadingStripProps): ReactNode {
   const slideStyle = useAnimatedStyle(() => {
@@ -55,7 +60,8 @@ export const HeadingStrip = memo(function HeadingStrip({
       <View style={styles.strip}>
         <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
           <HeadingScale />
-          {sectorLevels && <RainBand sectorLevels={sectorLevels} />}
+          {sampler && <RainBand sampler={sampler} />}
+          {targetBearingDeg !== undefined && <TargetMark bearingDeg={targetBearingDeg} />}
         </Animated.View>
         <HeadingPointer throttledAttitudeStore={throttledAttitudeStore} />
       </View>

@@ -1,25 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import type { RainScene } from '@/lib/feed/rainScene';
-import { getAngleDifferenceDeg } from '@/lib/geo/angles';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
 import { patchSettings } from '@/lib/stores/settingsStore';
 import { formatAsOf, joinDetails } from '@/lib/text/format';
 import { describeNearestRain } from '@/lib/text/rainLabels';
 
-const AHEAD_TOLERANCE_DEG = 10;
-
-const TURNS = {
-  left: { icon: 'arrow-back', label: 'Turn left' },
-  right: { icon: 'arrow-forward', label: 'Turn right' },
-  ahead: { icon: 'arrow-up', label: 'Straight ahead' },
-} as const;
+import { TurnArrow } from './TurnArrow';
 
 interface NearestRainLineProps {
   scene: RainScene;
@@ -28,29 +20,7 @@ interface NearestRainLineProps {
   isStale: boolean;
 }
 
-function TurnArrow({
-  bearingDeg,
-  throttledAttitudeStore,
-}: {
-  bearingDeg: number;
-  throttledAttitudeStore: ThrottledAttitudeStore;
-}): ReactNode {
-  const turn = useStore(throttledAttitudeStore, ({ attitude }) => {
-    if (!attitude) return null;
-    const turnDeg = getAngleDifferenceDeg(attitude.headingDeg, bearingDeg);
-    if (Math.abs(turnDeg) <= AHEAD_TOLERANCE_DEG) return TURNS.ahead;
-    return turnDeg < 0 ? TURNS.left : TURNS.right;
-  });
-  if (!turn) return null;
-
-  return (
-    <View accessible role="img" accessibilityLabel={turn.label}>
-      <Icon name={turn.icon} color="text" />
-    </View>
-  );
-}
-
-export function NearestRainLine({
+function NearestRainText({
   scene,
   throttledAttitudeStore,
   isCurrent,
@@ -67,7 +37,11 @@ export function NearestRainLine({
           {joinDetails(describeNearestRain(nearestRain, isCovered), asOf)}
         </AppText>
         {nearestRain.distanceKm > 0 && (
-          <TurnArrow bearingDeg={nearestRain.bearingDeg} throttledAttitudeStore={throttledAttitudeStore} />
+          <TurnArrow
+            sampler={scene.sampler}
+            target={nearestRain}
+            throttledAttitudeStore={throttledAttitudeStore}
+          />
         )}
       </View>
     );
@@ -82,8 +56,23 @@ export function NearestRainLine({
   );
 }
 
+export function NearestRainLine({
+  planView,
+  ...textProps
+}: NearestRainLineProps & { planView: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {planView}
+      <NearestRainText {...textProps} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   line: {
+    flex: 1,
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,41 +1,42 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '@/constants/theme';
 import { wrapDegrees } from '@/lib/geo/angles';
-import { formatCssColor, getLevelColor } from '@/lib/rain/palette';
-import { DRY } from '@/lib/rain/rainGrid';
-import { SECTOR_WIDTH_DEG } from '@/lib/rain/sectorLevels';
+import { formatCssColor } from '@/lib/rain/palette';
+import type { RainSampler } from '@/lib/rain/rainSampler';
+import { SECTOR_WIDTH_DEG } from '@/lib/rain/rainSectors';
+import { getBandBars } from '@/lib/sky/compassBand';
+import { getSkyFeatures } from '@/lib/sky/skyFeatures';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
-import { listBearings, POINTS_PER_DEGREE } from './headingAxis';
+import { BAND_HEIGHT, listBearings, POINTS_PER_DEGREE } from './headingAxis';
 
-/** The heaviest rain in each sector, on the same axis as `HeadingScale`. */
-export function RainBand({ sectorLevels }: { sectorLevels: Uint8Array }): ReactNode {
+/** The rain in each sector, on the same axis as `HeadingScale`. */
+export const RainBand = memo(function RainBand({ sampler }: { sampler: RainSampler }): ReactNode {
   const normalise = useSettingsStore((settings) => settings.normalise);
+  const { sectors } = getSkyFeatures(sampler);
 
-  return listBearings(SECTOR_WIDTH_DEG).map((bearingDeg) => {
-    const level = sectorLevels[wrapDegrees(bearingDeg) / SECTOR_WIDTH_DEG];
-    if (level === DRY) return null;
-    const backgroundColor = formatCssColor(getLevelColor(level, normalise));
-    return (
-      <View
-        key={bearingDeg}
-        testID="rain-sector"
-        style={[styles.sector, { left: bearingDeg * POINTS_PER_DEGREE, backgroundColor }]}
-      />
-    );
-  });
-}
+  return listBearings(SECTOR_WIDTH_DEG).flatMap((bearingDeg) =>
+    getBandBars(sectors[wrapDegrees(bearingDeg) / SECTOR_WIDTH_DEG], normalise).map(
+      ({ color, bottom, top }, index) => (
+        <View
+          key={`${bearingDeg}/${index}`}
+          testID="rain-sector"
+          style={[
+            styles.bar,
+            {
+              left: bearingDeg * POINTS_PER_DEGREE,
+              bottom: bottom * BAND_HEIGHT,
+              height: (top - bottom) * BAND_HEIGHT,
+              backgroundColor: formatCssColor(color),
+            },
+          ]}
+        />
+      ),
+    ),
+  );
+});
 
 const styles = StyleSheet.create({
-  // The heaviest levels are nearly black, and without the light edge would read as a dry gap.
-  sector: {
-    position: 'absolute',
-    bottom: 1,
-    width: SECTOR_WIDTH_DEG * POINTS_PER_DEGREE,
-    height: 6,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.text,
-  },
+  bar: { position: 'absolute', width: SECTOR_WIDTH_DEG * POINTS_PER_DEGREE },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { MAX_FLOATING_FONT_SCALE } from '@/constants/theme';
+
 import { MaxFontScaleContext } from './AppText';
 
-/** Controls over the camera and the map cannot scroll, and larger text would cover the crosshair. */
-const MAX_FONT_SCALE = 1.3;
-
 export function FontScaleLimitProvider({ children }: { children: ReactNode }): ReactNode {
-  return <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
+  return <MaxFontScaleContext value={MAX_FLOATING_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

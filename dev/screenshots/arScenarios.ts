@@ -11,14 +11,14 @@ const BENDIGO = { lat: -36.75818, lon: 144.28024 };
 const BIRDSVILLE = { lat: -25.8989, lon: 139.3517 };
 
 export const AR_SCENARIOS: Scenario[] = [
-  { name: 'ar', expectedText: 'line of sight', devices: ALL_DEVICES },
+  { name: 'ar', expectedText: 'At crosshair', devices: ALL_DEVICES },
   { name: 'ar-sample', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
   {
     name: 'ar-older-frame',
     expectedText: 'as of',
     // Not playback: Skia's web build defers its draws, and on a slow machine one outlives its texture.
     async performSteps(page) {
-      await page.getByText('line of sight').waitFor();
+      await page.getByText('At crosshair').waitFor();
       await page.getByLabel('Radar image time').click();
     },
   },

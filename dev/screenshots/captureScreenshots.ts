@@ -11,6 +11,7 @@ import { MAP_SCENARIOS } from './mapScenarios';
 import { OTHER_SCENARIOS } from './otherScenarios';
 import { createRecordedScenarios } from './recordedScenarios';
 import type { Scenario } from './scenario';
+import { createSkyScenarios } from './skyScenarios';
 
 const BROWSER_PROJECT_DIRECTORY = path.resolve('dev/browser');
 const BUNDLE_DIRECTORY = path.join(BROWSER_PROJECT_DIRECTORY, 'dist');
@@ -31,6 +32,7 @@ function selectScenarios(namePattern: RegExp): Scenario[] {
   const recordedScenarios = fixturesDirectory ? createRecordedScenarios(fixturesDirectory) : [];
   const scenarios = [
     ...AR_SCENARIOS,
+    ...createSkyScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...FEED_SCENARIOS,
     ...MAP_SCENARIOS,
     ...OTHER_SCENARIOS,

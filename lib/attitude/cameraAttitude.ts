@@ -1,13 +1,18 @@
 import { mat3, quat } from 'gl-matrix';
 
 import { toDegrees, toRadians, wrapDegrees } from '@/lib/geo/angles';
+import { clamp } from '@/lib/geo/clamp';
 import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
 
 import { createQuaternion } from './quaternion';
 import type { AttitudeSample, CameraAttitude, Quaternion } from './types';
 
-/** Beyond this pitch, up or down, a small tilt changes the camera's azimuth by tens of degrees. */
-const HEADING_BLEND_START_DEG = 80;
+/** Above this pitch, a small tilt changes the camera's azimuth by tens of degrees. */
+const ZENITH_BLEND_START_DEG = 80;
+
+/** A lowered device shows the plan view and no crosshair, so its heading can leave the camera's much sooner. */
+const LOWERED_BLEND_START_DEG = -30;
+const LOWERED_BLEND_END_DEG = -60;
 
 /** Returns `deviceToEnu` rotated about the vertical, so that its heading increases by `offsetDeg`. */
 export function addHeadingOffset(deviceToEnu: Quaternion, offsetDeg: number): Quaternion {
@@ -38,15 +43,21 @@ function getPitchDeg(screenToEnu: Matrix3): number {
 }
 
 /**
- * The camera has no azimuth at the zenith, so the heading blends into the direction that the user faces:
+ * The camera has no azimuth when it is vertical, so the heading blends into the direction that the user faces:
  * that of the screen's bottom edge (−y) when looking up, and of its top edge when looking down.
  */
 function getHeadingDeg(screenToEnu: Matrix3, pitchDeg: number): number {
   const [yEast, yNorth] = screenToEnu.slice(3);
   const [zEast, zNorth] = screenToEnu.slice(6);
-  const blend = Math.max(0, Math.abs(pitchDeg) - HEADING_BLEND_START_DEG) / (90 - HEADING_BLEND_START_DEG);
-  const bottomEdgeWeight = Math.sign(pitchDeg) * blend;
-  const east = -zEast - bottomEdgeWeight * yEast;
-  const north = -zNorth - bottomEdgeWeight * yNorth;
+  const bottomEdgeWeight = getBlendWeight(pitchDeg, ZENITH_BLEND_START_DEG, 90);
+  const topEdgeWeight = getBlendWeight(pitchDeg, LOWERED_BLEND_START_DEG, LOWERED_BLEND_END_DEG);
+  const cameraWeight = 1 - topEdgeWeight;
+  const east = (topEdgeWeight - bottomEdgeWeight) * yEast - cameraWeight * zEast;
+  const north = (topEdgeWeight - bottomEdgeWeight) * yNorth - cameraWeight * zNorth;
   return wrapDegrees(toDegrees(Math.atan2(east, north)));
+}
+
+/** Rises from 0 at `startDeg` to 1 at `endDeg`. */
+function getBlendWeight(pitchDeg: number, startDeg: number, endDeg: number): number {
+  return clamp((pitchDeg - startDeg) / (endDeg - startDeg), 0, 1);
 }

@@ -7,12 +7,13 @@ import { createRainTexture } from './rainTexture';
 export interface RainTextureCache {
   /** Creates the texture on first use. */
   getTexture: (grid: RainGrid) => SkImage;
-  /** Disposes the texture of every grid that is not in `grids`. */
-  retainTextures: (grids: RainGrid[]) => void;
+  /** Replaces the grids that `ownerId` retains, and disposes each texture that loses its last owner. */
+  retainTextures: (ownerId: string, grids: RainGrid[]) => void;
 }
 
 export function createRainTextureCache(normalise: boolean): RainTextureCache {
-  const textureByGrid = new Map<RainGrid, SkImage>();
+  const textureByGrid = new WeakMap<RainGrid, SkImage>();
+  const gridsByOwnerId = new Map<string, RainGrid[]>();
 
   return {
     getTexture(grid) {
@@ -21,10 +22,15 @@ export function createRainTextureCache(normalise: boolean): RainTextureCache {
       return texture;
     },
 
-    retainTextures(grids) {
-      for (const [grid, texture] of textureByGrid) {
-        if (grids.includes(grid)) continue;
-        texture.dispose();
+    retainTextures(ownerId, grids) {
+      const previousGrids = gridsByOwnerId.get(ownerId) ?? [];
+      if (grids.length > 0) gridsByOwnerId.set(ownerId, grids);
+      else gridsByOwnerId.delete(ownerId);
+
+      const retainedGrids = [...gridsByOwnerId.values()].flat();
+      for (const grid of previousGrids) {
+        if (retainedGrids.includes(grid)) continue;
+        textureByGrid.get(grid)?.dispose();
         textureByGrid.delete(grid);
       }
     },

@@ -14,15 +14,16 @@ export function readRgbaBytes(image: SkImage): Uint8Array {
   return new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.byteLength);
 }
 
-/** Creates a square image from premultiplied RGBA pixels. The caller disposes it. */
-export function createRgbaImage(rgbaBuffer: ArrayBuffer, sizePx: number): SkImage {
+/** Creates an image from rows of premultiplied RGBA pixels. The caller disposes it. */
+export function createRgbaImage(rgbaBuffer: ArrayBuffer, widthPx: number): SkImage {
+  const height = rgbaBuffer.byteLength / BYTES_PER_PIXEL / widthPx;
   const data = Skia.Data.fromBytes(new Uint8Array(rgbaBuffer));
   const image = Skia.Image.MakeImage(
-    { width: sizePx, height: sizePx, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
+    { width: widthPx, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
     data,
-    sizePx * BYTES_PER_PIXEL,
+    widthPx * BYTES_PER_PIXEL,
   );
   data.dispose();
-  if (!image) throw new Error(`Skia could not create an image with sizePx=${sizePx}`);
+  if (!image) throw new Error(`Skia could not create an image with widthPx=${widthPx}`);
   return image;
 }

@@ -1,13 +1,13 @@
+import { getIntensityIndex } from './palette';
 import {
   type CrosshairRain,
   findCoverageEndKm,
-  findRainDistanceKm,
+  listWetSteps,
+  type RainSample,
   sampleRainAtCrosshair,
 } from './rainDistance';
+import { selectHighestPriority } from './rainPriority';
 import type { RainSampler } from './rainSampler';
-
-/** From inside the coverage circle, no part of the grid is further than this many ranges away. */
-const MAX_GRID_DISTANCE_IN_RANGES = 1 + Math.SQRT2;
 
 export interface CentreReadingInput {
   sampler: RainSampler;
@@ -16,6 +16,14 @@ export interface CentreReadingInput {
   isStale: boolean;
   direction: { headingDeg: number; pitchDeg: number };
   virtualHeightM: number;
+}
+
+export interface RainReading {
+  kind: 'rain';
+  nearestRain: RainSample;
+  /** Further along the heading. */
+  heavierRain: RainSample | null;
+  crosshairRain: CrosshairRain | null;
 }
 
 export interface DryReading {
@@ -28,9 +36,22 @@ export interface DryReading {
 /** What the radar reports along the camera's heading. */
 export type CentreReading =
   | { kind: 'outOfRange'; crosshairRain: CrosshairRain | null }
-  | { kind: 'rain'; distanceKm: number; crosshairRain: CrosshairRain | null }
+  | RainReading
   | { kind: 'outOfDate' }
   | DryReading;
+
+/** A faint echo ranks below light rain. */
+function getIntensityRank({ level, isFaint }: RainSample): number {
+  return isFaint ? -1 : getIntensityIndex(level);
+}
+
+/** Of the intensities above that of `nearestRain`, takes the one with the highest priority, and returns its start. */
+function findHeavierRain(wetSteps: RainSample[], nearestRain: RainSample): RainSample | null {
+  const heavierSteps = wetSteps.filter((step) => getIntensityRank(step) > getIntensityRank(nearestRain));
+  if (heavierSteps.length === 0) return null;
+  const rank = getIntensityRank(selectHighestPriority(heavierSteps));
+  return heavierSteps.find((step) => getIntensityRank(step) === rank) ?? null;
+}
 
 export function getCentreReading({
   sampler,
@@ -43,13 +64,16 @@ export function getCentreReading({
   const crosshairRain = sampleRainAtCrosshair(sampler, direction, virtualHeightM);
   if (!isCovered) return { kind: 'outOfRange', crosshairRain };
 
+  const wetSteps = listWetSteps(sampler, headingDeg);
   // The crosshair can be on rain that lies between two steps of the search, or past its end.
-  const distanceKm = findRainDistanceKm(sampler, headingDeg) ?? crosshairRain?.groundDistanceKm;
-  if (distanceKm !== undefined) return { kind: 'rain', distanceKm, crosshairRain };
+  const nearestRain = wetSteps.find((step) => step.distanceKm <= sampler.rangeKm) ?? crosshairRain;
+  if (nearestRain) {
+    return { kind: 'rain', nearestRain, heavierRain: findHeavierRain(wetSteps, nearestRain), crosshairRain };
+  }
   if (isStale) return { kind: 'outOfDate' };
   return {
     kind: 'dry',
     coverageEndKm: findCoverageEndKm(sampler, headingDeg),
-    distantRainKm: findRainDistanceKm(sampler, headingDeg, sampler.rangeKm * MAX_GRID_DISTANCE_IN_RANGES),
+    distantRainKm: wetSteps.at(0)?.distanceKm ?? null,
   };
 }

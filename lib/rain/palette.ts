@@ -38,9 +38,9 @@ const MIN_NORMALISED_LEVEL = 6;
 
 /** The Bureau's light levels are nearly white, and would be invisible on cloud at `LIGHT_LEVEL_ALPHA`. */
 const LIGHT_DISPLAY_RGBS: readonly Rgb[] = [
-  [70, 165, 255],
-  [40, 115, 255],
-  [25, 70, 255],
+  [70, 150, 255],
+  [45, 105, 255],
+  [30, 62, 255],
 ];
 const DISPLAY_RGBS = [...LIGHT_DISPLAY_RGBS, ...LEVEL_RGBS.slice(LIGHT_DISPLAY_RGBS.length)];
 
@@ -54,12 +54,15 @@ export function formatCssColor({ rgb, alpha }: LevelColor): string {
   return `rgba(${rgb.join(', ')}, ${alpha})`;
 }
 
-export function getIntensityName(level: number): string {
-  if (level < MIN_MODERATE_LEVEL) return 'Light';
-  if (level < MIN_HEAVY_LEVEL) return 'Moderate';
-  if (level < MIN_VERY_HEAVY_LEVEL) return 'Heavy';
-  return 'Very heavy';
+/** From lightest to heaviest. */
+export const INTENSITY_NAMES: readonly string[] = ['Light', 'Moderate', 'Heavy', 'Very heavy'];
+
+/** Returns an index into `INTENSITY_NAMES`. */
+export function getIntensityIndex(level: number): number {
+  return [MIN_MODERATE_LEVEL, MIN_HEAVY_LEVEL, MIN_VERY_HEAVY_LEVEL].filter((minLevel) => level >= minLevel)
+    .length;
 }
 
-/** From lightest to heaviest. */
-export const INTENSITY_NAMES: readonly string[] = [...new Set(RAIN_LEVELS.map(getIntensityName))];
+export function getIntensityName(level: number): string {
+  return INTENSITY_NAMES[getIntensityIndex(level)];
+}

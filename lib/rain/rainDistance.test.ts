@@ -59,7 +59,8 @@ describe('sampleRainAtCrosshair', () => {
   test('returns the level at H / tan E and the distance H / sin E', () => {
     expect(sampleRainAtCrosshair(northernRain, { headingDeg: 0, pitchDeg: 30 }, 10_000)).toEqual({
       level: 8,
-      groundDistanceKm: expect.closeTo(17.32),
+      isFaint: false,
+      distanceKm: expect.closeTo(17.32),
       lineOfSightKm: expect.closeTo(20),
     });
   });

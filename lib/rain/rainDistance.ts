@@ -1,18 +1,32 @@
 import { toRadians } from '@/lib/geo/angles';
 
+import { isFaintEcho } from './echoPatches';
 import { type CellPosition, isCellCovered } from './gridProjection';
-import { isRain } from './rainGrid';
+import { isRain, type RainGrid } from './rainGrid';
 import { createGroundRay, type RainSampler, readCell } from './rainSampler';
 import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from './skyProjection';
 
 export const DISTANCE_STEP_KM = 0.5;
 const COVERAGE_WARNING_DISTANCE_KM = 50;
 
-/** The rain that the overlay paints in one direction. */
-export interface CrosshairRain {
+/** From inside the coverage circle, no part of the grid is further than this many ranges away. */
+const MAX_GRID_DISTANCE_IN_RANGES = 1 + Math.SQRT2;
+
+/** The rain at one ground distance along a bearing. */
+export interface RainSample {
   level: number;
-  groundDistanceKm: number;
+  distanceKm: number;
+  isFaint: boolean;
+}
+
+/** The rain that the rain layer draws in one direction. */
+export interface CrosshairRain extends RainSample {
   lineOfSightKm: number;
+}
+
+function sampleRain(grid: RainGrid, position: CellPosition, distanceKm: number): RainSample | null {
+  const level = readCell(grid, position);
+  return isRain(level) ? { level, distanceKm, isFaint: isFaintEcho(grid, position) } : null;
 }
 
 function findFirstStepKm(
@@ -39,6 +53,18 @@ export function findRainDistanceKm(
   );
 }
 
+/** Returns every step with level >= 1 along `bearingDeg`, nearest first, to the far side of the grid. */
+export function listWetSteps(sampler: RainSampler, bearingDeg: number): RainSample[] {
+  const getPosition = createGroundRay(sampler, bearingDeg);
+  const maxDistanceKm = sampler.rangeKm * MAX_GRID_DISTANCE_IN_RANGES;
+  const wetSteps: RainSample[] = [];
+  for (let distanceKm = 0; distanceKm <= maxDistanceKm; distanceKm += DISTANCE_STEP_KM) {
+    const rain = sampleRain(sampler.grid, getPosition(distanceKm), distanceKm);
+    if (rain) wetSteps.push(rain);
+  }
+  return wetSteps;
+}
+
 /** Returns the distance along `bearingDeg` to the coverage circle or the copyright strip, if within 50 km. */
 export function findCoverageEndKm(sampler: RainSampler, bearingDeg: number): number | null {
   return findFirstStepKm(
@@ -55,8 +81,7 @@ export function sampleRainAtCrosshair(
   virtualHeightM: number,
 ): CrosshairRain | null {
   if (pitchDeg <= MIN_ELEVATION_DEG) return null;
-  const groundDistanceKm = getProjectedDistanceKm(virtualHeightM, pitchDeg);
-  const level = readCell(sampler.grid, createGroundRay(sampler, headingDeg)(groundDistanceKm));
-  if (!isRain(level)) return null;
-  return { level, groundDistanceKm, lineOfSightKm: virtualHeightM / 1000 / Math.sin(toRadians(pitchDeg)) };
+  const distanceKm = getProjectedDistanceKm(virtualHeightM, pitchDeg);
+  const rain = sampleRain(sampler.grid, createGroundRay(sampler, headingDeg)(distanceKm), distanceKm);
+  return rain && { ...rain, lineOfSightKm: virtualHeightM / 1000 / Math.sin(toRadians(pitchDeg)) };
 }

@@ -1,6 +1,6 @@
 import { mat3 } from 'gl-matrix';
 
-import { toRadians } from '@/lib/geo/angles';
+import { toDegrees, toRadians } from '@/lib/geo/angles';
 import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
 
 /** Nothing is drawn at or below this elevation. */
@@ -18,12 +18,18 @@ export interface Viewport {
 
 /** Returns the focal length, in layout units, of a camera preview that is centre-cropped to `viewport`. */
 export function getFocalLength({ width, height }: Viewport): number {
+  'worklet';
   return FOCAL_LENGTH_RATIO * Math.max(width, height, Math.min(width, height) * CAMERA_ASPECT_RATIO);
 }
 
 /** Returns the ground distance of the rain that is drawn at `elevationDeg`: H / tan E. */
 export function getProjectedDistanceKm(virtualHeightM: number, elevationDeg: number): number {
   return virtualHeightM / 1000 / Math.tan(toRadians(elevationDeg));
+}
+
+/** The inverse of `getProjectedDistanceKm`. */
+export function getProjectedElevationDeg(virtualHeightM: number, distanceKm: number): number {
+  return toDegrees(Math.atan2(virtualHeightM / 1000, distanceKm));
 }
 
 /** Returns the homography from an East-North-Up ray to the cell where it reaches the virtual height. */

@@ -2,12 +2,23 @@ import { getCentreReading } from '@/lib/rain/centreReading';
 import { getDestination, MELBOURNE_RADAR } from '@/tests/support/geography';
 import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
 
-import { describeCentre } from './rainLabels';
+import { describeCallout, describeCentre, describePlanLegend } from './rainLabels';
 
 const FAR_SOUTH = getDestination(MELBOURNE_RADAR, 180, 120.2);
 
-function describeView({ vantage, headingDeg = 0, pitchDeg = 0, isCovered = true, isStale = false }) {
-  const sampler = buildSampler(buildGrid(HEAVY_RAIN_NORTH), { vantage });
+const FAINT_ECHO = { level: 1, east: [0, 1], north: [3, 4] };
+
+const buildBand = (level, nearKm, farKm) => ({ level, east: [-5, 5], north: [nearKm, farKm] });
+
+function describeView({
+  rain = [HEAVY_RAIN_NORTH],
+  vantage,
+  headingDeg = 0,
+  pitchDeg = 0,
+  isCovered = true,
+  isStale = false,
+}) {
+  const sampler = buildSampler(buildGrid(...rain), { vantage });
   return describeCentre(
     getCentreReading({
       sampler,
@@ -24,7 +35,42 @@ test('the label gives the ground distance, whatever the pitch', () => {
 });
 
 test('on painted rain, the detail gives the intensity and the line of sight', () => {
-  expect(describeView({ pitchDeg: 10 }).detail).toBe('Heavy rain · 17.3 km line of sight');
+  expect(describeView({ pitchDeg: 10 }).detail).toBe('At crosshair: heavy, 17.3 km');
+});
+
+test('on a faint echo, the detail does not call it rain', () => {
+  expect(describeView({ rain: [FAINT_ECHO], pitchDeg: 45 }).detail).toBe('At crosshair: faint echo, 4.2 km');
+});
+
+describe('with the crosshair off the rain', () => {
+  test('the detail names where heavier rain starts', () => {
+    const rain = [buildBand(2, 5, 8), buildBand(11, 8, 10), buildBand(13, 10, 12)];
+
+    expect(describeView({ rain })).toEqual({ label: 'Rain 5.0 km', detail: 'Very heavy 8 km this way' });
+  });
+
+  test('moderate rain nearby is named before heavy rain far away', () => {
+    const rain = [buildBand(2, 5, 8), buildBand(6, 8, 10), buildBand(7, 100, 110)];
+
+    expect(describeView({ rain }).detail).toBe('Moderate 8 km this way');
+  });
+
+  test('a higher level of the same intensity is not named', () => {
+    expect(describeView({ rain: [buildBand(7, 5, 8), buildBand(10, 8, 10)] }).detail).toBeNull();
+  });
+
+  test('a faint echo keeps its distance, and the detail names it', () => {
+    expect(describeView({ rain: [FAINT_ECHO] })).toEqual({
+      label: 'Rain 3.0 km',
+      detail: 'Only a faint echo',
+    });
+  });
+
+  test('light rain behind a faint echo is named', () => {
+    expect(describeView({ rain: [FAINT_ECHO, buildBand(2, 20, 25)] }).detail).toBe(
+      'Faint echo · Light 20 km this way',
+    );
+  });
 });
 
 test('a dry heading says that there is no rain in view', () => {
@@ -71,3 +117,18 @@ test('outside coverage, a dry heading is out of range', () => {
     detail: null,
   });
 });
+
+test('a callout gives the intensity and whole kilometres', () => {
+  expect(describeCallout({ level: 9, distanceKm: 61.7 })).toBe('Heavy · 62 km');
+});
+
+test.each([
+  [0, false, 'Rain moving N'],
+  [130, true, 'Rain moving SE · Striped area unknown'],
+  [null, false, ''],
+])(
+  'the plan legend for travel bearing %s and hasUncoveredArea %s is "%s"',
+  (bearingDeg, hasUncoveredArea, expectedText) => {
+    expect(describePlanLegend(bearingDeg, hasUncoveredArea)).toBe(expectedText);
+  },
+);

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
+import { POINTS_PER_DEGREE } from '@/components/ar/headingAxis';
 
 import { location } from '../mocks/location';
 import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, getSlider, launchApp, MINUTE_MS, pointCamera, restartApp } from '../support/app';
-import { getRadarSummary, readOverlayPixel } from '../support/arView';
+import { getRadarSummary, readRainLayerPixel } from '../support/arView';
 import { getTown } from '../support/geography';
 
 const getFrameTime = () => getRadarSummary().match(/\d\d:\d\d/)[0];
@@ -38,11 +38,11 @@ describe('acceptance check 2: rotating from north to east', () => {
   });
 
   test('moves the eastern rain under the crosshair', async () => {
-    expect(readOverlayPixel()[3]).toBe(0);
+    expect(readRainLayerPixel()[3]).toBe(0);
 
     await pointCamera({ headingDeg: 90, pitchDeg: 20 });
 
-    expect(readOverlayPixel()[3]).toBeGreaterThan(0);
+    expect(readRainLayerPixel()[3]).toBeGreaterThan(0);
   });
 
   test('slides the heading strip to 90°', async () => {
@@ -102,6 +102,6 @@ describe('acceptance check 10: airplane mode with cached frames', () => {
   test('still draws the overlay', async () => {
     await pointCamera({ headingDeg: 0, pitchDeg: 8 });
 
-    expect(readOverlayPixel().slice(0, 3)).toEqual([255, 255, 0]);
+    expect(readRainLayerPixel().slice(0, 3)).toEqual([255, 255, 0]);
   });
 });

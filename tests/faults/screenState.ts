@@ -11,7 +11,7 @@ export function findTexts(pattern) {
 /** Without a frame there is no overlay and no label about rain, wet or dry. */
 export function expectNoDataState() {
   expect(screen.getByText('No radar data available')).toBeOnTheScreen();
-  expect(screen.queryByTestId('sky-overlay')).toBeNull();
+  expect(screen.queryByTestId('sky-canvas')).toBeNull();
   expect(findTexts(/^(No rain|Rain \d|Nearest rain)/)).toEqual([]);
 }
 

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
 import { advanceTime, launchApp, performAction, simulatedDevice, pointCamera } from '../support/app';
-import { findRainRows, readOverlayPixel } from '../support/arView';
+import { findRainRows, readRainLayerPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
 const HEAVY_RAIN_RGB = [255, 255, 0];
 const STALL_MESSAGE = 'Motion sensors aren’t responding, so the rain is hidden';
 
-const readCrosshairRgb = () => readOverlayPixel().slice(0, 3);
+const readCrosshairRgb = () => readRainLayerPixel().slice(0, 3);
 
 function emitNanRotation() {
   const rotation = { alpha: NaN, beta: 1, gamma: 0, timestamp: Date.now() / 1000 };
@@ -56,7 +56,7 @@ describe('with the crosshair on the rain to the north', () => {
 
     expect(screen.queryByText(STALL_MESSAGE)).toBeNull();
     expect(screen.getByText('Rain 6.0 km')).toBeOnTheScreen();
-    expect(readOverlayPixel()[3]).toBeGreaterThan(0);
+    expect(readRainLayerPixel()[3]).toBeGreaterThan(0);
   });
 
   test.each([
@@ -67,7 +67,7 @@ describe('with the crosshair on the rain to the north', () => {
     const headingsDeg = [359, 0, 1, 0, 359].flatMap((headingDeg) => Array(15).fill(headingDeg));
 
     for (const headingDeg of headingsDeg) {
-      simulatedDevice.pose = { headingDeg: northDeg + headingDeg, pitchDeg: 8 };
+      simulatedDevice.pose = { headingDeg: northDeg + headingDeg, pitchDeg: 10 };
       sensors.emitPose(simulatedDevice.pose);
       await advanceTime(20);
       expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
@@ -84,7 +84,7 @@ describe('at the zenith', () => {
     await pointCamera({ headingDeg: 0, pitchDeg: 90 });
 
     expect(readCrosshairRgb()).toEqual(HEAVY_RAIN_RGB);
-    expect(screen.getByText('Heavy rain · 3.0 km line of sight')).toBeOnTheScreen();
+    expect(screen.getByText('At crosshair: heavy, 3.0 km')).toBeOnTheScreen();
   });
 
   test.each([90, 92])('a pitch of %d° keeps the heading that the user faces', async (pitchDeg) => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { POINTS_PER_DEGREE } from '@/components/ar/HeadingScale';
+import { POINTS_PER_DEGREE } from '@/components/ar/headingAxis';
 
 import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
@@ -15,7 +15,7 @@ import {
   pointCamera,
   pressControl,
 } from '../support/app';
-import { readOverlayPixel } from '../support/arView';
+import { readRainLayerPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
 /** One cell, 40 km away on bearing 88°: under 2° wide. */
@@ -63,7 +63,7 @@ test('the heading strip marks the sector of a shower in its color', async () => 
   expect(sectorStyles).toMatchObject(
     [85, 445].map((bearingDeg) => ({
       left: bearingDeg * POINTS_PER_DEGREE,
-      backgroundColor: 'rgba(255, 0, 0, 1)',
+      backgroundColor: 'rgba(255, 0, 0, 0.9)',
     })),
   );
 });
@@ -75,7 +75,7 @@ test('the label and the overlay find a small shower on its true bearing', async 
   await pointCamera({ headingDeg: 88.2, pitchDeg: 4.26 });
 
   expect(screen.getByText('Rain 40.0 km')).toBeOnTheScreen();
-  expect(readOverlayPixel().slice(0, 3)).toEqual([255, 0, 0]);
+  expect(readRainLayerPixel().slice(0, 3)).toEqual([255, 0, 0]);
 });
 
 describe('without a magnetometer', () => {

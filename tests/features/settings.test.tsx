@@ -11,7 +11,7 @@ import {
   pressControl,
   restartApp,
 } from '../support/app';
-import { getRadarSummary, readOverlayPixel } from '../support/arView';
+import { getRadarSummary, readRainLayerPixel } from '../support/arView';
 import { chooseOption, moveSlider, toggleSwitch } from '../support/settings';
 
 const clearCache = () => navigateTo('/settings').then(() => pressControl(/^Clear cached images/));
@@ -54,7 +54,7 @@ test('the opacity applies to the AR overlay', async () => {
 
   await navigateTo('/');
 
-  expect(readOverlayPixel({ x: 195, y: 320 })[3]).toBe(51);
+  expect(readRainLayerPixel({ x: 195, y: 320 })[3]).toBe(51);
 });
 
 test('changes survive a restart', async () => {

@@ -3,13 +3,9 @@ import path from 'node:path';
 
 import { PNG } from 'pngjs';
 
-import { getPoseQuaternion } from '@/dev/fakes/pose';
-import { getCameraAttitude } from '@/lib/attitude/cameraAttitude';
 import { getSquareBounds } from '@/lib/geo/bounds';
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
 import { renderMapImage } from '@/lib/graphics/mapImage';
-import { createRainTexture } from '@/lib/graphics/rainTexture';
-import { getSkyUniforms, SKY_SHADER, SKY_TEXTURE_SAMPLING } from '@/lib/graphics/skyShader';
 import { getRadar } from '@/lib/radar/catalogue';
 import { getLevelColor, RAIN_LEVELS } from '@/lib/rain/palette';
 import { findRainDistanceKm } from '@/lib/rain/rainDistance';
@@ -18,7 +14,7 @@ import { createRainSampler } from '@/lib/rain/rainSampler';
 import { computeRainSummary } from '@/lib/rain/rainSummary';
 
 import { readMapPixel } from '../support/mapPixels';
-import { drawSkyPixel } from '../support/skyPixels';
+import { buildRainLayer, drawSkyPixel } from '../support/skyPixels';
 
 const CHANNEL_TOLERANCE = 12;
 
@@ -76,28 +72,15 @@ describe.each(records)('$fileName', (record) => {
   );
 
   test.each(record.skyCases)(
-    'draws the expected sky for $pose',
+    'draws the expected rain layer for $pose',
     ({ vantage, pose, virtualHeightM, viewport, pixels }) => {
-      const { groundToCell } = createRainSampler(grid, geometry, vantage);
-      const { screenToEnu } = getCameraAttitude(
-        { deviceToMagneticEnu: getPoseQuaternion(pose), interfaceRotationDeg: 0 },
-        0,
-      );
-      const uniforms = {
-        ...getSkyUniforms({ groundToCell, viewport, virtualHeightM, opacityPct: 100 }),
-        focalLength: viewport.focalLength,
-        screenToEnu,
-      };
-      const shader = {
-        source: SKY_SHADER,
-        uniforms,
-        image: createRainTexture(grid, false),
-        sampling: SKY_TEXTURE_SAMPLING,
-      };
+      const sampler = createRainSampler(grid, geometry, vantage);
+      const layer = buildRainLayer({ sampler, pose, viewport, virtualHeightM });
+      layer.uniforms.focalLength = viewport.focalLength;
 
-      expect(
-        pixels.map((pixel) => ({ ...pixel, level: getDrawnLevel(drawSkyPixel(shader, pixel)) })),
-      ).toEqual(pixels);
+      expect(pixels.map((pixel) => ({ ...pixel, level: getDrawnLevel(drawSkyPixel(layer, pixel)) }))).toEqual(
+        pixels,
+      );
     },
   );
 

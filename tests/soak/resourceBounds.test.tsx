@@ -69,7 +69,7 @@ async function visitRadars(radars) {
     await act(() => activateRadar(radar.id));
     await advanceTime(REFRESH_INTERVAL_MS, REFRESH_INTERVAL_MS);
     expect(getRadarSummary()).toMatch(radar.name);
-    expect(screen.getByTestId('sky-overlay')).toBeOnTheScreen();
+    expect(screen.getByTestId('sky-canvas')).toBeOnTheScreen();
     expectBoundedResources();
   }
 }

@@ -1,5 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
+import { getPoseQuaternion } from '@/dev/fakes/pose';
+import { getCameraAttitude } from '@/lib/attitude/cameraAttitude';
 import type { Quaternion } from '@/lib/attitude/types';
 import { toDegrees } from '@/lib/geo/angles';
 
@@ -18,4 +20,10 @@ export function getRotationErrorDeg(quaternion: Quaternion, expectedRows: number
     ),
   );
   return toDegrees(Math.max(...errorsRad));
+}
+
+/** `headingDeg` is from true north. */
+export function buildAttitude({ headingDeg = 0, pitchDeg = 0, rollDeg = 0 }) {
+  const deviceToMagneticEnu = getPoseQuaternion({ headingDeg, pitchDeg, rollDeg });
+  return getCameraAttitude({ deviceToMagneticEnu, interfaceRotationDeg: 0 }, 0);
 }

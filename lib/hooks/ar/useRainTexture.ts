@@ -1,20 +1,25 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { useEffect, useMemo } from 'react';
+import { useId, useLayoutEffect } from 'react';
 
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { createRainTextureCache } from '@/lib/graphics/rainTextureCache';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 
-/** Returns the texture of `grid`, and keeps it while its frame is in `loopFrames`, so that playback reuses it. */
-export function useRainTexture(grid: RainGrid, loopFrames: DecodedFrame[], normalise: boolean): SkImage {
-  const cache = useMemo(() => createRainTextureCache(normalise), [normalise]);
+const standardCache = createRainTextureCache(false);
+const normalisedCache = createRainTextureCache(true);
 
-  // Both run after the commit that replaced the prop; the native recording holds its own reference.
-  useEffect(
-    () => cache.retainTextures([grid, ...loopFrames.map((frame) => frame.grid)]),
-    [cache, grid, loopFrames],
+/** Returns the texture of `grid`. Every canvas shares it, and it is kept while its frame is in `loopFrames`. */
+export function useRainTexture(grid: RainGrid, loopFrames: DecodedFrame[], normalise: boolean): SkImage {
+  const cache = normalise ? normalisedCache : standardCache;
+  const ownerId = useId();
+
+  // Layout effects, so that no other canvas can release a texture between this one's commit and its claim.
+  // The previous native recording holds its own reference to a texture that is disposed here.
+  useLayoutEffect(
+    () => cache.retainTextures(ownerId, [grid, ...loopFrames.map((frame) => frame.grid)]),
+    [cache, grid, loopFrames, ownerId],
   );
-  useEffect(() => () => cache.retainTextures([]), [cache]);
+  useLayoutEffect(() => () => cache.retainTextures(ownerId, []), [cache, ownerId]);
 
   return cache.getTexture(grid);
 }

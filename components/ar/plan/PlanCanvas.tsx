@@ -1,0 +1,98 @@
+import { Canvas, Circle, FilterMode, Group, Shader, type SkFont } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+
+import { RainTexture } from '@/components/ar/RainTexture';
+import { colors } from '@/constants/theme';
+import type { CameraAttitude } from '@/lib/attitude/types';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
+import { toRadians } from '@/lib/geo/angles';
+import { getPlanUniforms, PLAN_SHADER } from '@/lib/graphics/shaders/planShader';
+import type { RainSampler } from '@/lib/rain/rainSampler';
+import type { Viewport } from '@/lib/rain/skyProjection';
+import type { PlanScale } from '@/lib/sky/planView';
+import { ORIGIN } from '@/lib/sky/rect';
+
+import { CameraWedge, DistanceRing, NorthMark, TravelArrows } from './PlanMarks';
+
+export interface PlanViewProps {
+  sampler: RainSampler;
+  loopFrames: DecodedFrame[];
+  attitude: SharedValue<CameraAttitude | null>;
+  viewport: Viewport;
+  scale: PlanScale;
+  /** The bearing that the rain moves towards. */
+  travelBearingDeg: number | null;
+  font: SkFont | null;
+}
+
+interface PlanCanvasProps extends PlanViewProps {
+  diameter: number;
+  /** Adds every ring with its label, and the direction of travel. */
+  isDetailed: boolean;
+}
+
+/** The radar image around the vantage point, heading up. While the attitude is unknown, north is up. */
+export function PlanCanvas({
+  sampler,
+  loopFrames,
+  attitude,
+  viewport,
+  scale,
+  travelBearingDeg,
+  font,
+  diameter,
+  isDetailed,
+}: PlanCanvasProps): ReactNode {
+  const radius = diameter / 2;
+  const kmPerPoint = scale.radiusKm / radius;
+  const ringsKm = isDetailed ? scale.ringsKm : scale.ringsKm.slice(1, 2);
+  const northRotationRad = useDerivedValue(() => -toRadians(attitude.get()?.headingDeg ?? 0));
+  const northUpTransform = useDerivedValue(() => [{ rotate: northRotationRad.get() }]);
+  const wedgeOpacity = useDerivedValue(() => (attitude.get() ? 1 : 0));
+
+  return (
+    <Canvas
+      testID="plan-canvas"
+      colorSpace="srgb"
+      pointerEvents="none"
+      style={{ width: diameter, height: diameter }}
+    >
+      <Group transform={[{ translateX: radius }, { translateY: radius }]}>
+        <Circle c={ORIGIN} r={radius} color={colors.card} />
+        <Group opacity={wedgeOpacity}>
+          <CameraWedge radius={radius} viewport={viewport} />
+        </Group>
+        <Group transform={northUpTransform}>
+          <Circle c={ORIGIN} r={radius}>
+            <Shader source={PLAN_SHADER} uniforms={getPlanUniforms(sampler.groundToCell, kmPerPoint)}>
+              <RainTexture grid={sampler.grid} loopFrames={loopFrames} filter={FilterMode.Linear} />
+            </Shader>
+          </Circle>
+          {isDetailed && travelBearingDeg !== null && (
+            <TravelArrows radius={radius} bearingDeg={travelBearingDeg} />
+          )}
+        </Group>
+        {ringsKm.map((distanceKm) => (
+          <DistanceRing
+            key={distanceKm}
+            distanceKm={distanceKm}
+            radius={distanceKm / kmPerPoint}
+            font={isDetailed ? font : null}
+          />
+        ))}
+        <Circle c={ORIGIN} r={radius - 0.5} style="stroke" strokeWidth={1} color={colors.track} />
+        {font && (
+          <NorthMark
+            radius={radius}
+            rotationRad={northRotationRad}
+            font={font}
+            scale={isDetailed ? 1 : 0.7}
+          />
+        )}
+        <Circle c={ORIGIN} r={isDetailed ? 6 : 3.5} color={colors.text} />
+        <Circle c={ORIGIN} r={isDetailed ? 4 : 2} color={colors.mapBlue} />
+      </Group>
+    </Canvas>
+  );
+}

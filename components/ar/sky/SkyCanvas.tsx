@@ -1,0 +1,92 @@
+import { Canvas, Fill, FilterMode, Group, Shader, type SkFont } from '@shopify/react-native-skia';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+
+import { RainTexture } from '@/components/ar/RainTexture';
+import type { CameraAttitude } from '@/lib/attitude/types';
+import type { DecodedFrame } from '@/lib/feed/radarFeed';
+import { createMatrix3 } from '@/lib/geo/matrix';
+import { ARC_SHADER, HORIZON_SHADER } from '@/lib/graphics/shaders/arcShader';
+import { RAIN_LAYER_SHADER } from '@/lib/graphics/shaders/rainLayerShader';
+import { getSkyUniforms } from '@/lib/graphics/shaders/skyUniforms';
+import { UNKNOWN_AREA_SHADER } from '@/lib/graphics/shaders/unknownAreaShader';
+import type { ArGeometry } from '@/lib/hooks/ar/useArGeometry';
+import type { RainSampler } from '@/lib/rain/rainSampler';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+import { RainShafts } from './RainShafts';
+import { SkyLabels } from './SkyLabels';
+
+const IDENTITY_MATRIX = createMatrix3();
+
+interface SkyCanvasProps {
+  sampler: RainSampler;
+  loopFrames: DecodedFrame[];
+  attitude: SharedValue<CameraAttitude | null>;
+  geometry: ArGeometry;
+  font: SkFont | null;
+  hasCameraImage: boolean;
+  /** An estimate moves areas without coverage across the sky, so they are hatched. */
+  isEstimate: boolean;
+  hasCallouts: boolean;
+}
+
+/** Everything that is fixed to the sky. It is hidden while the attitude is unknown. */
+export function SkyCanvas({
+  sampler,
+  loopFrames,
+  attitude,
+  geometry,
+  font,
+  hasCameraImage,
+  isEstimate,
+  hasCallouts,
+}: SkyCanvasProps): ReactNode {
+  const { viewport } = geometry;
+  const { virtualHeightM, opacityPct } = useSettingsStore();
+  const sceneUniforms = useMemo(
+    () => getSkyUniforms({ sampler, viewport, virtualHeightM, opacityPct }),
+    [opacityPct, sampler, viewport, virtualHeightM],
+  );
+  const uniforms = useDerivedValue(() => ({
+    ...sceneUniforms,
+    screenToEnu: attitude.get()?.screenToEnu ?? IDENTITY_MATRIX,
+  }));
+  const opacity = useDerivedValue(() => (attitude.get() ? 1 : 0));
+
+  return (
+    <Canvas testID="sky-canvas" colorSpace="srgb" pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <Group opacity={opacity}>
+        {!hasCameraImage && (
+          <Fill>
+            <Shader source={HORIZON_SHADER} uniforms={uniforms} />
+          </Fill>
+        )}
+        {isEstimate && (
+          <Fill>
+            <Shader source={UNKNOWN_AREA_SHADER} uniforms={uniforms} />
+          </Fill>
+        )}
+        <RainShafts sampler={sampler} uniforms={uniforms} />
+        <Fill>
+          <Shader source={RAIN_LAYER_SHADER} uniforms={uniforms}>
+            <RainTexture grid={sampler.grid} loopFrames={loopFrames} filter={FilterMode.Nearest} />
+          </Shader>
+        </Fill>
+        <Fill>
+          <Shader source={ARC_SHADER} uniforms={uniforms} />
+        </Fill>
+        {font && (
+          <SkyLabels
+            sampler={sampler}
+            hasCallouts={hasCallouts}
+            attitude={attitude}
+            geometry={geometry}
+            font={font}
+          />
+        )}
+      </Group>
+    </Canvas>
+  );
+}

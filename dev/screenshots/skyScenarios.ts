@@ -1,0 +1,128 @@
+import { getDeclinationDeg } from '@/lib/attitude/declination';
+import type { LatLon } from '@/lib/geo/sphere';
+
+import { readRecordedFrames } from './recordedFrames';
+import { ALL_DEVICES, PHONES, type Scenario } from './scenario';
+import type { FakeOptionsInput } from '../fakes/fakeOptions';
+
+const SKIES = ['clear', 'overcast', 'night'] as const;
+const CENTRE_LABEL_PATTERN = /^Rain \d|No rain in view/;
+const LOWERED_POSE = { headingDeg: 245, pitchDeg: -55 };
+const NOTICE_AND_CHIP = { camera: 'denied', positionAgeMinutes: 300 } as const;
+
+const SAMPLE_SCENARIOS: Scenario[] = [
+  {
+    name: 'sky-level',
+    expectedText: CENTRE_LABEL_PATTERN,
+    devices: PHONES,
+    fakeOptions: { pose: { headingDeg: 245, pitchDeg: 0 } },
+  },
+  {
+    name: 'sky-notice-and-chip',
+    expectedText: CENTRE_LABEL_PATTERN,
+    devices: PHONES,
+    fakeOptions: NOTICE_AND_CHIP,
+  },
+  {
+    name: 'plan-lowered',
+    expectedText: 'Raise your phone',
+    devices: ALL_DEVICES,
+    fakeOptions: { pose: LOWERED_POSE },
+  },
+  {
+    name: 'plan-notice-and-chip',
+    expectedText: 'Raise your phone',
+    devices: ['smallPhone', 'landscapePhone'],
+    fakeOptions: { ...NOTICE_AND_CHIP, pose: LOWERED_POSE },
+  },
+  {
+    name: 'plan-tapped-at-coverage-edge',
+    expectedText: 'Tap to see',
+    settings: { radarOverrideId: 'IDR66' },
+    fakeOptions: { position: { lat: -27.9, lon: 152.3 } },
+    performSteps: (page) => page.getByLabel('Show the rain from above').click(),
+  },
+];
+
+interface RecordedWeather {
+  name: string;
+  productId: string;
+  timestamp: string;
+  position: LatLon;
+  /** From true north. */
+  headingDeg: number;
+}
+
+const BRISBANE = { lat: -27.46794, lon: 153.02809 };
+
+const RECORDED_WEATHER: RecordedWeather[] = [
+  {
+    name: 'storm',
+    productId: 'IDR663',
+    timestamp: '2020-10-31T03:00Z',
+    position: { lat: -27.682, lon: 152.755 },
+    headingDeg: 290,
+  },
+  {
+    name: 'showers',
+    productId: 'IDR663',
+    timestamp: '2026-10-19T11:54Z',
+    position: BRISBANE,
+    headingDeg: 100,
+  },
+  {
+    name: 'distant-showers',
+    productId: 'IDR663',
+    timestamp: '2026-10-19T11:54Z',
+    position: BRISBANE,
+    headingDeg: 5,
+  },
+  {
+    name: 'light-rain',
+    productId: 'IDR663',
+    timestamp: '2026-10-19T06:54Z',
+    position: BRISBANE,
+    headingDeg: 180,
+  },
+  {
+    name: 'clutter',
+    productId: 'IDR163',
+    timestamp: '2020-08-26T12:00Z',
+    position: { lat: -20.31, lon: 118.6 },
+    headingDeg: 140,
+  },
+];
+
+function createWeatherScenarios(sequencesDirectory: string, weather: RecordedWeather): Scenario[] {
+  const { name, productId, timestamp, position } = weather;
+  const framesByProductId = { [productId]: readRecordedFrames(sequencesDirectory, timestamp)[productId] };
+  const headingDeg = weather.headingDeg - getDeclinationDeg(position, new Date());
+  const getFakeOptions = (pitchDeg: number): FakeOptionsInput => ({
+    position,
+    framesByProductId,
+    pose: { headingDeg, pitchDeg },
+  });
+
+  return [
+    ...SKIES.map((sky) => ({
+      name: `recorded-sky-${name}-${sky}`,
+      expectedText: CENTRE_LABEL_PATTERN,
+      devices: name === 'showers' && sky === 'overcast' ? ALL_DEVICES : undefined,
+      fakeOptions: { ...getFakeOptions(8), sky },
+    })),
+    {
+      name: `recorded-plan-${name}`,
+      expectedText: 'Raise your phone',
+      fakeOptions: getFakeOptions(LOWERED_POSE.pitchDeg),
+    },
+  ];
+}
+
+/** With `sequencesDirectory`, some show the Bureau's images, and those screenshots must never be committed. */
+export function createSkyScenarios(sequencesDirectory: string | undefined): Scenario[] {
+  if (!sequencesDirectory) return SAMPLE_SCENARIOS;
+  return [
+    ...SAMPLE_SCENARIOS,
+    ...RECORDED_WEATHER.flatMap((weather) => createWeatherScenarios(sequencesDirectory, weather)),
+  ];
+}

@@ -1,0 +1,20 @@
+/** The rain rate grows by about this factor from one level to the next. */
+const RATE_RATIO_PER_LEVEL = 1.5;
+
+/** Priority halves at this distance, so that drizzle overhead does not outrank a storm nearby. */
+const HALF_PRIORITY_DISTANCE_KM = 20;
+
+export interface RainAtDistance {
+  level: number;
+  distanceKm: number;
+}
+
+/** Ranks rain by how much it matters to the user: heavier and nearer is higher. */
+export function getRainPriority({ level, distanceKm }: RainAtDistance): number {
+  return RATE_RATIO_PER_LEVEL ** level / (distanceKm + HALF_PRIORITY_DISTANCE_KM);
+}
+
+/** `candidates` must not be empty. */
+export function selectHighestPriority<Rain extends RainAtDistance>(candidates: readonly Rain[]): Rain {
+  return candidates.reduce((best, rain) => (getRainPriority(rain) > getRainPriority(best) ? rain : best));
+}
