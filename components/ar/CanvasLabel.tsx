@@ -1,4 +1,4 @@
-import { RoundedRect, type SkFont, Text } from '@shopify/react-native-skia';
+import { Group, RoundedRect, type SkFont, Text } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 
 import { colors } from '@/constants/theme';
@@ -8,9 +8,9 @@ import { createCentredRect, type Size } from '@/lib/sky/rect';
 const CAP_HEIGHT_RATIO = 0.73;
 
 const VARIANTS = {
-  callout: { horizontalPadding: 10, verticalPadding: 6, backgroundColor: colors.panel },
+  callout: { textScale: 1, horizontalPadding: 10, verticalPadding: 6, backgroundColor: colors.panel },
   /** Names a line of a scale. */
-  scale: { horizontalPadding: 5, verticalPadding: 2.5, backgroundColor: colors.scrim },
+  scale: { textScale: 0.9, horizontalPadding: 5, verticalPadding: 2, backgroundColor: colors.scrim },
 };
 
 type CanvasLabelVariant = keyof typeof VARIANTS;
@@ -22,29 +22,32 @@ interface CanvasLabelProps {
 }
 
 export function measureCanvasLabel({ text, font, variant }: CanvasLabelProps): Size {
-  const { horizontalPadding, verticalPadding } = VARIANTS[variant];
+  const { textScale, horizontalPadding, verticalPadding } = VARIANTS[variant];
   return {
-    width: font.measureText(text).width + 2 * horizontalPadding,
-    height: font.getSize() + 2 * verticalPadding,
+    width: font.measureText(text).width * textScale + 2 * horizontalPadding,
+    height: font.getSize() * textScale + 2 * verticalPadding,
   };
 }
 
 /** Text on a dark pill, centred on the origin of a Skia canvas. */
 export function CanvasLabel(props: CanvasLabelProps): ReactNode {
   const { text, font, variant } = props;
+  const { textScale, backgroundColor } = VARIANTS[variant];
   const rect = createCentredRect({ x: 0, y: 0 }, measureCanvasLabel(props));
   const textBounds = font.measureText(text);
 
   return (
     <>
-      <RoundedRect {...rect} r={rect.height / 2} color={VARIANTS[variant].backgroundColor} />
-      <Text
-        text={text}
-        font={font}
-        x={-textBounds.x - textBounds.width / 2}
-        y={(font.getSize() * CAP_HEIGHT_RATIO) / 2}
-        color={colors.text}
-      />
+      <RoundedRect {...rect} r={rect.height / 2} color={backgroundColor} />
+      <Group transform={[{ scale: textScale }]}>
+        <Text
+          text={text}
+          font={font}
+          x={-textBounds.x - textBounds.width / 2}
+          y={(font.getSize() * CAP_HEIGHT_RATIO) / 2}
+          color={colors.text}
+        />
+      </Group>
     </>
   );
 }

@@ -46,7 +46,7 @@ const SAMPLE_SCENARIOS: Scenario[] = [
 
 interface RecordedWeather {
   name: string;
-  productId: string;
+  radarId: string;
   timestamp: string;
   position: LatLon;
   /** From true north. */
@@ -58,35 +58,35 @@ const BRISBANE = { lat: -27.46794, lon: 153.02809 };
 const RECORDED_WEATHER: RecordedWeather[] = [
   {
     name: 'storm',
-    productId: 'IDR663',
+    radarId: 'IDR66',
     timestamp: '2020-10-31T03:00Z',
     position: { lat: -27.682, lon: 152.755 },
     headingDeg: 290,
   },
   {
     name: 'showers',
-    productId: 'IDR663',
+    radarId: 'IDR66',
     timestamp: '2026-10-19T11:54Z',
     position: BRISBANE,
     headingDeg: 100,
   },
   {
     name: 'distant-showers',
-    productId: 'IDR663',
+    radarId: 'IDR66',
     timestamp: '2026-10-19T11:54Z',
     position: BRISBANE,
     headingDeg: 5,
   },
   {
     name: 'light-rain',
-    productId: 'IDR663',
+    radarId: 'IDR66',
     timestamp: '2026-10-19T06:54Z',
     position: BRISBANE,
     headingDeg: 180,
   },
   {
     name: 'clutter',
-    productId: 'IDR163',
+    radarId: 'IDR16',
     timestamp: '2020-08-26T12:00Z',
     position: { lat: -20.31, lon: 118.6 },
     headingDeg: 140,
@@ -94,8 +94,9 @@ const RECORDED_WEATHER: RecordedWeather[] = [
 ];
 
 function createWeatherScenarios(sequencesDirectory: string, weather: RecordedWeather): Scenario[] {
-  const { name, productId, timestamp, position } = weather;
-  const framesByProductId = { [productId]: readRecordedFrames(sequencesDirectory, timestamp)[productId] };
+  const { name, radarId, timestamp, position } = weather;
+  const settings = { radarOverrideId: radarId };
+  const framesByProductId = readRecordedFrames(sequencesDirectory, timestamp);
   const headingDeg = weather.headingDeg - getDeclinationDeg(position, new Date());
   const getFakeOptions = (pitchDeg: number): FakeOptionsInput => ({
     position,
@@ -108,11 +109,13 @@ function createWeatherScenarios(sequencesDirectory: string, weather: RecordedWea
       name: `recorded-sky-${name}-${sky}`,
       expectedText: CENTRE_LABEL_PATTERN,
       devices: name === 'showers' && sky === 'overcast' ? ALL_DEVICES : undefined,
+      settings,
       fakeOptions: { ...getFakeOptions(8), sky },
     })),
     {
       name: `recorded-plan-${name}`,
       expectedText: 'Raise your phone',
+      settings,
       fakeOptions: getFakeOptions(LOWERED_POSE.pitchDeg),
     },
   ];

@@ -28,10 +28,10 @@ export function Callout({ id, text, font, layout }: CalloutProps): ReactNode {
 
   return (
     <Group opacity={opacity}>
-      <Line p1={anchor} p2={leaderEnd} strokeWidth={2.5} color={colors.scrim} />
-      <Circle c={anchor} r={3} color={colors.panel} />
-      <Line p1={anchor} p2={leaderEnd} strokeWidth={1} color={colors.text} />
-      <Circle c={anchor} r={1.75} color={colors.text} />
+      <Line p1={anchor} p2={leaderEnd} strokeWidth={1.75} color={colors.panel} />
+      <Circle c={anchor} r={2.5} color={colors.panel} />
+      <Line p1={anchor} p2={leaderEnd} strokeWidth={0.5} color={colors.text} />
+      <Circle c={anchor} r={1.25} color={colors.text} />
       <Group transform={transform}>
         <CanvasLabel text={text} font={font} variant="callout" />
       </Group>

@@ -4,6 +4,7 @@ import { SKY_PRELUDE } from './skyUniforms';
 /**
  * Draws the rain's colors and the outline of its edge. It interpolates four cells itself, because the GPU's
  * linear filter would fade a small shower into the dry cells around it, and gives no gradient for the outline.
+ * Give `rainTexture` nearest filtering.
  */
 export const RAIN_LAYER_SHADER = compileShader(`
 uniform shader rainTexture;
