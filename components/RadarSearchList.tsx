@@ -13,7 +13,7 @@ import { buildRadarList, type RadarListRow } from '@/lib/radar/radarList';
 import { joinDetails } from '@/lib/text/format';
 import { describeRadarDistance } from '@/lib/text/radarLabels';
 
-/** Exceeds the list's height. FlashList estimates undrawn rows, and `scrollToIndex` then misses by several. */
+/** Exceeds the list's height, so that `scrollToIndex` uses measured row heights instead of estimates. */
 const DRAW_DISTANCE = 20_000;
 
 interface RadarSearchListProps {
@@ -30,7 +30,9 @@ export function RadarSearchList({ renderRadar, header, initialRadarId }: RadarSe
   const listRef = useRef<FlashListRef<RadarListRow>>(null);
   const insets = useSafeAreaInsets();
   const vantage = useSavedVantagePoint();
-  const rows = buildRadarList(query, vantage);
+  // A later fix must not insert or reorder rows under the user's finger.
+  const [initialVantage] = useState(vantage);
+  const rows = buildRadarList(query, initialVantage);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);

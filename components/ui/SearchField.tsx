@@ -52,5 +52,11 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: colors.raised,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget, fontSize: typography.label.fontSize, color: colors.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    fontSize: typography.label.fontSize,
+    color: colors.text,
+  },
 });

@@ -190,6 +190,16 @@ describe('before a fresh fix', () => {
     });
   });
 
+  test('the first fix inserts no rows into an open radar picker', async () => {
+    location.firstFix = null;
+    await launchApp();
+    await navigateTo('/radar-picker');
+
+    await moveDevice(DEFAULT_POSITION);
+
+    expect(screen.queryByText('Nearby')).toBeNull();
+  });
+
   test('"Finding your location" offers the map after 10 s', async () => {
     location.firstFix = null;
     await launchApp();
