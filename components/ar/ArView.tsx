@@ -4,32 +4,32 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { PlaybackBar } from '@/components/PlaybackBar';
 import { useDependencies } from '@/lib/dependencies';
 import type { ActiveFeed } from '@/lib/feed/failover';
-import { findFrameAt, getStepTimesMs } from '@/lib/feed/timeline';
 import { useArGeometry } from '@/lib/hooks/ar/useArGeometry';
 import { useArNotice } from '@/lib/hooks/ar/useArNotice';
+import { useArTimeline } from '@/lib/hooks/ar/useArTimeline';
 import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
 import { usePlanViewMode } from '@/lib/hooks/ar/usePlanViewMode';
-import { useRainScene } from '@/lib/hooks/ar/useRainScene';
 import { useDeclinationDeg } from '@/lib/hooks/location/useDeclinationDeg';
-import { usePlayback } from '@/lib/hooks/usePlayback';
+import { useNowcast } from '@/lib/hooks/useNowcast';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { selectPlanScale } from '@/lib/sky/planView';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
 import { ArLayout } from './ArLayout';
+import { ArPlaybackBar } from './ArPlaybackBar';
 import { ArStateCard } from './ArStateCard';
 import { CentreLabel } from './CentreLabel';
 import { CoverageHelp } from './CoverageHelp';
 import { DragToRotate } from './DragToRotate';
 import { HeadingStrip } from './HeadingStrip';
-import { NearestRainLine } from './NearestRainLine';
+import { NowcastCard } from './NowcastCard';
 import { CompactPlanView } from './plan/CompactPlanView';
 import { ExpandedPlanView } from './plan/ExpandedPlanView';
 import { RadarSummary } from './RadarSummary';
 import { SkyCanvas } from './sky/SkyCanvas';
+import { TurnArrow } from './TurnArrow';
 import { VantageChip } from './VantageChip';
 
 interface ArViewProps {
@@ -50,15 +50,16 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
     useDeclinationDeg(),
   );
   const frames = feed?.frames ?? [];
-  const playback = usePlayback(getStepTimesMs(frames));
-  const frame = findFrameAt(frames, playback.timeMs);
-  const scene = useRainScene(frame);
+  const nowcast = useNowcast(feed);
+  const { scene, playback, estimate, isPlaying, isAtPresent } = useArTimeline(feed, nowcast);
+  const frame = scene?.frame ?? null;
   const notice = useArNotice({ feed, frame, attitudeStatus: status, hasCameraFailed });
   const hasCompass = status !== 'unavailable';
   const isCurrent = frame === feed?.currentFrame;
   const isStale = feed?.isStale ?? false;
   const hasCameraImage = isCameraGranted === true && !hasCameraFailed;
-  const target = scene?.nearestRain?.distanceKm ? scene.nearestRain : null;
+  // At any other time, the rain that the card names is somewhere else on the sky.
+  const target = isAtPresent ? nowcast?.target : null;
   const geometry = useArGeometry(sharedAttitude, viewport);
   const [planViewMode, setPlanViewMode] = usePlanViewMode(throttledAttitudeStore);
   const isSkyVisible = planViewMode === 'compact';
@@ -66,8 +67,8 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
     loopFrames: frames,
     attitude: sharedAttitude,
     viewport,
-    scale: selectPlanScale(target?.distanceKm ?? 0),
-    travelBearingDeg: null,
+    scale: selectPlanScale(nowcast?.target?.distanceKm ?? 0),
+    travelBearingDeg: nowcast?.travelBearingDeg ?? null,
     font,
   };
 
@@ -86,8 +87,8 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
           geometry={geometry}
           font={font}
           hasCameraImage={hasCameraImage}
-          isEstimate={false}
-          hasCallouts={!playback.isPlaying && !isStale}
+          isEstimate={scene.isEstimate}
+          hasCallouts={!isPlaying && !isStale}
         />
       )}
       {!hasCompass && <DragToRotate viewport={viewport} onRotate={rotateHeading} />}
@@ -102,7 +103,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
             hasCompass={hasCompass}
           />
         }
-        summary={feed && <RadarSummary feed={feed} frame={frame} />}
+        summary={feed && <RadarSummary feed={feed} frame={frame} estimateLeadMin={estimate.scene?.leadMin} />}
         notice={notice && <NoticeBanner notice={notice} />}
         chip={<VantageChip />}
         stateCard={<ArStateCard feed={feed} />}
@@ -125,8 +126,9 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
                 onCollapse={planViewMode === 'tapped' ? () => setPlanViewMode('compact') : null}
               />
             ),
-            nearestRain: (
-              <NearestRainLine
+            nowcastCard: nowcast && (
+              <NowcastCard
+                nowcast={nowcast}
                 planView={
                   isSkyVisible && (
                     <CompactPlanView
@@ -136,13 +138,20 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
                     />
                   )
                 }
-                scene={scene}
-                throttledAttitudeStore={throttledAttitudeStore}
-                isCurrent={isCurrent}
-                isStale={isStale}
+                turnArrow={
+                  target && (
+                    <TurnArrow
+                      sampler={scene.sampler}
+                      target={target}
+                      throttledAttitudeStore={throttledAttitudeStore}
+                    />
+                  )
+                }
               />
             ),
-            playback: <PlaybackBar playback={playback} isRefreshing={feed?.isRefreshing} />,
+            playback: (
+              <ArPlaybackBar playback={playback} estimate={estimate} isRefreshing={feed?.isRefreshing} />
+            ),
           }
         }
       />

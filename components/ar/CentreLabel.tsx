@@ -42,7 +42,10 @@ export function CentreLabel({
   );
   if (!text) return null;
 
-  const detail = joinDetails(text.detail, !isCurrent && formatAsOf(scene.frame.timestamp));
+  const detail = joinDetails(
+    text.detail,
+    scene.isEstimate ? 'estimate' : !isCurrent && formatAsOf(scene.frame.timestamp),
+  );
   return (
     <Panel accessible role="summary" style={[styles.panel, styles[arrangement]]}>
       <AppText variant={arrangement === 'tall' ? 'title' : 'label'} isCentred>

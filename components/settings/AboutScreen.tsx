@@ -9,9 +9,29 @@ import { Icon } from '@/components/ui/Icon';
 import { ButtonRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
-import { APP_VERSION, BUREAU_COPYRIGHT_URL, BUREAU_NAME, GEONAMES_LICENCE_URL } from '@/constants/app';
+import {
+  APP_VERSION,
+  BUREAU_COPYRIGHT_URL,
+  BUREAU_NAME,
+  BUREAU_WARNINGS_URL,
+  GEONAMES_LICENCE_URL,
+} from '@/constants/app';
 import { spacing } from '@/constants/theme';
 import { INTENSITY_NAMES } from '@/lib/rain/palette';
+
+interface LinkRowProps {
+  label: string;
+  description: string;
+  url: string;
+}
+
+function LinkRow({ label, description, url }: LinkRowProps): ReactNode {
+  return (
+    <ButtonRow label={label} description={description} onPress={() => Linking.openURL(url)}>
+      <Icon name="open-outline" />
+    </ButtonRow>
+  );
+}
 
 export function AboutScreen(): ReactNode {
   return (
@@ -27,31 +47,31 @@ export function AboutScreen(): ReactNode {
           ))}
         </View>
       </Section>
+      <Section title="Rain estimates">
+        <AppText style={styles.padded}>
+          Rainward tracks how the rain moved in the last few radar images, and assumes that it will keep going
+          the same way. It can’t tell when a shower will form, grow or die out, or what lies beyond the
+          radar’s range. Treat its times as a guide, and check the Bureau’s warnings when storms are about.
+        </AppText>
+        <LinkRow label="Weather warnings" description="On the Bureau’s website" url={BUREAU_WARNINGS_URL} />
+      </Section>
       <Section title="Radar data">
         <AppText style={styles.padded}>Radar data © Commonwealth of Australia, {BUREAU_NAME}</AppText>
         <AppText style={styles.padded}>
           Rainward is unofficial, and is no substitute for weather warnings. Radar can miss rain, and can show
           rain that never reaches the ground.
         </AppText>
-        <ButtonRow
-          label="Copyright notice"
-          description="On the Bureau’s website"
-          onPress={() => Linking.openURL(BUREAU_COPYRIGHT_URL)}
-        >
-          <Icon name="open-outline" />
-        </ButtonRow>
+        <LinkRow label="Copyright notice" description="On the Bureau’s website" url={BUREAU_COPYRIGHT_URL} />
       </Section>
       <Section title="Town names">
         <AppText style={styles.padded}>
           The towns in the radar search are selected from GeoNames (geonames.org).
         </AppText>
-        <ButtonRow
+        <LinkRow
           label="Creative Commons licence"
           description="Attribution 4.0 (CC BY 4.0)"
-          onPress={() => Linking.openURL(GEONAMES_LICENCE_URL)}
-        >
-          <Icon name="open-outline" />
-        </ButtonRow>
+          url={GEONAMES_LICENCE_URL}
+        />
       </Section>
       <Section title="Privacy">
         <AppText style={styles.padded}>

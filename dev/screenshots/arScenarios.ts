@@ -24,7 +24,7 @@ export const AR_SCENARIOS: Scenario[] = [
   },
   {
     name: 'ar-rain-overhead',
-    expectedText: 'Rain overhead',
+    expectedText: 'rain here',
     fakeOptions: { position: { lat: -27.77, lon: 153.13 } },
   },
   {

@@ -8,6 +8,7 @@ import { AR_SCENARIOS } from './arScenarios';
 import { captureScenario } from './captureScenario';
 import { FEED_SCENARIOS } from './feedScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
+import { createNowcastScenarios } from './nowcastScenarios';
 import { OTHER_SCENARIOS } from './otherScenarios';
 import { createRecordedScenarios } from './recordedScenarios';
 import type { Scenario } from './scenario';
@@ -33,6 +34,7 @@ function selectScenarios(namePattern: RegExp): Scenario[] {
   const scenarios = [
     ...AR_SCENARIOS,
     ...createSkyScenarios(process.env.RADAR_SEQUENCES_DIR),
+    ...createNowcastScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...FEED_SCENARIOS,
     ...MAP_SCENARIOS,
     ...OTHER_SCENARIOS,

@@ -13,7 +13,7 @@ export function createRecordedScenarios(fixturesDirectory: string): Scenario[] {
   return [
     ...[0, 90, 180, 270].map((headingDeg) => ({
       name: `recorded-ar-${headingDeg}`,
-      expectedText: /Nearest rain|Rain overhead/,
+      expectedText: 'Next 30 min',
       fakeOptions: { ...fakeOptions, pose: { headingDeg, pitchDeg: 10 } },
     })),
     ...createFullMapScenarios('recorded-map', fakeOptions),

@@ -2,35 +2,40 @@ import type { LatLon } from '@/lib/geo/sphere';
 import { ESTIMATE_LEADS_MIN, shiftSampler } from '@/lib/nowcast/estimate';
 import { isCovered } from '@/lib/radar/coverage';
 import { createRainSampler, type RainSampler } from '@/lib/rain/rainSampler';
-import { type RainSummary, computeRainSummary } from '@/lib/rain/rainSummary';
 
 import type { Nowcast } from './feedNowcast';
 import type { DecodedFrame } from './radarFeed';
 
 /** Everything about one frame and vantage point that does not depend on where the camera points. */
-export interface RainScene extends RainSummary {
+interface Scene {
   frame: DecodedFrame;
   sampler: RainSampler;
   isCovered: boolean;
 }
 
+export interface ObservedScene extends Scene {
+  isEstimate: false;
+}
+
 /** The latest frame, moved along its trajectory. It is not an observation, and is always labelled. */
-export interface EstimatedScene extends Pick<RainScene, 'frame' | 'sampler' | 'isCovered'> {
+export interface EstimatedScene extends Scene {
   isEstimate: true;
   /** From now. */
   leadMin: number;
 }
 
-function createRainScene(frame: DecodedFrame, vantage: LatLon): RainScene {
+export type RainScene = ObservedScene | EstimatedScene;
+
+function createObservedScene(frame: DecodedFrame, vantage: LatLon): ObservedScene {
   const sampler = createRainSampler(frame.grid, frame.product, vantage);
-  return { frame, sampler, isCovered: isCovered(vantage, frame.product), ...computeRainSummary(sampler) };
+  return { isEstimate: false, frame, sampler, isCovered: isCovered(vantage, frame.product) };
 }
 
-/** Returns a function that summarises each frame once, so that playback does not delay the sensor samples. */
-export function createRainSceneCache(vantage: LatLon): (frame: DecodedFrame) => RainScene {
-  const sceneByFrame = new WeakMap<DecodedFrame, RainScene>();
+/** Returns a function that creates each frame's scene once, because the sky's features are cached by sampler. */
+export function createRainSceneCache(vantage: LatLon): (frame: DecodedFrame) => ObservedScene {
+  const sceneByFrame = new WeakMap<DecodedFrame, ObservedScene>();
   return (frame) => {
-    const scene = sceneByFrame.get(frame) ?? createRainScene(frame, vantage);
+    const scene = sceneByFrame.get(frame) ?? createObservedScene(frame, vantage);
     sceneByFrame.set(frame, scene);
     return scene;
   };

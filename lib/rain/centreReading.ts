@@ -12,6 +12,7 @@ import type { RainSampler } from './rainSampler';
 export interface CentreReadingInput {
   sampler: RainSampler;
   isCovered: boolean;
+  isEstimate: boolean;
   /** The radar's latest frame is too old to show that a heading is dry. */
   isStale: boolean;
   direction: { headingDeg: number; pitchDeg: number };
@@ -28,6 +29,8 @@ export interface RainReading {
 
 export interface DryReading {
   kind: 'dry';
+  /** An estimate cannot show that a heading will be dry, because new rain may form. */
+  isEstimate: boolean;
   coverageEndKm: number | null;
   /** Rain past the distance searched. */
   distantRainKm: number | null;
@@ -56,6 +59,7 @@ function findHeavierRain(wetSteps: RainSample[], nearestRain: RainSample): RainS
 export function getCentreReading({
   sampler,
   isCovered,
+  isEstimate,
   isStale,
   direction,
   virtualHeightM,
@@ -73,6 +77,7 @@ export function getCentreReading({
   if (isStale) return { kind: 'outOfDate' };
   return {
     kind: 'dry',
+    isEstimate,
     coverageEndKm: findCoverageEndKm(sampler, headingDeg),
     distantRainKm: wetSteps.at(0)?.distanceKm ?? null,
   };

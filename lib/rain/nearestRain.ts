@@ -47,8 +47,6 @@ export function locateRainCell(sampler: RainSampler, cell: CellPosition): RainCe
   };
 }
 
-export type NearestRain = RainCell;
-
 /** Returns the cell of `patches` that is nearest to the vantage point, or null if there is none. */
 export function findNearestRain(sampler: RainSampler, patches: readonly EchoPatch[]): RainCell | null {
   const cell = findNearestCell(patches, getVantageCell(sampler));

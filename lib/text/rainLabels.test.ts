@@ -17,6 +17,7 @@ function describeView({
   pitchDeg = 0,
   isCovered = true,
   isStale = false,
+  isEstimate = false,
 }) {
   const sampler = buildSampler(buildGrid(...rain), { vantage });
   return describeCentre(
@@ -24,6 +25,7 @@ function describeView({
       sampler,
       isCovered,
       isStale,
+      isEstimate,
       direction: { headingDeg, pitchDeg },
       virtualHeightM: 3000,
     }),
@@ -115,6 +117,19 @@ test('outside coverage, a dry heading is out of range', () => {
   expect(describeView({ headingDeg: 180, isCovered: false })).toEqual({
     label: 'Out of radar range',
     detail: null,
+  });
+});
+
+test.each([
+  ['inside coverage', 0, null],
+  ['near the edge of the shifted image', 120.2, 'Unknown beyond 8 km'],
+  ['outside the shifted image', 135, 'Weather from beyond the radar'],
+])('in an estimate, a dry heading %s is untracked', (_, southKm, detail) => {
+  const vantage = getDestination(MELBOURNE_RADAR, 180, southKm);
+
+  expect(describeView({ vantage, headingDeg: 180, isEstimate: true })).toEqual({
+    label: 'Nothing tracked this way',
+    detail,
   });
 });
 

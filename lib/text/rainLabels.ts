@@ -1,6 +1,5 @@
 import { getCompassPoint } from '@/lib/geo/angles';
 import type { CentreReading, DryReading, RainReading } from '@/lib/rain/centreReading';
-import type { NearestRain } from '@/lib/rain/nearestRain';
 import { getIntensityName } from '@/lib/rain/palette';
 import type { CrosshairRain } from '@/lib/rain/rainDistance';
 import type { RainAtDistance } from '@/lib/rain/rainPriority';
@@ -12,11 +11,16 @@ export interface CentreText {
   detail: string | null;
 }
 
-/** Says what qualifies "No rain in view": the end of coverage, or rain past the distance searched. */
-function describeDryHeading({ coverageEndKm, distantRainKm }: DryReading): string | null {
-  if (coverageEndKm !== null) {
-    return `Radar coverage ends ${coverageEndKm < 1 ? 'here' : `${formatWholeKm(Math.floor(coverageEndKm))} this way`}`;
-  }
+function describeCoverageEnd(coverageEndKm: number, isEstimate: boolean): string {
+  const distance = formatWholeKm(Math.floor(coverageEndKm));
+  // An estimate moves the edge of the image with the rain, so that edge is not where the radar's coverage ends.
+  if (isEstimate) return coverageEndKm < 1 ? 'Weather from beyond the radar' : `Unknown beyond ${distance}`;
+  return `Radar coverage ends ${coverageEndKm < 1 ? 'here' : `${distance} this way`}`;
+}
+
+/** Says what qualifies a dry heading: the end of coverage, or rain past the distance searched. */
+function describeDryHeading({ coverageEndKm, distantRainKm, isEstimate }: DryReading): string | null {
+  if (coverageEndKm !== null) return describeCoverageEnd(coverageEndKm, isEstimate);
   return distantRainKm === null ? null : `Distant rain ${formatWholeKm(distantRainKm)} this way`;
 }
 
@@ -44,7 +48,10 @@ export function describeCentre(reading: CentreReading): CentreText {
         detail: reading.crosshairRain && describeCrosshairRain(reading.crosshairRain),
       };
     case 'dry':
-      return { label: 'No rain in view', detail: describeDryHeading(reading) };
+      return {
+        label: reading.isEstimate ? 'Nothing tracked this way' : 'No rain in view',
+        detail: describeDryHeading(reading),
+      };
     case 'rain':
       return {
         label: `Rain ${formatDecimalKm(reading.nearestRain.distanceKm)}`,
@@ -64,11 +71,4 @@ export function describePlanLegend(travelBearingDeg: number | null, hasUncovered
     travelBearingDeg !== null && `Rain moving ${getCompassPoint(travelBearingDeg)}`,
     hasUncoveredArea && 'Striped area unknown',
   );
-}
-
-export function describeNearestRain({ distanceKm, bearingDeg }: NearestRain, isCovered: boolean): string {
-  if (distanceKm === 0) return 'Rain overhead';
-  // Outside coverage, "nearest" would claim that the area in between is dry.
-  const subject = isCovered ? 'Nearest rain' : 'Rain on this radar';
-  return `${subject} ${formatDecimalKm(distanceKm)} ${getCompassPoint(bearingDeg)}`;
 }

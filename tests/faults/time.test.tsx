@@ -158,7 +158,7 @@ test('rain overhead in an old frame carries its time while the listing stalls', 
   await suspendApp(165 * MINUTE_MS);
   await enterForeground();
 
-  expect(findTexts(/overhead/)).toEqual([expect.stringContaining('as of 14:00')]);
+  expect(findTexts(/rain here/)).toEqual([expect.stringContaining('as of 14:00')]);
 });
 
 test('a device clock that is 25 minutes slow shows the true age of a stopped radar', async () => {

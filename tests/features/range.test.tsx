@@ -101,7 +101,7 @@ describe('outside coverage', () => {
   test('rain on the radar is not called the nearest rain', async () => {
     await launchInTown('Bendigo');
 
-    expect(screen.getByText(/^Rain on this radar \d+\.\d km SE?$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Rain on this radar \d+ km SE? · heavy$/)).toBeOnTheScreen();
   });
 
   test('no text says that there is no rain', async () => {

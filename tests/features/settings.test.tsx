@@ -183,6 +183,16 @@ test('About credits the Bureau and links to its copyright notice', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.bom.gov.au/copyright');
 });
 
+test("About links to the Bureau's warnings", async () => {
+  await navigateTo('/about');
+
+  await pressControl(/^Weather warnings/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'https://www.bom.gov.au/weather-and-climate/warnings-and-alerts',
+  );
+});
+
 test('About credits GeoNames and links to its licence', async () => {
   await navigateTo('/about');
 

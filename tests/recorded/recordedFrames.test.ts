@@ -7,11 +7,12 @@ import { getSquareBounds } from '@/lib/geo/bounds';
 import { decodeFrame } from '@/lib/graphics/decodeFrame';
 import { renderMapImage } from '@/lib/graphics/mapImage';
 import { getRadar } from '@/lib/radar/catalogue';
+import { getEchoPatches } from '@/lib/rain/echoPatches';
+import { findNearestRain } from '@/lib/rain/nearestRain';
 import { getLevelColor, RAIN_LEVELS } from '@/lib/rain/palette';
 import { findRainDistanceKm } from '@/lib/rain/rainDistance';
 import { NO_DATA } from '@/lib/rain/rainGrid';
 import { createRainSampler } from '@/lib/rain/rainSampler';
-import { computeRainSummary } from '@/lib/rain/rainSummary';
 
 import { readMapPixel } from '../support/mapPixels';
 import { buildRainLayer, drawSkyPixel } from '../support/skyPixels';
@@ -63,7 +64,7 @@ describe.each(records)('$fileName', (record) => {
   test.each(record.distanceCases)(
     'puts the nearest rain no further than any centre distance from $vantage',
     ({ vantage, distanceKmByBearing }) => {
-      const { nearestRain } = computeRainSummary(createRainSampler(grid, geometry, vantage));
+      const nearestRain = findNearestRain(createRainSampler(grid, geometry, vantage), getEchoPatches(grid));
 
       expect(nearestRain?.distanceKm ?? Infinity).toBeLessThanOrEqual(
         Math.min(...distanceKmByBearing.map((distanceKm) => distanceKm ?? Infinity)),

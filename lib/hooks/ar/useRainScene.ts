@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
-import { createRainSceneCache, type RainScene } from '@/lib/feed/rainScene';
+import { createRainSceneCache, type ObservedScene } from '@/lib/feed/rainScene';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 
-export function useRainScene(frame: DecodedFrame | null): RainScene | null {
+export function useRainScene(frame: DecodedFrame | null): ObservedScene | null {
   const vantage = useVantagePoint();
   const getScene = useMemo(() => vantage && createRainSceneCache(vantage), [vantage]);
   return frame && getScene && getScene(frame);
