@@ -7,6 +7,7 @@ import { chromium } from 'playwright-core';
 import { AR_SCENARIOS } from './arScenarios';
 import { captureScenario } from './captureScenario';
 import { FEED_SCENARIOS } from './feedScenarios';
+import { LOCATION_SCENARIOS } from './locationScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
 import { createNowcastScenarios } from './nowcastScenarios';
 import { OTHER_SCENARIOS } from './otherScenarios';
@@ -36,6 +37,7 @@ function selectScenarios(namePattern: RegExp): Scenario[] {
     ...createSkyScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...createNowcastScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...FEED_SCENARIOS,
+    ...LOCATION_SCENARIOS,
     ...MAP_SCENARIOS,
     ...OTHER_SCENARIOS,
     ...recordedScenarios,
