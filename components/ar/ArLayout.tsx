@@ -22,7 +22,7 @@ interface ArLayoutProps {
     coverageHelp: ReactNode;
     /** Replaces the crosshair and its label. */
     expandedPlanView: ReactNode;
-    nowcastCard: ReactNode;
+    card: ReactNode;
     playback: ReactNode;
   } | null;
 }
@@ -56,7 +56,7 @@ function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactN
     const isStacked = Boolean(rain?.expandedPlanView);
     return (
       <View style={isStacked ? [styles.side, styles.spaced] : styles.bottomRow}>
-        <Panel style={!isStacked && styles.side}>{rain?.nowcastCard}</Panel>
+        <Panel style={!isStacked && styles.side}>{rain?.card}</Panel>
         <View style={[styles.spaced, !isStacked && styles.side]}>
           <ChipRow>
             {chip}
@@ -73,7 +73,7 @@ function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactN
       {coverageHelp}
       {arrangement === 'short' && notice}
       <Panel>
-        {rain?.nowcastCard}
+        {rain?.card}
         {rain?.playback}
       </Panel>
     </View>

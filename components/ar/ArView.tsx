@@ -17,12 +17,15 @@ import type { Viewport } from '@/lib/rain/skyProjection';
 import { selectPlanScale } from '@/lib/sky/planView';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
+import { AlignmentCard } from './alignment/AlignmentCard';
+import { DragToRotate } from './alignment/DragToRotate';
+import { HeadingOffsetChip } from './alignment/HeadingOffsetChip';
+import { SunMarker } from './alignment/SunMarker';
 import { ArLayout } from './ArLayout';
 import { ArPlaybackBar } from './ArPlaybackBar';
 import { ArStateCard } from './ArStateCard';
 import { CentreLabel } from './CentreLabel';
 import { CoverageHelp } from './CoverageHelp';
-import { DragToRotate } from './DragToRotate';
 import { HeadingStrip } from './HeadingStrip';
 import { NowcastCard } from './NowcastCard';
 import { CompactPlanView } from './plan/CompactPlanView';
@@ -45,7 +48,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
   const { CameraView, watchAttitude } = useDependencies();
   const isCameraGranted = useDeviceStore((state) => state.isCameraGranted);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const { sharedAttitude, throttledAttitudeStore, status, rotateHeading } = useCameraAttitude(
+  const { sharedAttitude, throttledAttitudeStore, status } = useCameraAttitude(
     watchAttitude,
     useDeclinationDeg(),
   );
@@ -63,6 +66,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
   const geometry = useArGeometry(sharedAttitude, viewport);
   const [planViewMode, setPlanViewMode] = usePlanViewMode(throttledAttitudeStore);
   const isSkyVisible = planViewMode === 'compact';
+  const [isAligning, setIsAligning] = useState(false);
   const planProps = {
     loopFrames: frames,
     attitude: sharedAttitude,
@@ -71,6 +75,11 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
     travelBearingDeg: nowcast?.travelBearingDeg ?? null,
     font,
   };
+
+  function toggleAlignment(): void {
+    setIsAligning(!isAligning && scene !== null);
+    if (planViewMode === 'tapped') setPlanViewMode('compact');
+  }
 
   return (
     <>
@@ -91,7 +100,8 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
           hasCallouts={!isPlaying && !isStale}
         />
       )}
-      {!hasCompass && <DragToRotate viewport={viewport} onRotate={rotateHeading} />}
+      {isAligning && isSkyVisible && <SunMarker attitude={sharedAttitude} viewport={viewport} />}
+      {(isAligning || !hasCompass) && <DragToRotate viewport={viewport} />}
       <ArLayout
         geometry={geometry}
         headingStrip={
@@ -101,11 +111,17 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
             sampler={scene?.sampler}
             targetBearingDeg={target?.bearingDeg}
             hasCompass={hasCompass}
+            onPress={toggleAlignment}
           />
         }
         summary={feed && <RadarSummary feed={feed} frame={frame} estimateLeadMin={estimate.scene?.leadMin} />}
         notice={notice && <NoticeBanner notice={notice} />}
-        chip={<VantageChip />}
+        chip={
+          <>
+            <VantageChip />
+            <HeadingOffsetChip />
+          </>
+        }
         stateCard={<ArStateCard feed={feed} />}
         rain={
           scene && {
@@ -126,30 +142,34 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
                 onCollapse={planViewMode === 'tapped' ? () => setPlanViewMode('compact') : null}
               />
             ),
-            nowcastCard: nowcast && (
-              <NowcastCard
-                nowcast={nowcast}
-                planView={
-                  isSkyVisible && (
-                    <CompactPlanView
-                      {...planProps}
-                      sampler={scene.sampler}
-                      onExpand={() => setPlanViewMode('tapped')}
-                    />
-                  )
-                }
-                turnArrow={
-                  target && (
-                    <TurnArrow
-                      sampler={scene.sampler}
-                      target={target}
-                      throttledAttitudeStore={throttledAttitudeStore}
-                    />
-                  )
-                }
-              />
+            card: isAligning ? (
+              <AlignmentCard throttledAttitudeStore={throttledAttitudeStore} onDone={toggleAlignment} />
+            ) : (
+              nowcast && (
+                <NowcastCard
+                  nowcast={nowcast}
+                  planView={
+                    isSkyVisible && (
+                      <CompactPlanView
+                        {...planProps}
+                        sampler={scene.sampler}
+                        onExpand={() => setPlanViewMode('tapped')}
+                      />
+                    )
+                  }
+                  turnArrow={
+                    target && (
+                      <TurnArrow
+                        sampler={scene.sampler}
+                        target={target}
+                        throttledAttitudeStore={throttledAttitudeStore}
+                      />
+                    )
+                  }
+                />
+              )
             ),
-            playback: (
+            playback: !isAligning && (
               <ArPlaybackBar playback={playback} estimate={estimate} isRefreshing={feed?.isRefreshing} />
             ),
           }

@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { getCompassPoint } from '@/lib/geo/angles';
@@ -22,30 +23,30 @@ interface HeadingStripProps {
   /** Where the turn arrow leads. */
   targetBearingDeg: number | undefined;
   hasCompass: boolean;
+  onPress: () => void;
 }
 
-/** The fixed mark that the scale slides under. It carries the heading for screen readers. */
-function HeadingPointer({
-  throttledAttitudeStore,
-}: {
-  throttledAttitudeStore: ThrottledAttitudeStore;
-}): ReactNode {
+type HeadingButtonProps = PropsWithChildren<Pick<HeadingStripProps, 'throttledAttitudeStore' | 'onPress'>>;
+
+/** Carries the heading for screen readers. A change of heading does not render `children`. */
+function HeadingButton({ throttledAttitudeStore, onPress, children }: HeadingButtonProps): ReactNode {
   const label = useStore(throttledAttitudeStore, ({ attitude }) =>
     attitude ? `Facing ${getCompassPoint(attitude.headingDeg)}` : 'Direction unknown',
   );
   return (
-    <View accessible role="img" accessibilityLabel={label} style={styles.pointerArea}>
-      <View style={styles.pointer} />
-    </View>
+    <Touchable accessibilityLabel={label} accessibilityHint="Lines up the compass" onPress={onPress}>
+      {children}
+    </Touchable>
   );
 }
 
-export const HeadingStrip = memo(function HeadingStrip({
+export function HeadingStrip({
   attitude,
   throttledAttitudeStore,
   sampler,
   targetBearingDeg,
   hasCompass,
+  onPress,
 }: HeadingStripProps): ReactNode {
   const slideStyle = useAnimatedStyle(() => {
     const headingDeg = attitude.get()?.headingDeg;
@@ -57,14 +58,16 @@ export const HeadingStrip = memo(function HeadingStrip({
 
   return (
     <>
-      <View style={styles.strip}>
-        <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
-          <HeadingScale />
-          {sampler && <RainBand sampler={sampler} />}
-          {targetBearingDeg !== undefined && <TargetMark bearingDeg={targetBearingDeg} />}
-        </Animated.View>
-        <HeadingPointer throttledAttitudeStore={throttledAttitudeStore} />
-      </View>
+      <HeadingButton throttledAttitudeStore={throttledAttitudeStore} onPress={onPress}>
+        <View style={styles.strip}>
+          <Animated.View testID="heading-scale" aria-hidden style={[styles.scale, slideStyle]}>
+            <HeadingScale />
+            {sampler && <RainBand sampler={sampler} />}
+            {targetBearingDeg !== undefined && <TargetMark bearingDeg={targetBearingDeg} />}
+          </Animated.View>
+          <View style={styles.pointer} />
+        </View>
+      </HeadingButton>
       {!hasCompass && (
         <View style={styles.compassWarning}>
           <AppText variant="caption" color="warning">
@@ -75,13 +78,12 @@ export const HeadingStrip = memo(function HeadingStrip({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  strip: { height: 40, overflow: 'hidden' },
+  strip: { height: 40, overflow: 'hidden', alignItems: 'center', justifyContent: 'flex-end' },
   scale: { position: 'absolute', top: 0, bottom: 0, left: '50%', width: 360 * POINTS_PER_DEGREE },
   compassWarning: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: 2 },
-  pointerArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   pointer: {
     width: 5,
     height: 18,

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { chromium } from 'playwright-core';
 
+import { ALIGNMENT_SCENARIOS } from './alignmentScenarios';
 import { AR_SCENARIOS } from './arScenarios';
 import { captureScenario } from './captureScenario';
 import { FEED_SCENARIOS } from './feedScenarios';
@@ -34,6 +35,7 @@ function selectScenarios(namePattern: RegExp): Scenario[] {
   const recordedScenarios = fixturesDirectory ? createRecordedScenarios(fixturesDirectory) : [];
   const scenarios = [
     ...AR_SCENARIOS,
+    ...ALIGNMENT_SCENARIOS,
     ...createSkyScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...createNowcastScenarios(process.env.RADAR_SEQUENCES_DIR),
     ...FEED_SCENARIOS,

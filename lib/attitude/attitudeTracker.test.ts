@@ -105,18 +105,19 @@ test('a heading offset does not restore a stalled attitude', () => {
   jest.advanceTimersByTime(STALL_TIMEOUT_MS);
 
   tracker.setDeclination(12);
-  tracker.rotateHeading(30);
+  tracker.setHeadingOffset(30);
 
   expect(tracker.getAttitude()).toBeNull();
 });
 
-test('rotateHeading has no effect with a compass', () => {
+test('the heading offset adds to the declination', () => {
   const { tracker, emitHeading } = startTracker();
   emitHeading(90);
 
-  tracker.rotateHeading(30);
+  tracker.setDeclination(12);
+  tracker.setHeadingOffset(30);
 
-  expect(tracker.getAttitude().headingDeg).toBeCloseTo(90);
+  expect(tracker.getAttitude().headingDeg).toBeCloseTo(132);
 });
 
 test('the declination has no effect without a compass', () => {

@@ -20,8 +20,8 @@ interface AttitudeTracker {
   startSensors: (watchAttitude: WatchAttitude) => () => void;
   getAttitude: () => CameraAttitude | null;
   setDeclination: (declinationDeg: number) => void;
-  /** Adds `deltaDeg` to the manual heading, which applies only while the compass is unavailable. */
-  rotateHeading: (deltaDeg: number) => void;
+  /** The user's correction. It applies with or without a compass. */
+  setHeadingOffset: (offsetDeg: number) => void;
 }
 
 /** Turns sensor samples into a filtered camera attitude, and withdraws it when the samples stop. */
@@ -31,12 +31,12 @@ export function createAttitudeTracker(listener: TrackerListener): AttitudeTracke
   let attitude: CameraAttitude | null = null;
   let compassStatus: CompassStatus = INITIAL_STATUS;
   let declinationDeg = 0;
-  let manualHeadingDeg = 0;
+  let userOffsetDeg = 0;
   let isStalled = false;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   function publishAttitude(): void {
-    const headingOffsetDeg = compassStatus === 'unavailable' ? manualHeadingDeg : declinationDeg;
+    const headingOffsetDeg = userOffsetDeg + (compassStatus === 'unavailable' ? 0 : declinationDeg);
     attitude = filteredSample && getCameraAttitude(filteredSample, headingOffsetDeg);
     listener.onAttitude(attitude);
   }
@@ -83,8 +83,8 @@ export function createAttitudeTracker(listener: TrackerListener): AttitudeTracke
       declinationDeg = nextDeclinationDeg;
       publishAttitude();
     },
-    rotateHeading(deltaDeg) {
-      manualHeadingDeg += deltaDeg;
+    setHeadingOffset(offsetDeg) {
+      userOffsetDeg = offsetDeg;
       publishAttitude();
     },
   };

@@ -13,6 +13,7 @@ import { createNativeDependencies } from '@/lib/native/createNativeDependencies'
 import { useActiveRadarStore } from '@/lib/stores/activeRadarStore';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 import { useDismissedNoticeStore } from '@/lib/stores/dismissedNoticeStore';
+import { useHeadingOffsetStore } from '@/lib/stores/headingOffsetStore';
 import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
 import { usePlaybackStore } from '@/lib/stores/playbackStore';
 import { useToastStore } from '@/lib/stores/toastStore';
@@ -97,6 +98,7 @@ export async function renderApp() {
     useActiveRadarStore,
     useDeviceStore,
     useDismissedNoticeStore,
+    useHeadingOffsetStore,
     useMapCameraStore,
     usePlaybackStore,
     useToastStore,

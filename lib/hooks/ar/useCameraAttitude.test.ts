@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { STALL_TIMEOUT_MS } from '@/lib/attitude/attitudeTracker';
 import { watchAttitude } from '@/lib/native/attitude/watchAttitude';
+import { resetHeadingOffset, rotateHeading } from '@/lib/stores/headingOffsetStore';
 import { sensors } from '@/tests/mocks/sensors';
 
 import { useCameraAttitude } from './useCameraAttitude';
@@ -41,6 +42,7 @@ const buildPan = (sampleCount) => Array.from({ length: sampleCount }, (_, index)
 beforeEach(() => {
   jest.useFakeTimers();
   sensors.reset();
+  resetHeadingOffset();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -68,7 +70,7 @@ test('600 samples cause no render', async () => {
   expect(onRender).toHaveBeenCalledTimes(1);
 });
 
-test('the label store updates five times in a second of samples', async () => {
+test('the throttled store updates five times in a second of samples', async () => {
   const { result } = await renderAttitude();
   const onLabelChange = jest.fn();
   result.current.throttledAttitudeStore.subscribe(onLabelChange);
@@ -78,7 +80,7 @@ test('the label store updates five times in a second of samples', async () => {
   expect(onLabelChange).toHaveBeenCalledTimes(5);
 });
 
-test('the label store ends on the latest attitude', async () => {
+test('the throttled store ends on the latest attitude', async () => {
   const { result } = await renderAttitude();
   await emitHeadings(buildPan(13));
 
@@ -145,29 +147,20 @@ describe('no magnetometer', () => {
     const { result } = await renderAttitude();
     await emitHeadings([90]);
 
-    result.current.rotateHeading(20);
-    result.current.rotateHeading(-50);
+    rotateHeading(20);
+    rotateHeading(-50);
 
     expect(result.current.sharedAttitude.get().headingDeg).toBeCloseTo(330);
   });
 
   test('later samples keep the rotated heading', async () => {
     const { result } = await renderAttitude();
-    result.current.rotateHeading(20);
+    rotateHeading(20);
 
     await emitHeadings(buildPan(10));
 
     expect(result.current.sharedAttitude.get().headingDeg).toBeCloseTo(20);
   });
-});
-
-test('rotateHeading keeps its identity across renders', async () => {
-  const { result, rerender } = await renderAttitude();
-  const { rotateHeading } = result.current;
-
-  await rerender({ declinationDeg: 12 });
-
-  expect(result.current.rotateHeading).toBe(rotateHeading);
 });
 
 test('unmounting leaves no subscription or timer', async () => {

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createAttitudeTracker, INITIAL_STATUS, type AttitudeStatus } from '@/lib/attitude/attitudeTracker';
 import type { CameraAttitude, WatchAttitude } from '@/lib/attitude/types';
+import { useHeadingOffsetStore } from '@/lib/stores/headingOffsetStore';
 
 const THROTTLE_INTERVAL_MS = 200;
 
@@ -19,8 +20,6 @@ export interface CameraAttitudeState {
   /** The latest attitude, for text labels; updated at most five times a second. */
   throttledAttitudeStore: ThrottledAttitudeStore;
   status: AttitudeStatus;
-  /** Adds `deltaDeg` to the heading while `status` is `unavailable`. Call it on the JavaScript thread. */
-  rotateHeading: (deltaDeg: number) => void;
 }
 
 /** Runs the motion sensors while mounted. Only a change of `status` renders the caller. */
@@ -39,6 +38,12 @@ export function useCameraAttitude(watchAttitude: WatchAttitude, declinationDeg: 
 
   useEffect(() => tracker.setDeclination(declinationDeg), [tracker, declinationDeg]);
 
+  // A subscription, so that a drag does not render the caller.
+  useEffect(() => {
+    tracker.setHeadingOffset(useHeadingOffsetStore.getState().offsetDeg);
+    return useHeadingOffsetStore.subscribe(({ offsetDeg }) => tracker.setHeadingOffset(offsetDeg));
+  }, [tracker]);
+
   useEffect(() => tracker.startSensors(watchAttitude), [tracker, watchAttitude]);
 
   useEffect(() => {
@@ -51,5 +56,5 @@ export function useCameraAttitude(watchAttitude: WatchAttitude, declinationDeg: 
     return () => clearInterval(timer);
   }, [tracker, throttledAttitudeStore]);
 
-  return { sharedAttitude, throttledAttitudeStore, status, rotateHeading: tracker.rotateHeading };
+  return { sharedAttitude, throttledAttitudeStore, status };
 }

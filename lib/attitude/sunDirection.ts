@@ -1,0 +1,24 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { getPosition } from 'suncalc';
+
+import type { Position } from '@/lib/geo/position';
+
+/** An hour's drive moves the sun by about 1°. */
+const MAX_FIX_AGE_MS = millisecondsInHour;
+
+/** Nearer the zenith, 1° of aiming error is over 4° of bearing. */
+const MAX_ELEVATION_DEG = 75;
+
+export interface SunDirection {
+  bearingDeg: number;
+  elevationDeg: number;
+}
+
+/** Returns the sun's direction from `deviceFix`, or null if it cannot serve as a compass reference at `nowMs`. */
+export function findSunDirection(deviceFix: Position | null, nowMs: number): SunDirection | null {
+  if (!deviceFix || Math.abs(nowMs - Date.parse(deviceFix.updatedAt)) > MAX_FIX_AGE_MS) return null;
+  const { azimuth, altitude } = getPosition(new Date(nowMs), deviceFix.lat, deviceFix.lon);
+  return altitude > 0 && altitude <= MAX_ELEVATION_DEG
+    ? { bearingDeg: azimuth, elevationDeg: altitude }
+    : null;
+}
