@@ -7,7 +7,7 @@ export const FEED_SCENARIOS: Scenario[] = [
   { name: 'feed-failover', expectedText: 'Showing Wollongong', fakeOptions: SYDNEY_OUTAGE },
   {
     name: 'feed-failover-distant',
-    expectedText: 'light rain may be missed',
+    expectedText: 'Light rain may be missed',
     devices: PHONES,
     fakeOptions: { position: SYDNEY, stoppedRadarIds: ['IDR71', 'IDR03'] },
   },

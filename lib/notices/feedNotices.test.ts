@@ -78,7 +78,7 @@ describe('getFailoverNotice', () => {
       SYDNEY_CITY,
     );
 
-    expect(notice.detail).toMatch('light rain may be missed');
+    expect(notice.detail).toBe('Light rain may be missed.');
   });
 });
 

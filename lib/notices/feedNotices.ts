@@ -71,7 +71,7 @@ export function getFailoverNotice(
   return {
     topic: 'radar',
     message: `${unavailableRadar.name} is not reporting. Showing ${activeProduct.radar.name}.`,
-    detail: isDistant ? 'At this distance, light rain may be missed.' : undefined,
+    detail: isDistant ? 'Light rain may be missed.' : undefined,
     isDismissible: true,
   };
 }
