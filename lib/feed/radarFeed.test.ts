@@ -10,6 +10,12 @@ describe('status', () => {
     ['noData', 'frameCount is 0', { frameCount: 0, listedAges: null, listingState: { isLoading: true } }],
     ['offline', 'a later listing has failed', { listingState: { failure: 'refused' } }],
     ['offline', 'only the newest frame has failed', { failedAges: [2] }],
+    [
+      'offline',
+      'every listed frame has failed over an older cache',
+      { cachedAges: [92], failedAges: [12, 7, 2] },
+    ],
+    ['stale', 'the listing is empty over an older cache', { listedAges: [], cachedAges: [32] }],
     ['current', 'only an older frame has failed', { failedAges: [7] }],
     ['current', 'the newest frame is 19 minutes old', { listedAges: [19] }],
     ['stale', 'the newest frame is 20 minutes old', { listedAges: [20] }],

@@ -1,3 +1,5 @@
+import { buildFeed } from '@/tests/support/feeds';
+
 import { getArNotice } from './arNotice';
 
 const LOCATION = {
@@ -12,6 +14,7 @@ function getMessage(conditions) {
   return getArNotice({
     feed: null,
     frame: null,
+    failoverNotice: null,
     attitudeStatus: 'available',
     hasCameraFailed: false,
     isCameraDenied: false,
@@ -49,4 +52,16 @@ test('omits location notices in sample mode', () => {
   const location = { ...LOCATION, areServicesOff: true, isPermissionApproximate: true };
 
   expect(getMessage({ location, isSample: true })).toBeUndefined();
+});
+
+test('a fast device clock is reported as such, and not as an outage', () => {
+  expect(getMessage({ feed: buildFeed({ clockErrorMinutes: 25 }) })).toMatch('clock is fast');
+});
+
+test('a failover has priority over a denied camera', () => {
+  expect(getMessage({ failoverNotice: { message: 'Failover' }, isCameraDenied: true })).toBe('Failover');
+});
+
+test('omits the failover notice in sample mode', () => {
+  expect(getMessage({ failoverNotice: { message: 'Failover' }, isSample: true })).toBeUndefined();
 });

@@ -38,3 +38,33 @@ test.each(STORE_ENTRIES)('%s is written in format version 1', async (key, store)
 test('loading writes nothing', () => {
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
+
+describe.each([
+  ['truncated JSON', '{"state":{"rangePreference":2'],
+  ['JSON of another shape', '[256]'],
+])('stored settings of %s', (_fault, storedText) => {
+  beforeEach(async () => {
+    await AsyncStorage.setItem('rainward.settings', storedText);
+    await loadStoredState();
+  });
+
+  test('fall back to the defaults', () => {
+    expect(useSettingsStore.getState()).toEqual(useSettingsStore.getInitialState());
+  });
+
+  test('do not affect the overlays', () => {
+    expect(useOverlayStore.getState()).toEqual(storedStateV1['rainward.overlays'].state);
+  });
+});
+
+test('stored settings with some invalid fields keep the valid ones', async () => {
+  const state = { radarOverrideId: 'IDR00', virtualHeightM: 'high', rangePreference: 256 };
+  await AsyncStorage.setItem('rainward.settings', JSON.stringify({ state, version: 1 }));
+
+  await loadStoredState();
+
+  expect(useSettingsStore.getState()).toEqual({
+    ...useSettingsStore.getInitialState(),
+    rangePreference: 256,
+  });
+});

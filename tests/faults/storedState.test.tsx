@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { expectCurrentRain } from './screenState';
+import { radarServerMock } from '../mocks/radarServer';
 import {
   advanceTime,
   launchApp,
@@ -10,12 +11,9 @@ import {
   pressControl,
   readStoredState,
   renderApp,
-  restartApp,
   writeStoredState,
 } from '../support/app';
-import { getRadarSummary } from '../support/arView';
 import { DEFAULT_POSITION } from '../support/geography';
-import { getOverlayProductIds } from '../support/map';
 import { moveSlider, toggleSwitch } from '../support/settings';
 
 const SETTINGS_KEY = 'rainward.settings';
@@ -28,6 +26,7 @@ function restoreStorage() {
   AsyncStorage.setItem.mockImplementation(setItem);
 }
 
+beforeEach(() => radarServerMock.setListing({ frameCount: 1 }));
 afterEach(restoreStorage);
 
 describe('a setting that cannot be saved', () => {
@@ -47,27 +46,6 @@ describe('a setting that cannot be saved', () => {
     await moveSlider('Overlay opacity', 40);
 
     expect(await readStoredState('settings')).toMatchObject({ normalise: true, opacityPct: 40 });
-  });
-});
-
-describe('corrupt stored settings', () => {
-  test.each([
-    ['truncated JSON', '{"state":{"rangePreference":2'],
-    ['JSON of another shape', '[256]'],
-  ])('of %s fall back to the defaults and keep the overlays', async (_fault, storedText) => {
-    await launchApp({ settings: { rangePreference: 256 }, overlayRadarIds: ['IDR49'] });
-    await AsyncStorage.setItem(SETTINGS_KEY, storedText);
-
-    await restartApp();
-    await navigateTo('/map');
-
-    expect(getOverlayProductIds()).toEqual(['IDR023', 'IDR493']);
-  });
-
-  test('with some invalid fields keep the valid ones', async () => {
-    await launchApp({ settings: { radarOverrideId: 'IDR00', virtualHeightM: 'high', rangePreference: 256 } });
-
-    expect(getRadarSummary()).toMatch(/^Melbourne.*256 km, 14:00/);
   });
 });
 

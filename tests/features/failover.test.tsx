@@ -41,6 +41,7 @@ describe('when the nearest radar is not reporting', () => {
   });
 
   test('the nearest radar becomes active again once it reports', async () => {
+    expect(getRadarSummary()).toMatch('Wollongong');
     radarServerMock.restoreService();
 
     await waitForRefresh();
