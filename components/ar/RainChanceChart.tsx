@@ -8,11 +8,14 @@ import { STEP_MIN } from '@/lib/nowcast/trajectory';
 
 const BAR_HEIGHT = 22;
 
+/** A taller fill would run behind the question mark. */
+const MAX_MARKED_PROBABILITY = 0.25;
+
 function ChanceBar({ probability, isUnknown }: RainChance): ReactNode {
   return (
     <View testID="rain-chance" style={[styles.track, isUnknown ? styles.unknownTrack : styles.knownTrack]}>
       <View style={[styles.fill, { height: probability * BAR_HEIGHT }]} />
-      {isUnknown && <AppText variant="footnote">?</AppText>}
+      {isUnknown && probability <= MAX_MARKED_PROBABILITY && <AppText variant="footnote">?</AppText>}
     </View>
   );
 }

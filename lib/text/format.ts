@@ -55,7 +55,9 @@ export function formatByteCount(byteCount: number): string {
   return byteCount < 1e6 ? `${Math.ceil(byteCount / 1e3)} kB` : `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 
+export const DETAIL_SEPARATOR = ' · ';
+
 /** Joins the parts that are present into one line: "128 km · 14:05". */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }

@@ -9,7 +9,7 @@ import type { RainCell } from '@/lib/rain/nearestRain';
 import { getIntensityName } from '@/lib/rain/palette';
 import { MIN_RAIN_LEVEL } from '@/lib/rain/rainGrid';
 
-import { formatAsOf, formatDecimalKm, formatWholeKm, joinDetails } from './format';
+import { DETAIL_SEPARATOR, formatAsOf, formatDecimalKm, formatWholeKm, joinDetails } from './format';
 
 const COMPASS_POINT_NAMES: Record<CompassPoint, string> = {
   N: 'north',
@@ -111,6 +111,6 @@ export function describeOutlookAloud({ statements, chances }: Outlook, asOfTimes
     .replace(/\b[NESW]{1,2}\b/g, (point) => COMPASS_POINT_NAMES[point as CompassPoint])
     .replace(/\bmin\b/g, 'minutes')
     .replaceAll('–', ' to ')
-    .replaceAll(' · ', ', ');
+    .replaceAll(DETAIL_SEPARATOR, ', ');
   return `${sentence[0]}${sentence.slice(1).toLowerCase()}.`;
 }
