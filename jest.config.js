@@ -3,7 +3,7 @@ process.env.TZ = 'Australia/Sydney';
 
 const NODE_TEST_DIRECTORIES = [...require('./pureDirectories'), 'scripts'];
 /** Each has its own command, and is not part of `npm test`. */
-const SEPARATE_SUITES = ['recorded', 'soak'];
+const SEPARATE_SUITES = ['recorded', 'replay', 'soak'];
 const IOS_IGNORED_PATHS = [
   'node_modules',
   ...SEPARATE_SUITES.map((name) => `tests/${name}`),

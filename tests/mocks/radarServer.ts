@@ -5,7 +5,7 @@ import { buildListingPage } from '@/scripts/support/listingPage';
 import { buildGrid, HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST } from '../support/grids';
 
 const FRAME_INTERVAL_MS = 5 * 60_000;
-const PUBLICATION_DELAY_MS = 72_000;
+export const PUBLICATION_DELAY_MS = 72_000;
 
 export const DEFAULT_PNG = encodeFramePng(buildGrid(HEAVY_RAIN_NORTH, LIGHT_RAIN_EAST));
 
