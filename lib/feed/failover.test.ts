@@ -54,6 +54,7 @@ describe('decideFailover', () => {
     [0, 1, ['notFound', 'reporting', 'pending']],
     [0, 2, ['stopped', 'stopped', 'reporting']],
     [0, 2, ['stopped', 'unreadable', 'reporting']],
+    [0, 2, ['stopped', 'unreachable', 'reporting']],
     [1, 2, ['stopped', 'stopped', 'reporting']],
     [1, 0, ['reporting', 'reporting', 'reporting']],
     [2, 1, ['stopped', 'reporting', 'reporting']],

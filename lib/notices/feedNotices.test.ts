@@ -32,6 +32,15 @@ describe('getFeedNotice', () => {
     });
   });
 
+  test('the offline notice shows the time of the shown frame, and announces that of the latest', () => {
+    const feed = buildFeed({ listingState: { failure: 'network' } });
+
+    expect(getFeedNotice(feed, feed.frames[0], 128)).toMatchObject({
+      message: 'Offline – showing 13:50',
+      announcement: 'Offline – showing 14:00',
+    });
+  });
+
   test('an outage without an alternative links to the map', () => {
     expect(getNotice({ listedAges: [90] })).toMatchObject({
       message: 'Sydney (Terrey Hills) radar is not reporting',
