@@ -17,7 +17,7 @@ async function trackMotion(trackedFrames: DecodedFrame[], signal: AbortSignal): 
 }
 
 /** Runs once for each set of tracked frames, whichever screens observe it. */
-export function createMotionQuery(frames: DecodedFrame[]): UseQueryOptions<TrackedMotion> {
+export function getMotionQuery(frames: DecodedFrame[]): UseQueryOptions<TrackedMotion> {
   const trackedFrames = selectTrackedFrames(frames);
   return {
     queryKey: [QUERY_NAMES.motionField, trackedFrames?.map(getFrameKey)],

@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 import { createNowcast, getLatestFrameStatus, type Nowcast, selectMotion } from '@/lib/feed/feedNowcast';
 import { getAgeMin } from '@/lib/feed/frameAge';
 import type { RadarFeed } from '@/lib/feed/radarFeed';
-import { createMotionQuery } from '@/lib/frames/motionQuery';
+import { getMotionQuery } from '@/lib/frames/motionQuery';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 
 /** Null until there is a frame and a vantage point. Request `feed` with at least `TRACKED_FRAME_COUNT` frames. */
 export function useNowcast(feed: RadarFeed | null): Nowcast | null {
   const vantage = useVantagePoint();
-  const { data: trackedMotion } = useQuery(createMotionQuery(feed?.frames ?? []));
+  const { data: trackedMotion } = useQuery(getMotionQuery(feed?.frames ?? []));
 
   // `feed` is a new object in each render, so the memo depends on these values instead.
   const frame = feed?.latestFrame;

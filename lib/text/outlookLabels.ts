@@ -91,20 +91,20 @@ export function describeStatement(statement: Statement, asOfTimestamp: string | 
   }
 }
 
-function describeChances(chances: RainChance[]): string[] {
-  const peakPct = 10 * Math.round(10 * Math.max(...chances.map(({ probability }) => probability)));
+function describeChances(chances: RainChance[]): string {
   const unknownIndex = chances.findIndex(({ isUnknown }) => isUnknown);
-  return [
-    ...(peakPct > 0 ? [`chance of rain up to ${peakPct}% in the next hour`] : []),
-    ...(unknownIndex >= 0 ? [`unknown after ${unknownIndex * STEP_MIN} min`] : []),
-  ];
+  if (unknownIndex === 0) return 'chance of rain unknown';
+
+  const peakPct = 10 * Math.ceil(10 * Math.max(0.1, ...chances.map(({ probability }) => probability)));
+  const period = unknownIndex === -1 ? ' in the next hour' : `, unknown after ${unknownIndex * STEP_MIN} min`;
+  return `chance of rain up to ${peakPct}%${period}`;
 }
 
 /** Returns the whole outlook as one sentence for a screen reader, with its abbreviations written out. */
 export function describeOutlookAloud({ statements, chances }: Outlook, asOfTimestamp: string | null): string {
   const clauses = [
     ...statements.map((statement) => describeStatement(statement, asOfTimestamp)),
-    ...describeChances(chances ?? []),
+    ...(chances ? [describeChances(chances)] : []),
   ];
   const sentence = clauses
     .join('; ')
