@@ -1,11 +1,12 @@
 import type { CameraViewProps } from 'expo-camera';
 import { type ComponentType, createContext, type Ref, useContext } from 'react';
-import type { MapCircleProps, MapMarkerProps, MapOverlayProps, MapViewProps } from 'react-native-maps';
+import type { MapMarkerProps, MapOverlayProps, MapPolygonProps, MapViewProps } from 'react-native-maps';
 
 import type { WatchAttitude } from '@/lib/attitude/types';
 import type { MapRegion } from '@/lib/geo/mapRegion';
 import type { DeviceLocationSource, Position } from '@/lib/geo/position';
 import type { LocationAccess } from '@/lib/location/locationState';
+import type { MapProjection } from '@/lib/map/measureScreenView';
 import type { RadarSource } from '@/lib/source/radarSource';
 
 /** One flat directory of cache files. */
@@ -41,7 +42,7 @@ export interface Permissions {
   openLocationSettings: () => Promise<void>;
 }
 
-export interface MapHandle {
+export interface MapHandle extends MapProjection {
   animateToRegion: (region: MapRegion) => void;
 }
 
@@ -49,7 +50,7 @@ export interface MapComponents {
   MapView: ComponentType<MapViewProps & { ref?: Ref<MapHandle> }>;
   Marker: ComponentType<MapMarkerProps>;
   Overlay: ComponentType<MapOverlayProps>;
-  Circle: ComponentType<MapCircleProps>;
+  Polygon: ComponentType<MapPolygonProps>;
 }
 
 /** Everything that an entry point supplies: native implementations in production, fakes in `dev/`. */

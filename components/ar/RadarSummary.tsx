@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
 import type { DecodedFrame, RadarFeed } from '@/lib/feed/radarFeed';
+import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';
 import { formatFrameTime, formatLead, formatWholeKm } from '@/lib/text/format';
 
 import { EstimateBadge } from './EstimateBadge';
@@ -32,11 +33,16 @@ export function RadarSummary({ feed, frame, estimateLeadMin }: RadarSummaryProps
   const frameTime = frame ? formatFrameTime(frame, feed.nowMs) : 'No image yet';
   const shownTime = estimateLeadMin ? `estimate ${formatLead(estimateLeadMin)}` : frameTime;
 
+  function openMap(): void {
+    focusMapOnProduct(feed.product);
+    router.navigate('/map');
+  }
+
   return (
     <Touchable
       accessibilityLabel={`${radar.name} radar, ${range}, ${shownTime}`}
       accessibilityHint="Opens the map"
-      onPress={() => router.navigate('/map')}
+      onPress={openMap}
       style={styles.summary}
     >
       <View style={styles.titleLine}>

@@ -1,38 +1,50 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { MapComponents } from '@/lib/dependencies';
-import { getSquareBounds } from '@/lib/geo/bounds';
+import { assignImageBuffers, EMPTY_IMAGE_BUFFERS } from '@/lib/map/imageBuffers';
+import { getExtentBounds } from '@/lib/map/mercatorView';
+import { getGroundView } from '@/lib/map/mosaicViews';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
 /** A PNG of one transparent pixel. */
 export const TRANSPARENT_IMAGE_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAACklEQVR4AWMAAQAABQABNtCI3QAAAABJRU5ErkJggg==';
 
+/**
+ * iOS leaks the image of an unmounted overlay, so a view stays mounted and its image changes.
+ * Android does not cancel an image load, so an older load could finish last: each image has its own view.
+ */
+const IS_VIEW_REUSED = Platform.OS === 'ios';
+
 interface GroundOverlayProps {
   map: MapComponents;
   product: RadarProduct;
   /** Null draws nothing. */
   imageUri: string | null;
+  /** The previous image, which stays until `imageUri` has loaded. */
+  loadedUri: string | null;
 }
 
-/**
- * iOS leaks the image of an unmounted overlay, so one view serves a product and its image changes.
- * Android does not cancel an image load, so an older load could finish last: each image has its own view.
- */
-export function GroundOverlay({ map, product, imageUri }: GroundOverlayProps): ReactNode {
-  const isViewReused = Platform.OS === 'ios';
-  if (imageUri === null && !isViewReused) return null;
+/** A native overlay is blank while its image changes, which would look dry, so a product alternates between two. */
+export function GroundOverlay({ map, product, imageUri, loadedUri }: GroundOverlayProps): ReactNode {
+  const [previousBuffers, setPreviousBuffers] = useState(EMPTY_IMAGE_BUFFERS);
+  const buffers = assignImageBuffers(previousBuffers, imageUri, loadedUri);
+  if (!shallow(buffers, previousBuffers)) setPreviousBuffers(buffers);
 
-  const { boundsNE, boundsSW } = getSquareBounds(product.radar, product.rangeKm);
-  return (
-    <map.Overlay
-      key={isViewReused ? product.productId : imageUri}
-      image={{ uri: imageUri ?? TRANSPARENT_IMAGE_URI }}
-      bounds={[
-        [boundsNE.lat, boundsNE.lon],
-        [boundsSW.lat, boundsSW.lon],
-      ]}
-    />
+  const { boundsNE, boundsSW } = getExtentBounds(getGroundView(product).extent);
+  return buffers.map(
+    (uri, bufferIndex) =>
+      (IS_VIEW_REUSED || uri !== null) && (
+        <map.Overlay
+          key={IS_VIEW_REUSED ? bufferIndex : uri}
+          image={{ uri: uri ?? TRANSPARENT_IMAGE_URI }}
+          bounds={[
+            [boundsNE.lat, boundsNE.lon],
+            [boundsSW.lat, boundsSW.lon],
+          ]}
+        />
+      ),
   );
 }

@@ -3,31 +3,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { IntensityBand } from '@/components/IntensityBand';
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
-import { INTENSITY_NAMES } from '@/lib/rain/palette';
+import { colors, spacing } from '@/constants/theme';
+import { UNKNOWN_COLOR } from '@/lib/map/mosaicRanks';
+import { formatCssColor, INTENSITY_NAMES } from '@/lib/rain/palette';
 
 export function MapLegend(): ReactNode {
   return (
     <View
       accessible
       role="img"
-      accessibilityLabel="Rain colours, from light to very heavy"
+      accessibilityLabel="Rain colours, from light to very heavy. Grey means unknown."
       style={styles.legend}
     >
-      <View style={styles.row}>
+      <AppText variant="footnote">{INTENSITY_NAMES.at(0)}</AppText>
+      <View style={styles.bands}>
         {INTENSITY_NAMES.map((name) => (
           <IntensityBand key={name} name={name} />
         ))}
       </View>
-      <View style={styles.row}>
-        <AppText variant="footnote">{INTENSITY_NAMES.at(0)}</AppText>
-        <AppText variant="footnote">{INTENSITY_NAMES.at(-1)}</AppText>
-      </View>
+      <AppText variant="footnote">{INTENSITY_NAMES.at(-1)}</AppText>
+      <View style={styles.unknownSwatch} />
+      <AppText variant="footnote">Unknown</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.xs },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  bands: { flex: 1, flexDirection: 'row', gap: 2 },
+  unknownSwatch: {
+    width: 12,
+    height: 12,
+    marginLeft: spacing.xs,
+    borderWidth: 1,
+    borderRadius: 3,
+    borderColor: colors.track,
+    backgroundColor: formatCssColor(UNKNOWN_COLOR),
+  },
 });

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { useDependencies } from '@/lib/dependencies';
 import { useFollowTargetSync } from '@/lib/hooks/map/useFollowTargetSync';
 import { useIsMapVisible } from '@/lib/hooks/map/useIsMapVisible';
-import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
 
 import { MapUnavailableMessage } from './MapUnavailableMessage';
 import { RadarMap } from './RadarMap';
@@ -22,10 +21,9 @@ function useIsMapMounted(isVisible: boolean): boolean {
 export function MapScreen(): ReactNode {
   const { map } = useDependencies();
   const isVisible = useIsMapVisible();
-  const layers = useMapLayers(isVisible && map ? 'load' : 'idle');
   const isMounted = useIsMapMounted(isVisible);
   useFollowTargetSync(isVisible);
 
   if (!map) return <MapUnavailableMessage />;
-  return isMounted && <RadarMap map={map} layers={layers} isVisible={isVisible} />;
+  return isMounted && <RadarMap map={map} isVisible={isVisible} />;
 }

@@ -6,29 +6,32 @@ import { FreshnessPill } from '@/components/ui/FreshnessPill';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
-import type { FeedStatus } from '@/lib/feed/radarFeed';
-import type { OverlayFeed } from '@/lib/hooks/map/useOverlayFeeds';
-import { hideRadarOverlay, removeRadarOverlay, showRadarOverlay } from '@/lib/stores/overlayStore';
+import type { MapLayer } from '@/lib/map/mapLayer';
+import { isOnMap } from '@/lib/radar/overlays';
+import { hideRadarOverlay, showRadarOverlay } from '@/lib/stores/overlayStore';
 import { formatFrameTime, formatWholeKm, joinDetails } from '@/lib/text/format';
+import { LAYER_STATUS_LABELS, OVERLAY_STATE_LABELS } from '@/lib/text/mapLabels';
 
-const PILL_BY_STATUS: Record<FeedStatus, { label: string; color: ColorName }> = {
-  loading: { label: 'Loading', color: 'muted' },
-  current: { label: 'Current', color: 'success' },
-  stale: { label: 'Out of date', color: 'warning' },
-  offline: { label: 'Offline', color: 'warning' },
-  noData: { label: 'No data', color: 'danger' },
-};
+import { COLOR_BY_LAYER_STATUS } from './layerStatusColors';
 
 interface OverlayRowProps {
-  overlay: OverlayFeed;
+  layer: MapLayer;
   onPress: () => void;
+  onRemove: () => void;
 }
 
-export function OverlayRow({ overlay, onPress }: OverlayRowProps): ReactNode {
-  const { radarId, visible, isActive, feed } = overlay;
+function getPill(layer: MapLayer): { label: string; color: ColorName } {
+  return isOnMap(layer)
+    ? { label: LAYER_STATUS_LABELS[layer.status], color: COLOR_BY_LAYER_STATUS[layer.status] }
+    : { label: OVERLAY_STATE_LABELS[layer.state], color: 'muted' };
+}
+
+export function OverlayRow({ layer, onPress, onRemove }: OverlayRowProps): ReactNode {
+  const { radarId, state, feed } = layer;
   const { name } = feed.product.radar;
   const { latestFrame: frame, nowMs } = feed;
-  const pill = PILL_BY_STATUS[feed.status];
+  const isShown = isOnMap(layer);
+  const pill = getPill(layer);
   const details = joinDetails(formatWholeKm(feed.product.rangeKm), frame && formatFrameTime(frame, nowMs));
 
   return (
@@ -39,7 +42,7 @@ export function OverlayRow({ overlay, onPress }: OverlayRowProps): ReactNode {
         onPress={onPress}
         style={styles.summary}
       >
-        <AppText variant="label" color={visible ? 'text' : 'muted'}>
+        <AppText variant="label" color={isShown ? 'text' : 'muted'}>
           {name}
         </AppText>
         <View style={styles.details}>
@@ -49,24 +52,20 @@ export function OverlayRow({ overlay, onPress }: OverlayRowProps): ReactNode {
           </AppText>
         </View>
       </Touchable>
-      {isActive ? (
+      {(state === 'shown' || state === 'hidden') && (
+        <IconButton
+          icon={isShown ? 'eye-outline' : 'eye-off-outline'}
+          color={isShown ? 'accent' : 'muted'}
+          accessibilityLabel={`${isShown ? 'Hide' : 'Show'} ${name}`}
+          onPress={() => (isShown ? hideRadarOverlay(radarId) : showRadarOverlay(radarId))}
+        />
+      )}
+      {state === 'active' ? (
         <AppText variant="section" color="success" style={styles.activeLabel}>
           Active
         </AppText>
       ) : (
-        <>
-          <IconButton
-            icon={visible ? 'eye-outline' : 'eye-off-outline'}
-            color={visible ? 'accent' : 'muted'}
-            accessibilityLabel={`${visible ? 'Hide' : 'Show'} ${name}`}
-            onPress={() => (visible ? hideRadarOverlay(radarId) : showRadarOverlay(radarId))}
-          />
-          <IconButton
-            icon="trash-outline"
-            accessibilityLabel={`Remove ${name}`}
-            onPress={() => removeRadarOverlay(radarId)}
-          />
-        </>
+        <IconButton icon="trash-outline" accessibilityLabel={`Remove ${name}`} onPress={onRemove} />
       )}
     </View>
   );

@@ -7,31 +7,33 @@ import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { fromMapCoordinate, type MapCoordinate, toMapCoordinate } from '@/lib/geo/mapRegion';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
-import { useMapCamera } from '@/lib/hooks/map/useMapCamera';
-import type { MapLayer } from '@/lib/hooks/map/useMapLayers';
+import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
+import { useMapPlayback } from '@/lib/hooks/map/useMapPlayback';
+import { useMapView } from '@/lib/hooks/map/useMapView';
 import { RADARS } from '@/lib/radar/catalogue';
-import { getRadarDisplayState } from '@/lib/radar/overlays';
+import { getRadarDisplayState, isOnMap } from '@/lib/radar/overlays';
 import { placePin } from '@/lib/stores/locationActions';
 import { focusMapOnPoint, releaseMapCamera } from '@/lib/stores/mapCameraStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { MapControls } from './MapControls';
+import { PlaybackCanvas } from './PlaybackCanvas';
+import { RadarLayers } from './RadarLayers';
 import { RadarMarker } from './RadarMarker';
-import { RadarOverlay } from './RadarOverlay';
 
 interface RadarMapProps {
   map: MapComponents;
-  layers: MapLayer[];
   isVisible: boolean;
 }
 
-export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
+export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
   const router = useRouter();
   const vantage = useVantagePoint();
   const isSample = useSettingsStore((settings) => settings.sampleData);
-  const cameraProps = useMapCamera(isVisible);
-  // The order is fixed because Android resets a reordered circle to its first color and radius.
-  const sortedLayers = [...layers].sort((first, second) => first.radarId.localeCompare(second.radarId));
+  const { containerProps, mapProps, screenView, hasPlaybackStarted } = useMapView(isVisible);
+  const { layers, groundImages } = useMapLayers(isVisible ? 'load' : 'idle', screenView);
+  const mapPlayback = useMapPlayback(isVisible ? layers.filter(isOnMap) : [], groundImages, screenView);
+  const { playback, steps, canvasSources } = mapPlayback;
   // Markers cover every capital, and would intercept the tap that places the first pin.
   const markedRadars = vantage ? RADARS : [];
 
@@ -54,9 +56,9 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
 
   return (
     <>
-      <View style={styles.fill} onTouchStart={releaseMapCamera}>
+      <View style={styles.fill} {...containerProps}>
         <map.MapView
-          {...cameraProps}
+          {...mapProps}
           testID="map"
           style={styles.fill}
           userInterfaceStyle="dark"
@@ -68,9 +70,7 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
           onPress={(event) => !vantage && placeVantage(event)}
           onLongPress={placeVantage}
         >
-          {sortedLayers.map((layer) => (
-            <RadarOverlay key={layer.radarId} map={map} layer={layer} isShown={isVisible && layer.visible} />
-          ))}
+          <RadarLayers map={map} layers={layers} groundImages={groundImages} canvasSources={canvasSources} />
           {markedRadars.map((radar) => (
             <RadarMarker
               key={radar.id}
@@ -94,8 +94,11 @@ export function RadarMap({ map, layers, isVisible }: RadarMapProps): ReactNode {
             />
           )}
         </map.MapView>
+        {hasPlaybackStarted && (
+          <PlaybackCanvas screenView={screenView} steps={steps} stepIndex={playback.stepIndex} />
+        )}
       </View>
-      {isVisible && <MapControls layers={layers} />}
+      {isVisible && <MapControls layers={layers} mapPlayback={mapPlayback} />}
     </>
   );
 }

@@ -1,12 +1,14 @@
+import { usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { NativeTabs } from 'expo-router/native-tabs';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/Toast';
 import { Icon } from '@/components/ui/Icon';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
+import { useDependencies } from '@/lib/dependencies';
 
 /** Clears the tab bar on both platforms. */
 const TOAST_OFFSET = 64;
@@ -52,10 +54,17 @@ function AndroidTabs(): ReactNode {
 
 export function AppTabs(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { map } = useDependencies();
+  const isMapOpen = usePathname() === '/map' && map !== null;
   return (
     <>
       {Platform.OS === 'ios' ? <IosTabs /> : <AndroidTabs />}
-      <Toast position={{ bottom: insets.bottom + TOAST_OFFSET }} />
+      {/* The map lays out its own toast among its controls. */}
+      {!isMapOpen && <Toast style={[styles.toast, { bottom: insets.bottom + TOAST_OFFSET }]} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: spacing.md, right: spacing.md },
+});

@@ -7,7 +7,7 @@ import { useOnboardingStore } from '@/lib/stores/onboardingStore';
 
 import { getSheetOptions, HEADERLESS_OPTIONS } from './navigationOptions';
 
-const ANDROID_SHEET_HEIGHTS = { radar: 400, overlays: 640 };
+const ANDROID_SHEET_HEIGHTS = { radar: 440, overlays: 640 };
 
 export function RootStack(): ReactNode {
   const hasCompletedGate = useOnboardingStore((state) => state.hasCompletedGate);
@@ -21,6 +21,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="radar/[id]" options={getSheetOptions(ANDROID_SHEET_HEIGHTS.radar / height)} />
         <Stack.Screen name="overlays" options={getSheetOptions(ANDROID_SHEET_HEIGHTS.overlays / height)} />
+        <Stack.Screen name="add-radar" options={{ presentation: 'modal' }} />
       </Stack.Protected>
       <Stack.Screen name="permissions" />
     </Stack>

@@ -1,24 +1,24 @@
 import type { MapComponents, MapHandle } from '@/lib/dependencies';
-import { toDegrees, toRadians } from '@/lib/geo/angles';
-import { AUSTRALIA_REGION, type MapCoordinate } from '@/lib/geo/mapRegion';
-import { getMercatorY } from '@/lib/geo/mercator';
-import { EARTH_RADIUS_KM } from '@/lib/geo/sphere';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { createContext, type ReactNode, type Ref, useContext, useImperativeHandle, useState } from 'react';
+import { toRadians } from '@/lib/geo/angles';
 import {
-  type GestureResponderEvent,
-  Image,
-  PixelRatio,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+  AUSTRALIA_REGION,
+  fromMapCoordinate,
+  type MapCoordinate,
+  type MapRegion,
+  toMapCoordinate,
+} from '@/lib/geo/mapRegion';
+import { projectMercator, unprojectMercator } from '@/lib/geo/mercator';
+import type { Point, Size } from '@/lib/geo/rect';
+import { type MercatorView, toViewPoint } from '@/lib/map/mercatorView';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Canvas, Path } from '@shopify/react-native-skia';
+import { createContext, type ReactNode, type Ref, useContext, useImperativeHandle, useState } from 'react';
+import { type GestureResponderEvent, Image, Platform, Pressable, StyleSheet, View } from 'react-native';
 import type {
   LongPressEvent,
-  MapCircleProps,
   MapMarkerProps,
   MapOverlayProps,
+  MapPolygonProps,
   MapPressEvent,
   MapViewProps,
   MarkerPressEvent,
@@ -28,15 +28,27 @@ import type { FakeOptions } from './fakeOptions';
 
 const MARKER_SIZE = 44;
 
-/** `scale` is in layout units for each radian of longitude. */
-const ProjectionContext = createContext({ centre: AUSTRALIA_REGION, scale: 1, width: 0, height: 0 });
+/** Like the native maps, it shows the whole of `region` and fills the rest of `size`. */
+function fitRegion(region: MapRegion, size: Size): MercatorView {
+  const scale = Math.min(
+    size.width / toRadians(region.longitudeDelta),
+    (size.height * Math.cos(toRadians(region.latitude))) / toRadians(region.latitudeDelta),
+  );
+  const { x, y } = projectMercator(fromMapCoordinate(region));
+  const [width, height] = [size.width / scale, size.height / scale];
+  return { extent: { x: x - width / 2, y: y - height / 2, width, height }, scale };
+}
 
-function usePoint({ latitude, longitude }: MapCoordinate): { x: number; y: number } {
-  const { centre, scale, width, height } = useContext(ProjectionContext);
-  return {
-    x: width / 2 + scale * toRadians(longitude - centre.longitude),
-    y: height / 2 - scale * (getMercatorY(latitude) - getMercatorY(centre.latitude)),
-  };
+const UNIT_SIZE = { width: 1, height: 1 };
+
+const ProjectionContext = createContext(fitRegion(AUSTRALIA_REGION, UNIT_SIZE));
+
+function projectCoordinate(view: MercatorView, coordinate: MapCoordinate): Point {
+  return toViewPoint(view, projectMercator(fromMapCoordinate(coordinate)));
+}
+
+function usePoint(coordinate: MapCoordinate): Point {
+  return projectCoordinate(useContext(ProjectionContext), coordinate);
 }
 
 function Marker({
@@ -86,19 +98,21 @@ function Overlay({ image, bounds: [[north, east], [south, west]] }: MapOverlayPr
   );
 }
 
-function Circle({ center, radius, strokeColor, strokeWidth = 1 }: MapCircleProps): ReactNode {
-  const { x, y } = usePoint(center);
-  const { scale } = useContext(ProjectionContext);
-  const size = (2 * scale * radius) / (1000 * EARTH_RADIUS_KM * Math.cos(toRadians(center.latitude)));
-  // The native Android circle takes `strokeWidth` in physical pixels.
-  const borderWidth = Platform.OS === 'android' ? strokeWidth / PixelRatio.get() : strokeWidth;
-  const frame = { left: x - size / 2, top: y - size / 2, width: size, height: size };
+function Polygon({ coordinates, fillColor, strokeColor, strokeWidth = 1 }: MapPolygonProps): ReactNode {
+  const view = useContext(ProjectionContext);
+  const points = coordinates.map((coordinate) => projectCoordinate(view, coordinate));
+  const path = `M${points.map(({ x, y }) => `${x},${y}`).join('L')}Z`;
   return (
-    <View style={[styles.shape, frame, { borderRadius: size / 2, borderWidth, borderColor: strokeColor }]} />
+    <View style={[StyleSheet.absoluteFill, styles.shape]}>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Path path={path} color={String(fillColor)} />
+        <Path path={path} color={String(strokeColor)} style="stroke" strokeWidth={strokeWidth} />
+      </Canvas>
+    </View>
   );
 }
 
-/** Markers, circles and overlay images on a plain background. It does not pan, zoom or drag. */
+/** Markers, polygons and overlay images on a plain background. It does not pan, zoom or drag. */
 export function createFakeMap({ mapRegion }: FakeOptions): MapComponents {
   function MapView({
     ref,
@@ -106,24 +120,31 @@ export function createFakeMap({ mapRegion }: FakeOptions): MapComponents {
     onPress,
     onLongPress,
     onMapReady,
+    onRegionChangeStart,
+    onRegionChangeComplete,
     children,
   }: MapViewProps & { ref?: Ref<MapHandle> }): ReactNode {
-    const [centre, setCentre] = useState(mapRegion ?? initialRegion ?? AUSTRALIA_REGION);
-    const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-    useImperativeHandle(ref, () => ({ animateToRegion: (region) => setCentre(mapRegion ?? region) }));
-    const scale = Math.min(
-      width / toRadians(centre.longitudeDelta),
-      (height * Math.cos(toRadians(centre.latitude))) / toRadians(centre.latitudeDelta),
-    );
+    const [region, setRegion] = useState(mapRegion ?? initialRegion ?? AUSTRALIA_REGION);
+    const [size, setSize] = useState<Size | null>(null);
+    const view = fitRegion(region, size ?? UNIT_SIZE);
+
+    useImperativeHandle(ref, () => ({
+      animateToRegion(requestedRegion) {
+        const nextRegion = mapRegion ?? requestedRegion;
+        onRegionChangeStart?.(region, { isGesture: false });
+        setRegion(nextRegion);
+        onRegionChangeComplete?.(nextRegion, { isGesture: false });
+      },
+      pointForCoordinate: async (coordinate) => projectCoordinate(view, coordinate),
+    }));
 
     function toMapEvent({
       nativeEvent: { pageX, pageY },
     }: GestureResponderEvent): LongPressEvent & MapPressEvent {
-      const mercatorY = getMercatorY(centre.latitude) - (pageY - height / 2) / scale;
-      const coordinate = {
-        latitude: toDegrees(Math.atan(Math.sinh(mercatorY))),
-        longitude: centre.longitude + toDegrees((pageX - width / 2) / scale),
-      };
+      const { extent, scale } = view;
+      const coordinate = toMapCoordinate(
+        unprojectMercator({ x: extent.x + pageX / scale, y: extent.y + pageY / scale }),
+      );
       return { nativeEvent: { coordinate } } as LongPressEvent & MapPressEvent;
     }
 
@@ -140,12 +161,12 @@ export function createFakeMap({ mapRegion }: FakeOptions): MapComponents {
           onPress={(event) => onPress?.(toMapEvent(event))}
           onLongPress={(event) => onLongPress?.(toMapEvent(event))}
         />
-        <ProjectionContext value={{ centre, scale, width, height }}>{children}</ProjectionContext>
+        <ProjectionContext value={view}>{size && children}</ProjectionContext>
       </View>
     );
   }
 
-  return { MapView, Marker, Overlay, Circle };
+  return { MapView, Marker, Overlay, Polygon };
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { ALL_DEVICES, PHONE_AND_TABLET, type Scenario } from './scenario';
+import { ALL_DEVICES, PHONE_AND_TABLET, PHONES, type Scenario } from './scenario';
 import type { FakeOptionsInput } from '../fakes/fakeOptions';
 
 const QUEENSLAND_RADAR_IDS = [
@@ -24,7 +24,17 @@ function openRadarSheet(page: Page, markerLabel: string = 'Brisbane (Marburg)'):
   return page.getByLabel(markerLabel).dispatchEvent('click');
 }
 
-/** The map with ten overlays, its two sheets and the eviction toast. */
+/** The legend replaces the progress bar when every radar has loaded. */
+function waitForImages(page: Page): Promise<void> {
+  return page.getByText('Unknown').waitFor();
+}
+
+async function startPlayback(page: Page): Promise<void> {
+  await waitForImages(page);
+  await page.getByLabel('Play').click();
+}
+
+/** The map with ten overlays, still and playing, its sheets and the eviction toast. */
 export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInput): Scenario[] {
   const base = {
     path: '/map',
@@ -33,13 +43,39 @@ export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInp
     fakeOptions: { ...fakeOptions, mapRegion: QUEENSLAND_REGION },
   };
   return [
-    { ...base, name, expectedText: '10/10' },
+    { ...base, name, devices: ALL_DEVICES, expectedText: 'min ago', performSteps: waitForImages },
+    {
+      ...base,
+      name: `${name}-playing`,
+      devices: ALL_DEVICES,
+      expectedText: / [89] min ago/,
+      performSteps: startPlayback,
+    },
+    {
+      ...base,
+      name: `${name}-playing-loading`,
+      devices: ['phone'],
+      fakeOptions: { ...base.fakeOptions, latencyMs: 8000 },
+      expectedText: / [89] min ago/,
+      performSteps: startPlayback,
+    },
+    {
+      ...base,
+      name: `${name}-add-radar`,
+      devices: ['phone', 'landscapePhone'],
+      expectedText: 'Removed',
+      async performSteps(page) {
+        await openOverlays(page);
+        await page.getByLabel('Add radar').click();
+        await page.getByLabel('Add Brisbane (Marburg)').first().click();
+      },
+    },
     { ...base, name: `${name}-overlays-sheet`, expectedText: 'Current', performSteps: openOverlays },
     { ...base, name: `${name}-radar-sheet`, expectedText: 'km away', performSteps: openRadarSheet },
     {
       ...base,
       name: `${name}-eviction`,
-      devices: ['phone'],
+      devices: PHONES,
       expectedText: 'Removed',
       async performSteps(page) {
         await page.getByText('10/10').waitFor();
@@ -91,6 +127,25 @@ export const MAP_SCENARIOS: Scenario[] = [
     fakeOptions: { position: { lat: -36, lon: 160 } },
   },
   {
+    name: 'map-out-of-range',
+    path: '/map',
+    devices: PHONES,
+    expectedText: 'Use 256 km',
+    fakeOptions: { position: { lat: -28.2, lon: 148.3 } },
+  },
+  {
+    name: 'map-displaced-overlay',
+    path: '/map',
+    devices: ['smallPhone'],
+    expectedText: 'map full',
+    overlayRadarIds: ['IDR50', ...QUEENSLAND_RADAR_IDS],
+    async performSteps(page) {
+      await openOverlays(page);
+      await page.getByLabel('Hide Gympie').click();
+      await page.getByText('map full').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'map-not-reporting',
     path: '/map',
     expectedText: 'not reporting',
@@ -101,7 +156,7 @@ export const MAP_SCENARIOS: Scenario[] = [
   {
     name: 'map-active-radar-sheet',
     path: '/map',
-    expectedText: 'your nearest radar',
+    expectedText: 'chosen for your location',
     performSteps: (page) => openRadarSheet(page, 'Brisbane (Mt Stapylton)'),
   },
   { ...OFFLINE_MAP, name: 'map-offline', expectedText: 'Offline' },
@@ -130,7 +185,7 @@ export const MAP_SCENARIOS: Scenario[] = [
   {
     ...OFFLINE_MAP,
     name: 'map-offline-overlays-sheet',
-    expectedText: 'No data',
+    expectedText: '2 of 10 radars',
     overlayRadarIds: ['IDR08'],
     performSteps: openOverlays,
   },

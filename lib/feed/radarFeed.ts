@@ -4,9 +4,9 @@ import type { RadarFrame } from '@/lib/source/radarSource';
 import type { FailureCause } from '@/lib/source/requestError';
 
 import type { FeedInput } from './feedInput';
-import { isStale, selectLoopFrames } from './frameAge';
+import { isStale, LOOP_FRAME_COUNT, selectLoopFrames } from './frameAge';
 import { getRadarHealth, type RadarHealth } from './radarHealth';
-import { planFrameRequests } from './requestPlan';
+import { planFrameRequests, selectAvailableFrames } from './requestPlan';
 
 /** A grid together with its own product, so that it cannot be drawn with another's geometry. */
 export interface DecodedFrame extends RadarFrame {
@@ -22,6 +22,8 @@ export interface RadarFeed {
   product: RadarProduct;
   /** Oldest first. A frame keeps its identity while it is in the feed; the array does not. */
   frames: DecodedFrame[];
+  /** The listed and cached frames that a full loop would load, newest first. */
+  availableFrames: RadarFrame[];
   /** The latest observation that has decoded, whatever its age. */
   latestFrame: DecodedFrame | null;
   /** `latestFrame` if it needs no "as of": it is not stale, and no newer frame is known to exist. */
@@ -61,6 +63,7 @@ export function buildRadarFeed(input: FeedInput): RadarFeed {
   const feed = {
     product,
     frames,
+    availableFrames: selectAvailableFrames(input, LOOP_FRAME_COUNT),
     latestFrame,
     currentFrame: isLatestStale ? null : (newestState?.result ?? null),
     isStale: isLatestStale,

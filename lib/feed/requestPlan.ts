@@ -16,7 +16,10 @@ export interface FrameRequest {
  * Returns the newest `frameCount` listed frames and the newest `frameCount` cached frames, newest first.
  * The cached frames stay on screen until the listed ones have loaded.
  */
-function selectFrames({ listing, cachedFrames, clock }: FeedInput, frameCount: number): RadarFrame[] {
+export function selectAvailableFrames(
+  { listing, cachedFrames, clock }: FeedInput,
+  frameCount: number,
+): RadarFrame[] {
   function isUsable(frame: RadarFrame): boolean {
     return !isFutureDated(frame, clock.nowMs) && !isExpired(frame, clock.serverNowMs);
   }
@@ -37,7 +40,7 @@ function selectFrames({ listing, cachedFrames, clock }: FeedInput, frameCount: n
 export function planFrameRequests(input: FeedInput): FrameRequest[] {
   if (input.frameCount === 0) return [];
 
-  const newestFrames = selectFrames(input, 1);
+  const newestFrames = selectAvailableFrames(input, 1);
   const newestStates = newestFrames.map(input.getFrameState);
   const hasNewestLoaded = Boolean(newestStates.at(0)?.result);
   const hasNewestFailed = newestStates.some((state) => state.failure !== null);
@@ -45,7 +48,7 @@ export function planFrameRequests(input: FeedInput): FrameRequest[] {
     ? Math.max(input.frameCount, MIN_FALLBACK_FRAME_COUNT)
     : input.frameCount;
 
-  return selectFrames(input, frameCount).map((frame) => ({
+  return selectAvailableFrames(input, frameCount).map((frame) => ({
     frame,
     isEnabled:
       hasNewestLoaded ||

@@ -1,52 +1,69 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
+import { str as computeCrc32 } from 'crc-32';
 
 import type { FileStore } from '@/lib/dependencies';
-import type { DecodedFrame } from '@/lib/feed/radarFeed';
-import { type RainAppearance, renderMapImage } from '@/lib/graphics/mapImage';
+import { renderMosaicPng } from '@/lib/graphics/mosaic/renderMosaic';
+import { type GroundImage, type GroundSource, type GroundTile, planGroundTiles } from '@/lib/map/groundTiles';
+import { getMosaicKey, getSourcesKey } from '@/lib/map/mosaic';
+import type { RainAppearance } from '@/lib/map/mosaicRanks';
 import { getFrameFileName } from '@/lib/source/frameFileName';
-import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { QUERY_NAMES } from './queryClient';
 import { tryDeleteFile } from './tryDeleteFile';
+import { waitForNextTask } from './waitForNextTask';
 
-/** The native maps cache an image by its URI, so the name holds everything that affects the pixels. */
-export function getMapImageFileName(frame: RadarFrame, { normalise, opacityPct }: RainAppearance): string {
-  const origin = frame.isSample ? 'sample' : 'live';
-  return `${origin}-${normalise ? 'normalised' : 'plain'}-${opacityPct}-${getFrameFileName(frame)}`;
+/** The native maps cache an image by its URI, so the name depends on everything that affects the pixels. */
+function getTileFileName(tile: GroundTile, appearance: RainAppearance): string {
+  const { frame } = tile.owner;
+  const checksum = computeCrc32(getMosaicKey(tile, appearance)) >>> 0;
+  return `${frame.isSample ? 'sample' : 'live'}-${checksum}-${getFrameFileName(frame)}`;
 }
 
-async function loadMapImageUri(
-  store: FileStore,
-  frame: DecodedFrame,
-  appearance: RainAppearance,
-): Promise<string> {
-  const fileName = getMapImageFileName(frame, appearance);
-  const cachedUri = store.findFileUri(fileName);
-  if (cachedUri !== null) return cachedUri;
-
-  const pngBytes = renderMapImage(frame.grid, frame.product, appearance);
+function writeImage(store: FileStore, fileName: string, pngBytes: Uint8Array): Promise<string> {
   // The rain must show even when the disk is full.
   return store.writeFile(fileName, pngBytes).catch(() => `data:image/png;base64,${fromByteArray(pngBytes)}`);
 }
 
-export function getMapImageQuery(
+/** Renders each tile that is not on disk in a task of its own. */
+async function loadGroundImages(
   store: FileStore,
-  frame: DecodedFrame,
+  sources: GroundSource[],
   appearance: RainAppearance,
-): UseQueryOptions<string> {
+  signal: AbortSignal,
+): Promise<GroundImage[]> {
+  const images: GroundImage[] = [];
+  for (const tile of planGroundTiles(sources)) {
+    const fileName = getTileFileName(tile, appearance);
+    let uri = store.findFileUri(fileName);
+    if (uri === null) {
+      await waitForNextTask();
+      if (signal.aborted) throw new Error(`Rendering was aborted before fileName=${fileName}`);
+      uri = await writeImage(store, fileName, renderMosaicPng(tile, appearance));
+    }
+    images.push({ ...tile.owner, fileName, uri });
+  }
+  return images;
+}
+
+/** One query for all tiles: each leaves out what another draws, so tiles of different sets would leave holes. */
+export function getGroundImagesQuery(
+  store: FileStore,
+  sources: GroundSource[],
+  appearance: RainAppearance,
+): UseQueryOptions<GroundImage[]> {
   return {
-    queryKey: [QUERY_NAMES.mapImage, getMapImageFileName(frame, appearance)],
-    queryFn: () => loadMapImageUri(store, frame, appearance),
+    queryKey: [QUERY_NAMES.mapImage, getSourcesKey(sources, appearance)],
+    queryFn: ({ signal }) => loadGroundImages(store, sources, appearance, signal),
     // A superseded image's file is deleted, so its URI must not stay cached.
     gcTime: 0,
   };
 }
 
-export function pruneMapImages(store: FileStore, retainedFileNames: string[]): void {
+export function pruneMapImages(store: FileStore, retainedImages: GroundImage[]): void {
   try {
     for (const fileName of store.listFileNames()) {
-      if (!retainedFileNames.includes(fileName)) tryDeleteFile(store, fileName);
+      if (!retainedImages.some((image) => image.fileName === fileName)) tryDeleteFile(store, fileName);
     }
   } catch {
     // The system can delete the directory while it is being listed.

@@ -43,9 +43,11 @@ export function setQueriesForeground(queryClient: QueryClient, isForeground: boo
 export function refreshFrames(queryClient: QueryClient): void {
   void queryClient.refetchQueries({ queryKey: [QUERY_NAMES.cachedFrames], type: 'active' });
   void queryClient.refetchQueries({ queryKey: [QUERY_NAMES.frameList], type: 'active' });
-  void queryClient.refetchQueries({
-    queryKey: [QUERY_NAMES.rainGrid],
-    type: 'active',
-    predicate: (query) => query.state.status === 'error',
-  });
+  for (const queryName of [QUERY_NAMES.rainGrid, QUERY_NAMES.mapImage]) {
+    void queryClient.refetchQueries({
+      queryKey: [queryName],
+      type: 'active',
+      predicate: (query) => query.state.status === 'error',
+    });
+  }
 }

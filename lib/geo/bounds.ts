@@ -12,6 +12,10 @@ export function isWithinBounds({ lat, lon }: LatLon, { boundsNE, boundsSW }: Bou
   return lat <= boundsNE.lat && lat >= boundsSW.lat && lon <= boundsNE.lon && lon >= boundsSW.lon;
 }
 
+export function getBoundsCentre({ boundsNE, boundsSW }: Bounds): LatLon {
+  return { lat: (boundsNE.lat + boundsSW.lat) / 2, lon: (boundsNE.lon + boundsSW.lon) / 2 };
+}
+
 /** Returns the bounds that enclose a square of ± `halfSideKm` on the plane tangent at `centre`. */
 export function getSquareBounds(centre: LatLon, halfSideKm: number): Bounds {
   // The extreme latitudes and longitudes lie at the corners and at the midpoints of the edges.

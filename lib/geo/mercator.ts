@@ -1,16 +1,16 @@
-import { toRadians } from './angles';
-import type { Bounds } from './bounds';
+import { toDegrees, toRadians, wrapDegrees } from './angles';
+import type { Point } from './rect';
 import type { LatLon } from './sphere';
 
-export function getMercatorY(lat: number): number {
-  return Math.asinh(Math.tan(toRadians(lat)));
+/**
+ * Returns Web Mercator coordinates in radians, with y southward as on a screen.
+ * x runs from 0 to 2π, so that it is continuous across the antimeridian east of Norfolk Island.
+ */
+export function projectMercator({ lat, lon }: LatLon): Point {
+  return { x: toRadians(wrapDegrees(lon)), y: -Math.asinh(Math.tan(toRadians(lat))) };
 }
 
-/** Returns where `point` lies in a Web Mercator image of `bounds`: 0 to 1 from the top left corner. */
-export function projectMercator(point: LatLon, { boundsNE, boundsSW }: Bounds): { x: number; y: number } {
-  const northY = getMercatorY(boundsNE.lat);
-  return {
-    x: (point.lon - boundsSW.lon) / (boundsNE.lon - boundsSW.lon),
-    y: (northY - getMercatorY(point.lat)) / (northY - getMercatorY(boundsSW.lat)),
-  };
+/** The inverse of `projectMercator`. The longitude is in [-180, 180). */
+export function unprojectMercator({ x, y }: Point): LatLon {
+  return { lat: toDegrees(Math.atan(Math.sinh(-y))), lon: wrapDegrees(toDegrees(x) + 180) - 180 };
 }

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Platform } from 'react-native';
-import MapView, { Circle, Marker, Overlay } from 'react-native-maps';
+import MapView, { Marker, Overlay, Polygon } from 'react-native-maps';
 
 import { APP_VERSION } from '@/constants/app';
 import type { AppDependencies } from '@/lib/dependencies';
@@ -33,6 +33,6 @@ export function createNativeDependencies(): AppDependencies {
     watchAttitude,
     permissions,
     CameraView,
-    map: canMountMap() ? { MapView, Marker, Overlay, Circle } : null,
+    map: canMountMap() ? { MapView, Marker, Overlay, Polygon } : null,
   };
 }

@@ -14,11 +14,7 @@ export function getApproximatePositionNotice(conditions: LocationConditions): No
   return conditions.isPermissionApproximate ? { ...notice, action: OPEN_APP_SETTINGS } : notice;
 }
 
-/** Returns the most serious reason to doubt an existing position, unless the user has dismissed it. */
-export function getPositionNotice(
-  conditions: LocationConditions,
-  dismissedMessages: string[],
-): Notice | null {
-  const notice = conditions.areServicesOff ? LOCATION_OFF_NOTICE : getApproximatePositionNotice(conditions);
-  return notice && !dismissedMessages.includes(notice.message) ? notice : null;
+/** Returns the most serious reason to doubt an existing position. */
+export function getPositionNotice(conditions: LocationConditions): Notice | null {
+  return conditions.areServicesOff ? LOCATION_OFF_NOTICE : getApproximatePositionNotice(conditions);
 }

@@ -1,28 +1,96 @@
 import type { RadarFeed } from '@/lib/feed/radarFeed';
+import type { LatLon } from '@/lib/geo/sphere';
 import type { LocationConditions } from '@/lib/location/locationConditions';
-import { isOutsideRadarNetwork } from '@/lib/radar/coverage';
+import type { MapLayer } from '@/lib/map/mapLayer';
+import {
+  findCoverageSuggestion,
+  findOutOfRangeDistanceKm,
+  isCovered,
+  isOutsideRadarNetwork,
+} from '@/lib/radar/coverage';
+import type { RadarPreferences } from '@/lib/radar/selectRadar';
+import { isConnectionFailure } from '@/lib/source/requestError';
+import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
+import { describeMissingCoverage } from '@/lib/text/radarLabels';
 
 import { describeOutage, FAST_CLOCK_NOTICE, getOfflineNotice } from './feedNotices';
 import { getPositionNotice } from './locationNotices';
 import type { Notice } from './notice';
 
-function getFeedFailureNotice(failingFeeds: RadarFeed[]): Notice {
-  if (failingFeeds.every((feed) => feed.status === 'offline')) {
-    const frames = failingFeeds.flatMap((feed) => feed.latestFrame ?? []);
-    return getOfflineNotice(
-      frames.reduce((oldest, frame) => (frame.timestamp < oldest.timestamp ? frame : oldest)),
-      failingFeeds[0].failure,
-    );
-  }
-  if (failingFeeds.every((feed) => feed.isDeviceClockFast && feed.health === 'reporting')) {
+const SHOW_DETAILS = { label: 'Details', destination: 'overlays' } as const;
+
+export interface MapConditions {
+  /** The live layers that are on the map. */
+  layers: MapLayer[];
+  location: LocationConditions;
+  preferences: RadarPreferences;
+  failoverNotice: Notice | null;
+  dismissedMessages: string[];
+}
+
+function describeFailure({ failure }: RadarFeed): string | undefined {
+  return failure ? FAILURE_DESCRIPTIONS[failure] : undefined;
+}
+
+/** A radar whose listing was reused has not noticed a lost connection yet, so a majority is enough for that. */
+function findSharedFailure(layers: MapLayer[]): RadarFeed[] {
+  const feeds = layers.map(({ feed }) => feed);
+  const offlineFeeds = feeds.filter(({ failure }) => isConnectionFailure(failure));
+  if (offlineFeeds.length > feeds.length / 2) return offlineFeeds;
+  return feeds.every(({ failure }) => failure !== null) ? feeds : [];
+}
+
+/** Returns the notice for a failure of the connection or the service, as opposed to some radars. */
+function getServiceNotice(layers: MapLayer[]): Notice | null {
+  const feeds = findSharedFailure(layers);
+  if (feeds.length === 0) return null;
+
+  const { failure } = feeds[0];
+  const oldestFrame = feeds
+    .flatMap((feed) => feed.latestFrame ?? [])
+    .sort((first, second) => first.timestamp.localeCompare(second.timestamp))
+    .at(0);
+  if (oldestFrame) return { ...getOfflineNotice(oldestFrame, failure), action: SHOW_DETAILS };
+
+  const message = isConnectionFailure(failure) ? 'Offline – no saved images' : 'No radar data available';
+  return { topic: 'offline', message, detail: describeFailure(feeds[0]) };
+}
+
+function getCoverageNotice(position: LatLon, { layers, preferences }: MapConditions): Notice | null {
+  const activeProduct = layers.find(({ state }) => state === 'active')?.feed.product;
+  if (!activeProduct || isCovered(position, activeProduct)) return null;
+
+  const suggestion = findCoverageSuggestion(position, preferences);
+  return {
+    topic: 'radar',
+    message: 'Out of radar range',
+    ...(suggestion
+      ? { action: suggestion }
+      : { detail: describeMissingCoverage(findOutOfRangeDistanceKm(position)) }),
+    // The user may have chosen a distant radar in order to watch it.
+    isDismissible: preferences.radarOverrideId !== null,
+  };
+}
+
+function describeFailingRadar({ feed, status }: MapLayer): string {
+  if (feed.health === 'notReporting') return describeOutage(feed);
+  const isImageRecent = status !== 'noData' && feed.latestFrame && !feed.isStale;
+  return `${feed.product.radar.name} ${isImageRecent ? 'is not updating' : 'has no current image'}`;
+}
+
+function getRadarNotice(layers: MapLayer[]): Notice | null {
+  const failingLayers = layers.filter(({ status }) => status !== 'current' && status !== 'loading');
+  if (failingLayers.length === 0) return null;
+  if (failingLayers.some(({ feed }) => feed.isDeviceClockFast && feed.health === 'reporting')) {
     return { ...FAST_CLOCK_NOTICE, isDismissible: false };
   }
-  if (failingFeeds.length > 1)
-    return { topic: 'radar', message: `${failingFeeds.length} radars have no current image` };
-  const [feed] = failingFeeds;
-  const message =
-    feed.health === 'notReporting' ? describeOutage(feed) : `${feed.product.radar.name} has no current image`;
-  return { topic: 'radar', message };
+
+  const [layer, ...otherLayers] = failingLayers;
+  const text =
+    otherLayers.length > 0
+      ? { message: `${failingLayers.length} radars have no current image` }
+      : { message: describeFailingRadar(layer), detail: describeFailure(layer.feed) };
+  return { topic: 'radar', ...text, action: SHOW_DETAILS };
 }
 
 function describeMissingVantage({ isAwaitingFix, areServicesOff }: LocationConditions): string {
@@ -31,16 +99,22 @@ function describeMissingVantage({ isAwaitingFix, areServicesOff }: LocationCondi
     : 'Tap the map to place your vantage point';
 }
 
-/** Returns the most serious notice for a map that displays the live `feeds`. */
-export function getMapNotice(
-  location: LocationConditions,
-  feeds: RadarFeed[],
-  dismissedMessages: string[],
-): Notice | null {
+/** Returns the most serious notice that the user has not dismissed. */
+export function getMapNotice(conditions: MapConditions): Notice | null {
+  const { layers, location, failoverNotice, dismissedMessages } = conditions;
   if (!location.position) return { topic: 'location', message: describeMissingVantage(location) };
-
-  const failingFeeds = feeds.filter((feed) => feed.status !== 'current' && feed.status !== 'loading');
   if (isOutsideRadarNetwork(location.position)) return { topic: 'location', message: 'No radar coverage' };
-  if (failingFeeds.length === 0) return getPositionNotice(location, dismissedMessages);
-  return { ...getFeedFailureNotice(failingFeeds), action: { label: 'Details', destination: 'overlays' } };
+
+  const notices = [
+    getServiceNotice(layers),
+    getCoverageNotice(location.position, conditions),
+    getRadarNotice(layers),
+    getPositionNotice(location),
+    failoverNotice,
+  ];
+  return (
+    notices.find(
+      (notice) => notice && !(notice.isDismissible && dismissedMessages.includes(notice.message)),
+    ) ?? null
+  );
 }

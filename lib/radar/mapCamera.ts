@@ -1,4 +1,4 @@
-import { getSquareBounds } from '@/lib/geo/bounds';
+import { type Bounds, getBoundsCentre, getSquareBounds } from '@/lib/geo/bounds';
 import { AUSTRALIA_REGION, getRegionAround, type MapRegion } from '@/lib/geo/mapRegion';
 import type { LatLon } from '@/lib/geo/sphere';
 
@@ -11,7 +11,7 @@ export interface FollowTarget {
 }
 
 export interface MapCamera {
-  /** What sets `region`: the follow target, a `focus` action, or the user's gestures. */
+  /** What sets `region`: the follow target, a `focus` or `fit` action, or the user's gestures. */
   mode: 'following' | 'focused' | 'free';
   /** The region that the map shows or is moving to. */
   region: MapRegion;
@@ -22,6 +22,7 @@ export interface MapCamera {
 export type MapCameraAction =
   | { type: 'follow' }
   | { type: 'focus'; centre: LatLon; radiusKm: number }
+  | { type: 'fit'; bounds: Bounds }
   | { type: 'release' }
   | { type: 'updateRegion'; region: MapRegion }
   | { type: 'updateTarget'; target: FollowTarget; isMapVisible: boolean };
@@ -61,6 +62,12 @@ export function reduceMapCamera(camera: MapCamera, action: MapCameraAction): Map
       const region = getRegionAround(action.centre, getSquareBounds(action.centre, action.radiusKm));
       return { ...camera, mode: 'focused', region };
     }
+    case 'fit':
+      return {
+        ...camera,
+        mode: 'focused',
+        region: getRegionAround(getBoundsCentre(action.bounds), action.bounds),
+      };
     case 'release':
       return { ...camera, mode: 'free' };
     case 'updateRegion':

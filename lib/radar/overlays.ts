@@ -1,17 +1,22 @@
+import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
+
+import { type Radar, RADARS } from './catalogue';
+
 export const MAX_OVERLAY_COUNT = 10;
 
-/** An overlay that the user added. Lists of overlays are ordered oldest first. */
+/** An overlay that the user added. Stored overlays are ordered oldest first. */
 export interface MapOverlay {
   radarId: string;
   addedAt: string;
   visible: boolean;
 }
 
-/** An overlay that the map lists and counts. */
+/** A `displaced` overlay has lost its slot to an active radar that the user did not add. */
+export type OverlayState = 'active' | 'shown' | 'hidden' | 'displaced';
+
 export interface ListedOverlay {
   radarId: string;
-  visible: boolean;
-  isActive: boolean;
+  state: OverlayState;
 }
 
 export type RadarDisplayState = 'idle' | 'overlaid' | 'active';
@@ -21,28 +26,34 @@ export interface AddOverlayResult {
   evictedOverlay: MapOverlay | null;
 }
 
-/** Splits the overlays of inactive radars into the newest that fit beside the active radar, and the rest. */
-function partitionInactiveOverlays(
-  overlays: MapOverlay[],
-  activeRadarId: string | null,
-): { listed: MapOverlay[]; overflow: MapOverlay[] } {
-  const capacity = activeRadarId === null ? MAX_OVERLAY_COUNT : MAX_OVERLAY_COUNT - 1;
-  const inactiveOverlays = overlays.filter((overlay) => overlay.radarId !== activeRadarId);
-  return { listed: inactiveOverlays.slice(-capacity), overflow: inactiveOverlays.slice(0, -capacity) };
+export function isOnMap({ state }: ListedOverlay): boolean {
+  return state === 'active' || state === 'shown';
 }
 
-/** Returns the active radar, which is always visible, followed by the newest other overlays that fit. */
+export function countUsedSlots(overlays: ListedOverlay[]): number {
+  return overlays.filter(({ state }) => state !== 'displaced').length;
+}
+
+export function removeOverlay(overlays: MapOverlay[], radarId: string | null): MapOverlay[] {
+  return overlays.filter((overlay) => overlay.radarId !== radarId);
+}
+
+/** Returns the active radar, which is always on the map, and then every other stored overlay, newest first. */
 export function listOverlays(overlays: MapOverlay[], activeRadarId: string | null): ListedOverlay[] {
-  const { listed } = partitionInactiveOverlays(overlays, activeRadarId);
-  const inactiveOverlays = listed.map(({ radarId, visible }) => ({ radarId, visible, isActive: false }));
-  if (activeRadarId === null) return inactiveOverlays;
-  return [{ radarId: activeRadarId, visible: true, isActive: true }, ...inactiveOverlays];
+  const activeOverlays: ListedOverlay[] =
+    activeRadarId === null ? [] : [{ radarId: activeRadarId, state: 'active' }];
+  const inactiveOverlays = removeOverlay(overlays, activeRadarId)
+    .map<ListedOverlay>(({ radarId, visible }) => ({ radarId, state: visible ? 'shown' : 'hidden' }))
+    .reverse();
+  return [...activeOverlays, ...inactiveOverlays].map((overlay, index) =>
+    index < MAX_OVERLAY_COUNT ? overlay : { ...overlay, state: 'displaced' },
+  );
 }
 
 export function getRadarDisplayState(overlays: ListedOverlay[], radarId: string): RadarDisplayState {
-  const overlay = overlays.find((candidate) => candidate.radarId === radarId);
-  if (overlay?.isActive) return 'active';
-  return overlay?.visible ? 'overlaid' : 'idle';
+  const state = overlays.find((overlay) => overlay.radarId === radarId)?.state;
+  if (state === 'active') return 'active';
+  return state === 'shown' ? 'overlaid' : 'idle';
 }
 
 export function setOverlayVisibility(
@@ -53,22 +64,38 @@ export function setOverlayVisibility(
   return overlays.map((overlay) => (overlay.radarId === radarId ? { ...overlay, visible } : overlay));
 }
 
-export function removeOverlay(overlays: MapOverlay[], radarId: string): MapOverlay[] {
-  return overlays.filter((overlay) => overlay.radarId !== radarId);
-}
-
-/** Adds or unhides `overlay`, and evicts the overlay that this pushes off the map. */
+/** Puts `overlay` on the map. If that exceeds the limit, it evicts the oldest overlay of an inactive radar. */
 export function addOverlay(
   overlays: MapOverlay[],
   overlay: MapOverlay,
   activeRadarId: string | null,
 ): AddOverlayResult {
-  const storedOverlay = overlays.find(({ radarId }) => radarId === overlay.radarId);
-  if (storedOverlay && !partitionInactiveOverlays(overlays, activeRadarId).overflow.includes(storedOverlay)) {
+  const hasRadarId = ({ radarId }: { radarId: string }): boolean => radarId === overlay.radarId;
+  const isDisplaced = listOverlays(overlays, activeRadarId).find(hasRadarId)?.state === 'displaced';
+  if (overlays.some(hasRadarId) && !isDisplaced) {
     return { overlays: setOverlayVisibility(overlays, overlay.radarId, true), evictedOverlay: null };
   }
 
   const extendedOverlays = [...removeOverlay(overlays, overlay.radarId), overlay];
-  const evictedOverlay = partitionInactiveOverlays(extendedOverlays, activeRadarId).overflow.at(-1) ?? null;
+  const isOverLimit = listOverlays(extendedOverlays, activeRadarId).length > MAX_OVERLAY_COUNT;
+  const evictedOverlay = isOverLimit ? removeOverlay(extendedOverlays, activeRadarId)[0] : null;
   return { overlays: extendedOverlays.filter((candidate) => candidate !== evictedOverlay), evictedOverlay };
+}
+
+/** Returns the ids of the radars that are on the map in `previousOverlays` but not in `nextOverlays`. */
+export function findDepartedRadarIds(
+  previousOverlays: ListedOverlay[],
+  nextOverlays: ListedOverlay[],
+): string[] {
+  return previousOverlays
+    .filter(isOnMap)
+    .map(({ radarId }) => radarId)
+    .filter((radarId) => getRadarDisplayState(nextOverlays, radarId) === 'idle');
+}
+
+/** Returns one unlisted radar for each free slot, nearest to `point` first. */
+export function selectNearbyRadars(overlays: ListedOverlay[], point: LatLon): Radar[] {
+  return RADARS.filter((radar) => !overlays.some(({ radarId }) => radarId === radar.id))
+    .sort((first, second) => getDistanceKm(point, first) - getDistanceKm(point, second))
+    .slice(0, MAX_OVERLAY_COUNT - countUsedSlots(overlays));
 }

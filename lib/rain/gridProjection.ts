@@ -1,6 +1,6 @@
 import { mat3 } from 'gl-matrix';
 
-import { getEnuRotation } from '@/lib/geo/gnomonic';
+import { getEnuRotation, unprojectGnomonic } from '@/lib/geo/gnomonic';
 import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
 import { EARTH_RADIUS_KM, type LatLon } from '@/lib/geo/sphere';
 
@@ -47,4 +47,8 @@ export function projectToCell(groundToCell: Matrix3, eastKm: number, northKm: nu
     column: (groundToCell[0] * eastKm + groundToCell[3] * northKm + groundToCell[6]) / divisor,
     row: (groundToCell[1] * eastKm + groundToCell[4] * northKm + groundToCell[7]) / divisor,
   };
+}
+
+export function unprojectCell({ radar, rangeKm }: GridGeometry, { column, row }: CellPosition): LatLon {
+  return unprojectGnomonic(radar, (column / GRID_CENTRE - 1) * rangeKm, (1 - row / GRID_CENTRE) * rangeKm);
 }

@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 
+import { uniteRects } from '@/lib/geo/rect';
 import type { LatLon } from '@/lib/geo/sphere';
+import { getExtentBounds } from '@/lib/map/mercatorView';
+import { getGroundView } from '@/lib/map/mosaicViews';
 import {
   INITIAL_MAP_CAMERA,
   type MapCamera,
@@ -8,6 +11,7 @@ import {
   reduceMapCamera,
 } from '@/lib/radar/mapCamera';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
+import type { GridGeometry } from '@/lib/rain/gridProjection';
 
 /** A tap on the map of all Australia can miss the intended point by about this distance. */
 const POINT_FOCUS_RADIUS_KM = 150;
@@ -31,6 +35,11 @@ export function releaseMapCamera(): void {
 
 export function focusMapOnProduct({ radar, rangeKm }: RadarProduct): void {
   dispatchMapCameraAction({ type: 'focus', centre: radar, radiusKm: rangeKm });
+}
+
+export function fitMapToProducts(products: GridGeometry[]): void {
+  const extent = uniteRects(products.map((product) => getGroundView(product).extent));
+  dispatchMapCameraAction({ type: 'fit', bounds: getExtentBounds(extent) });
 }
 
 export function focusMapOnPoint(centre: LatLon): void {

@@ -1,11 +1,24 @@
 import { getRadar } from '@/lib/radar/catalogue';
-import { addOverlay, removeOverlay, setOverlayVisibility } from '@/lib/radar/overlays';
+import {
+  addOverlay,
+  findDepartedRadarIds,
+  isOnMap,
+  type ListedOverlay,
+  listOverlays,
+  type MapOverlay,
+  removeOverlay,
+  selectNearbyRadars,
+  setOverlayVisibility,
+} from '@/lib/radar/overlays';
+import { describeDepartures } from '@/lib/text/mapLabels';
 
 import { getRadarSelection } from './activeRadarStore';
 import { createPersistedStore } from './createPersistedStore';
-import { chooseRadar, patchSettings } from './settingsStore';
+import { fitMapToProducts } from './mapCameraStore';
+import { chooseRadar, endSampleMode, useSettingsStore } from './settingsStore';
 import { overlaysSchema } from './storedSchemas';
 import { showToast } from './toastStore';
+import { getSavedVantage } from './vantageStore';
 
 export const useOverlayStore = createPersistedStore('rainward.overlays', overlaysSchema);
 
@@ -13,22 +26,59 @@ function getActiveRadarId(): string | null {
   return getRadarSelection().activeProduct?.radar.id ?? null;
 }
 
-export function showRadarOverlay(radarId: string): void {
+export function getListedOverlays(): ListedOverlay[] {
+  return listOverlays(useOverlayStore.getState().overlays, getActiveRadarId());
+}
+
+function createOverlay(radarId: string): MapOverlay {
+  return { radarId, addedAt: new Date().toISOString(), visible: true };
+}
+
+/** Stores the overlay, and names in a toast each radar that has left since `previousOverlays`. */
+function storeOverlay(radarId: string, previousOverlays: ListedOverlay[]): void {
   const { overlays, evictedOverlay } = addOverlay(
     useOverlayStore.getState().overlays,
-    { radarId, addedAt: new Date().toISOString(), visible: true },
+    createOverlay(radarId),
     getActiveRadarId(),
   );
   useOverlayStore.setState({ overlays });
-  patchSettings({ sampleData: false });
-  if (evictedOverlay) {
-    showToast(`Removed ${getRadar(evictedOverlay.radarId).name} to make room.`);
-  }
+
+  const message = describeDepartures(
+    evictedOverlay?.radarId,
+    findDepartedRadarIds(previousOverlays, getListedOverlays()),
+  );
+  if (message) showToast(message);
+}
+
+export function showRadarOverlay(radarId: string): void {
+  endSampleMode();
+  storeOverlay(radarId, getListedOverlays());
 }
 
 export function activateRadar(radarId: string): void {
+  const previousOverlays = getListedOverlays();
   chooseRadar(radarId);
-  showRadarOverlay(radarId);
+  storeOverlay(radarId, previousOverlays);
+}
+
+export function fitMapToOverlays(): void {
+  const rangeKm = useSettingsStore.getState().rangePreference;
+  const overlays = getListedOverlays().filter(isOnMap);
+  fitMapToProducts(overlays.map(({ radarId }) => ({ radar: getRadar(radarId), rangeKm })));
+}
+
+/** Fills the free slots with the radars nearest to the vantage point, or without one to the active radar. */
+export function addNearbyOverlays(): void {
+  const point = getSavedVantage() ?? getRadarSelection().activeProduct?.radar;
+  if (!point) return;
+
+  endSampleMode();
+  // The nearest is added last, so that it is the last of them to be evicted.
+  const nearbyOverlays = selectNearbyRadars(getListedOverlays(), point)
+    .map(({ id }) => createOverlay(id))
+    .reverse();
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, ...nearbyOverlays] }));
+  fitMapToOverlays();
 }
 
 export function hideRadarOverlay(radarId: string): void {
@@ -39,8 +89,7 @@ export function removeRadarOverlay(radarId: string): void {
   useOverlayStore.setState(({ overlays }) => ({ overlays: removeOverlay(overlays, radarId) }));
 }
 
-export function clearInactiveOverlays(): void {
-  useOverlayStore.setState(({ overlays }) => ({
-    overlays: overlays.filter((overlay) => overlay.radarId === getActiveRadarId()),
-  }));
+/** The active radar stays on the map for as long as it is active. */
+export function clearOverlays(): void {
+  useOverlayStore.setState({ overlays: [] });
 }

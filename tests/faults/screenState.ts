@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { colors } from '@/constants/theme';
 
-import { getCircles, getOverlays } from '../support/map';
+import { getOutlines, getOverlays } from '../support/map';
 
 export function findTexts(pattern) {
   return screen.queryAllByText(pattern).map((node) => node.children.join(''));
@@ -23,7 +23,7 @@ export function expectCurrentRain() {
 
 /**
  * Describes a map with one radar. `imageTime` is the UTC `HHmm` of its image, or null without one.
- * A circle marked as current tells the user that its empty parts are dry.
+ * An outline marked as current tells the user that its empty parts are dry.
  */
 export function readMapState() {
   if (!screen.queryByTestId('map', { includeHiddenElements: true })) {
@@ -31,6 +31,6 @@ export function readMapState() {
   }
   return {
     imageTime: getOverlays()[0]?.uri.match(/(\d{4})\.png$/)[1] ?? null,
-    isMarkedCurrent: getCircles()[0]?.strokeColor === colors.text,
+    isMarkedCurrent: getOutlines()[0]?.strokeColor === colors.muted,
   };
 }

@@ -82,13 +82,14 @@ describe('the map', () => {
     await navigateTo('/map');
   });
 
-  test('online after a night in the background, goes from an empty circle to the current morning frame', async () => {
+  test('online after a night in the background, goes from an empty outline to the current morning frame', async () => {
     const states = await recordResume(() =>
       JSON.stringify({ ...readMapState(), notices: findTexts(NOTICE_PATTERN) }),
     );
 
     expect([...new Set(states)].map((state) => JSON.parse(state))).toEqual([
       { imageTime: null, isMarkedCurrent: false, notices: [] },
+      { imageTime: '2100', isMarkedCurrent: false, notices: [] },
       { imageTime: '2100', isMarkedCurrent: true, notices: [] },
     ]);
   });
@@ -96,8 +97,8 @@ describe('the map', () => {
   describe('offline after a night in the background', () => {
     beforeEach(() => radarServerMock.disconnect());
 
-    test('reports a missing image and not an outage', async () => {
-      expect(await recordResumeTexts(NOTICE_PATTERN)).toEqual(['no current image']);
+    test('reports the connection and not an outage', async () => {
+      expect(await recordResumeTexts(NOTICE_PATTERN)).toEqual(['Offline']);
     });
 
     test('deletes the files of last night', async () => {

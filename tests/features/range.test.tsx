@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { fromMapCoordinate } from '@/lib/geo/mapRegion';
+import { getDistanceKm } from '@/lib/geo/sphere';
+
 import { location } from '../mocks/location';
 import { radarServerMock, DEFAULT_PNG } from '../mocks/radarServer';
 import { launchApp, navigateTo, performAction, pressControl } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { getDestination, getTown, MELBOURNE_RADAR } from '../support/geography';
 import { buildGrid } from '../support/grids';
-import { getCircles, getOverlayProductIds } from '../support/map';
+import { getOutlines, getOverlayProductIds } from '../support/map';
 import { chooseOption } from '../support/settings';
 
 async function showRange(optionName) {
@@ -29,7 +32,7 @@ describe('choosing Large', () => {
     expect(screen.getByText('Rain 28.0 km')).toBeOnTheScreen();
   });
 
-  test('changes every map overlay and its circle', async () => {
+  test('changes every map overlay and its outline', async () => {
     await launchApp({ overlayRadarIds: ['IDR49'] });
     await navigateTo('/map');
 
@@ -37,7 +40,10 @@ describe('choosing Large', () => {
     await navigateTo('/map');
 
     expect(getOverlayProductIds().sort()).toEqual(['IDR022', 'IDR492']);
-    expect(getCircles().map((circle) => circle.radius)).toEqual([256_000, 256_000]);
+    expect(getDistanceKm(MELBOURNE_RADAR, fromMapCoordinate(getOutlines()[0].coordinates[0]))).toBeCloseTo(
+      240,
+      0,
+    );
   });
 
   test('then Standard downloads no frame again', async () => {

@@ -1,11 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Dimensions, PixelRatio, Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { patchSettings } from '@/lib/stores/settingsStore';
 
 import { advanceTime, launchApp, MINUTE_MS, navigateTo, performAction } from '../support/app';
-import { findMapView, getCircles, getMarker, getOverlays, getOverlayViews, openMap } from '../support/map';
+import {
+  findMapView,
+  getMarker,
+  getOutlines,
+  getOverlays,
+  getOverlayViews,
+  openMap,
+  waitForImageLoad,
+} from '../support/map';
 
 const isIos = Platform.OS === 'ios';
 
@@ -42,17 +51,31 @@ describe('markers', () => {
 describe('native views', () => {
   beforeEach(() => openMap());
 
-  test('a range circle is 1 pt wide, in physical pixels on Android', () => {
-    expect(getCircles()[0].strokeWidth).toBe(isIos ? 1 : PixelRatio.get());
+  test('an outline has a strokeWidth of 1, which both platforms take as points', () => {
+    expect(getOutlines()[0].strokeWidth).toBe(1);
   });
 
-  test('a new frame reuses the overlay view on iOS, and replaces it on Android', async () => {
-    const [previousView] = getOverlayViews();
+  test('a new frame reuses the overlay views on iOS, and replaces them on Android', async () => {
+    const previousViews = getOverlayViews();
 
     await advanceTime(6 * MINUTE_MS, MINUTE_MS);
+    await waitForImageLoad();
 
     expect(getOverlays()[0].uri).toMatch('202701150305');
-    expect(getOverlayViews()[0] === previousView).toBe(isIos);
+    expect(getOverlayViews().map((view) => previousViews.includes(view))).toEqual(
+      isIos ? [true, true] : [false],
+    );
+  });
+
+  test('the previous image stays in its view while the next loads', async () => {
+    const [previousView] = getOverlayViews();
+    const [previousOverlay] = getOverlays();
+
+    await act(() => patchSettings({ opacityPct: 40 }));
+    await advanceTime(50);
+
+    expect(getOverlays()).toEqual([previousOverlay, expect.anything()]);
+    expect(getOverlayViews()[0] === previousView).toBe(true);
   });
 
   test('a return to the tab reuses the overlay view on iOS, and replaces it on Android', async () => {

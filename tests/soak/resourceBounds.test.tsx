@@ -14,7 +14,7 @@ import { location } from '../mocks/location';
 import { sensors } from '../mocks/sensors';
 import { advanceTime, launchApp, listCacheFiles, MINUTE_MS, navigateTo, START_TIME } from '../support/app';
 import { getRadarSummary } from '../support/arView';
-import { getCircles, NINE_RADAR_IDS } from '../support/map';
+import { getOutlines, NINE_RADAR_IDS, waitForImageLoad } from '../support/map';
 
 // A round of 90 minutes visits eight radars on the AR View in 48, then stays on the map for 42.
 const VISIT_COUNT = 8;
@@ -78,7 +78,8 @@ async function runMapRefreshes() {
   await navigateTo('/map');
   for (let refreshIndex = 0; refreshIndex < MAP_REFRESH_COUNT; refreshIndex++) {
     await advanceTime(REFRESH_INTERVAL_MS, REFRESH_INTERVAL_MS);
-    expect(getCircles().map((circle) => circle.strokeColor)).toEqual(Array(10).fill(colors.text));
+    await waitForImageLoad();
+    expect(getOutlines().map((outline) => outline.strokeColor)).toEqual(Array(10).fill(colors.muted));
     expectBoundedResources();
   }
 }

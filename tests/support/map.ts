@@ -3,8 +3,9 @@ import MapView from 'react-native-maps';
 
 import { TRANSPARENT_IMAGE_URI } from '@/components/map/GroundOverlay';
 import { colors } from '@/constants/theme';
+import { IMAGE_LOAD_ALLOWANCE_MS } from '@/lib/hooks/map/useLoadedImages';
 
-import { launchApp, navigateTo, performAction, pressControl } from './app';
+import { advanceTime, launchApp, navigateTo, performAction, pressControl } from './app';
 
 const STATE_BY_PIN_COLOR = {
   [colors.muted]: 'idle',
@@ -35,7 +36,13 @@ function toMapEvent({ lat, lon }) {
 
 export const getMarkers = () => getChildProps('Marker');
 export const getOverlayViews = () => getChildViews('Overlay');
-export const getCircles = () => getChildProps('Circle');
+
+/** Returns the props of each coverage outline, with `isFilled` for one that is marked as unknown. */
+export function getOutlines() {
+  return getChildProps('Polygon').map((props) => ({ ...props, isFilled: props.fillColor !== 'transparent' }));
+}
+
+export const waitForImageLoad = () => advanceTime(IMAGE_LOAD_ALLOWANCE_MS);
 
 /** `identifier` is a radar id or `vantage`. */
 export function getMarker(identifier) {

@@ -3,6 +3,8 @@ import { REUSABLE_LISTING_AGE_MS } from '@/lib/feed/refreshSchedule';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
 import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
+import { getLayerFrameCount } from '@/lib/map/mapLayer';
+import type { MercatorView } from '@/lib/map/mercatorView';
 import { getRadar } from '@/lib/radar/catalogue';
 import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
 import { selectProduct } from '@/lib/radar/selectRadar';
@@ -11,12 +13,11 @@ import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { useListedOverlays } from './useListedOverlays';
 
-export interface OverlayFeed extends ListedOverlay {
-  /** Holds at most the newest frame. */
+interface OverlayFeed extends ListedOverlay {
   feed: RadarFeed;
 }
 
-export function useOverlayFeeds({ isEnabled }: { isEnabled: boolean }): OverlayFeed[] {
+export function useOverlayFeeds(isEnabled: boolean, screenView: MercatorView | null): OverlayFeed[] {
   const liveOverlays = useListedOverlays();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const rangeKm = useSettingsStore((settings) => settings.rangePreference);
@@ -24,12 +25,15 @@ export function useOverlayFeeds({ isEnabled }: { isEnabled: boolean }): OverlayF
   const activeProduct = useActiveProduct();
 
   const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
-  const requests = overlays.map(({ radarId, isActive }) => ({
-    product: isActive && activeProduct ? activeProduct : selectProduct(getRadar(radarId), rangeKm),
-    frameCount: 1,
-  }));
+  const requests = overlays.map((overlay) => {
+    const product =
+      overlay.state === 'active' && activeProduct
+        ? activeProduct
+        : selectProduct(getRadar(overlay.radarId), rangeKm);
+    return { product, frameCount: getLayerFrameCount(overlay, product, screenView) };
+  });
   const feeds = useRadarFeeds(requests, { isEnabled, maxListingAgeMs: REUSABLE_LISTING_AGE_MS });
   const overlayFeeds = overlays.map((overlay, index) => ({ ...overlay, feed: feeds[index] }));
-  useRadarFailover(overlayFeeds.find(({ isActive }) => isActive)?.feed ?? null, isEnabled);
+  useRadarFailover(overlayFeeds.find(({ state }) => state === 'active')?.feed ?? null, isEnabled);
   return overlayFeeds;
 }

@@ -1,0 +1,1 @@
+export { AddRadarScreen as default } from '@/components/map/AddRadarScreen';

@@ -1,0 +1,43 @@
+import { memo, type ReactNode } from 'react';
+
+import { type ColorName, colors } from '@/constants/theme';
+import type { MapComponents } from '@/lib/dependencies';
+import { toMapCoordinate } from '@/lib/geo/mapRegion';
+import { getCoverageOutline } from '@/lib/map/coverageOutline';
+import type { LayerStatus } from '@/lib/map/mapLayer';
+import { UNKNOWN_COLOR } from '@/lib/map/mosaicRanks';
+import type { GridGeometry } from '@/lib/rain/gridProjection';
+import { formatCssColor } from '@/lib/rain/palette';
+
+import { COLOR_BY_LAYER_STATUS } from './layerStatusColors';
+
+const STROKE_COLOR_BY_STATUS: Record<LayerStatus, ColorName> = {
+  ...COLOR_BY_LAYER_STATUS,
+  current: 'muted',
+  loading: 'track',
+};
+
+interface CoverageOutlineProps extends GridGeometry {
+  map: MapComponents;
+  status: LayerStatus;
+  /** Fills the outline, for a radar that no image on screen accounts for. */
+  isUnknown: boolean;
+}
+
+export const CoverageOutline = memo(function CoverageOutline({
+  map,
+  radar,
+  rangeKm,
+  status,
+  isUnknown,
+}: CoverageOutlineProps): ReactNode {
+  return (
+    <map.Polygon
+      coordinates={getCoverageOutline({ radar, rangeKm }).map(toMapCoordinate)}
+      // Unlike a circle's, a polygon's width is in points on both platforms.
+      strokeWidth={1}
+      strokeColor={colors[STROKE_COLOR_BY_STATUS[status]]}
+      fillColor={isUnknown ? formatCssColor(UNKNOWN_COLOR) : 'transparent'}
+    />
+  );
+});

@@ -1,0 +1,67 @@
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { TRACKED_FRAME_COUNT } from '@/lib/nowcast/motionTracking';
+import { isOnMap, type ListedOverlay } from '@/lib/radar/overlays';
+import type { RadarProduct } from '@/lib/radar/selectRadar';
+import { isConnectionFailure } from '@/lib/source/requestError';
+
+import type { MercatorView } from './mercatorView';
+import type { MosaicSource } from './mosaic';
+import { isProductInView } from './mosaicViews';
+
+/** `notUpdating` is a failure that is not the connection's, while an earlier frame is on the map. */
+export type LayerStatus = 'loading' | 'current' | 'stale' | 'offline' | 'notUpdating' | 'noData';
+
+/** A listed overlay with its data. */
+export interface MapLayer extends ListedOverlay {
+  feed: RadarFeed;
+  /** It has no meaning while the overlay is off the map. */
+  status: LayerStatus;
+}
+
+export interface LoadProgress {
+  loadedCount: number;
+  totalCount: number;
+}
+
+/** `screenView` is null unless the map is playing. The active radar's forecast needs more than one frame. */
+export function getLayerFrameCount(
+  overlay: ListedOverlay,
+  product: RadarProduct,
+  screenView: MercatorView | null,
+): number {
+  if (!isOnMap(overlay)) return 0;
+  if (screenView && isProductInView(product, screenView)) return LOOP_FRAME_COUNT;
+  return overlay.state === 'active' ? TRACKED_FRAME_COUNT : 1;
+}
+
+export function getLayerStatus({
+  latestFrame,
+  isStale,
+  failure,
+  health,
+  isRefreshing,
+}: RadarFeed): LayerStatus {
+  if (latestFrame && !isStale && !failure) return 'current';
+  if (isConnectionFailure(failure)) return 'offline';
+  if (isRefreshing && !failure && health !== 'notReporting') return 'loading';
+  if (!latestFrame) return 'noData';
+  return failure ? 'notUpdating' : 'stale';
+}
+
+/** A `current` outline says that its empty parts are dry, so it waits until a current frame is on screen. */
+export function getOutlineStatus(status: LayerStatus, drawnSource: MosaicSource | undefined): LayerStatus {
+  const isCurrentFrameDrawn = drawnSource?.frame && !drawnSource.isStale;
+  return status === 'current' && !isCurrentFrameDrawn ? 'loading' : status;
+}
+
+/** Counts frames during playback, and otherwise radars. Returns null when nothing is loading. */
+export function getLoadProgress(layers: MapLayer[], isPlayback: boolean): LoadProgress | null {
+  let loadedCount = 0;
+  let pendingCount = 0;
+  for (const { feed, status } of layers) {
+    loadedCount += isPlayback ? feed.frames.length : Number(status !== 'loading');
+    pendingCount += isPlayback ? feed.pendingFrameCount : Number(status === 'loading');
+  }
+  return pendingCount > 0 ? { loadedCount, totalCount: loadedCount + pendingCount } : null;
+}
