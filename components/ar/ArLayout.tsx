@@ -27,13 +27,27 @@ interface ArLayoutProps {
   } | null;
 }
 
+/** One scrolling line, because a second would reach the centre label on a small screen. */
+function ChipLine({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipLine}
+    >
+      <ChipRow>{children}</ChipRow>
+    </ScrollView>
+  );
+}
+
 function TopControls({ geometry, headingStrip, summary, notice, chip }: ArLayoutProps): ReactNode {
   const { arrangement } = geometry;
   if (arrangement === 'wide') {
     return (
       <Panel style={styles.topRow}>
         <View style={styles.fill}>{headingStrip}</View>
-        {summary && <View style={styles.fill}>{summary}</View>}
+        {summary && <View style={[styles.fill, styles.divided]}>{summary}</View>}
       </Panel>
     );
   }
@@ -44,24 +58,23 @@ function TopControls({ geometry, headingStrip, summary, notice, chip }: ArLayout
         {summary}
       </Panel>
       {arrangement === 'tall' && notice && <View style={styles.topNotice}>{notice}</View>}
-      <ChipRow>{chip}</ChipRow>
+      {arrangement === 'tall' ? <ChipRow>{chip}</ChipRow> : <ChipLine>{chip}</ChipLine>}
     </View>
   );
 }
 
 function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactNode {
   const { arrangement } = geometry;
-  const coverageHelp = <View style={styles.coverageHelp}>{rain?.coverageHelp}</View>;
   if (arrangement === 'wide') {
     const isStacked = Boolean(rain?.expandedPlanView);
     return (
       <View style={isStacked ? [styles.side, styles.spaced] : styles.bottomRow}>
         <Panel style={!isStacked && styles.side}>{rain?.card}</Panel>
         <View style={[styles.spaced, !isStacked && styles.side]}>
-          <ChipRow>
+          <ChipLine>
+            {rain?.coverageHelp}
             {chip}
-            {coverageHelp}
-          </ChipRow>
+          </ChipLine>
           {notice}
           <Panel>{rain?.playback}</Panel>
         </View>
@@ -70,7 +83,7 @@ function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactN
   }
   return (
     <View style={[styles.stack, styles.spaced]}>
-      {coverageHelp}
+      <View style={styles.coverageHelp}>{rain?.coverageHelp}</View>
       {arrangement === 'short' && notice}
       <Panel>
         {rain?.card}
@@ -123,12 +136,14 @@ const styles = StyleSheet.create({
   stack: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', pointerEvents: 'box-none' },
   spaced: { gap: spacing.xs, pointerEvents: 'box-none' },
   topRow: { flexDirection: 'row', alignItems: 'center' },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.separator },
+  chipLine: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
   topNotice: { marginTop: spacing.xs },
   bottomRow: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
   side: { width: '46%', alignSelf: 'flex-end' },
   coverageHelp: { alignSelf: 'center' },
   planRow: { flex: 1, flexDirection: 'row-reverse', gap: spacing.sm, pointerEvents: 'box-none' },
-  planBackdrop: { backgroundColor: colors.panel, pointerEvents: 'none' },
+  planBackdrop: { backgroundColor: colors.raised, opacity: 0.96, pointerEvents: 'none' },
   stateArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   stateCard: { width: '100%', maxWidth: 340 },
 });

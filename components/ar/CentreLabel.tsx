@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { spacing } from '@/constants/theme';
-import type { RainScene } from '@/lib/feed/rainScene';
+import type { ArRain } from '@/lib/hooks/ar/useArRain';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
 import { getCentreReading } from '@/lib/rain/centreReading';
 import type { Arrangement } from '@/lib/sky/arrangement';
@@ -15,22 +15,13 @@ import { formatAsOf, joinDetails } from '@/lib/text/format';
 import { describeCentre } from '@/lib/text/rainLabels';
 
 interface CentreLabelProps {
-  scene: RainScene;
+  rain: ArRain;
   throttledAttitudeStore: ThrottledAttitudeStore;
-  /** False when the frame is stale or not the newest. */
-  isCurrent: boolean;
-  /** The feed's latest frame is stale. */
-  isStale: boolean;
   arrangement: Arrangement;
 }
 
-export function CentreLabel({
-  scene,
-  throttledAttitudeStore,
-  isCurrent,
-  isStale,
-  arrangement,
-}: CentreLabelProps): ReactNode {
+export function CentreLabel({ rain, throttledAttitudeStore, arrangement }: CentreLabelProps): ReactNode {
+  const { scene, isCurrent, isStale } = rain;
   const virtualHeightM = useSettingsStore((settings) => settings.virtualHeightM);
   const text = useStore(
     throttledAttitudeStore,

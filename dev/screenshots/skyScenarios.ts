@@ -8,20 +8,31 @@ import type { FakeOptionsInput } from '../fakes/fakeOptions';
 const SKIES = ['clear', 'overcast', 'night'] as const;
 const CENTRE_LABEL_PATTERN = /^Rain \d|No rain in view/;
 const LOWERED_POSE = { headingDeg: 245, pitchDeg: -55 };
+const NEAR_COVERAGE_EDGE = { lat: -27.9, lon: 152.3 };
 const NOTICE_AND_CHIP = { camera: 'denied', positionAgeMinutes: 300 } as const;
 
 const SAMPLE_SCENARIOS: Scenario[] = [
   {
     name: 'sky-level',
-    expectedText: CENTRE_LABEL_PATTERN,
+    expectedText: 'Next 30 min',
     devices: PHONES,
     fakeOptions: { pose: { headingDeg: 245, pitchDeg: 0 } },
   },
   {
     name: 'sky-notice-and-chip',
-    expectedText: CENTRE_LABEL_PATTERN,
+    expectedText: 'Next 30 min',
     devices: PHONES,
     fakeOptions: NOTICE_AND_CHIP,
+  },
+  {
+    name: 'sky-estimate-at-coverage-edge',
+    expectedText: 'ESTIMATE',
+    settings: { radarOverrideId: 'IDR66' },
+    fakeOptions: { position: NEAR_COVERAGE_EDGE, pose: { headingDeg: 245, pitchDeg: 8 } },
+    async performSteps(page) {
+      await page.getByText('Next 30 min').click();
+      await page.getByLabel('Estimate time').click();
+    },
   },
   {
     name: 'plan-lowered',
@@ -39,7 +50,7 @@ const SAMPLE_SCENARIOS: Scenario[] = [
     name: 'plan-tapped-at-coverage-edge',
     expectedText: 'Tap to see',
     settings: { radarOverrideId: 'IDR66' },
-    fakeOptions: { position: { lat: -27.9, lon: 152.3 } },
+    fakeOptions: { position: NEAR_COVERAGE_EDGE },
     performSteps: (page) => page.getByLabel('Show the rain from above').click(),
   },
 ];

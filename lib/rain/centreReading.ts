@@ -2,8 +2,10 @@ import { getIntensityIndex } from './palette';
 import {
   type CrosshairRain,
   findCoverageEndKm,
+  findRainDistanceKm,
   listWetSteps,
   type RainSample,
+  sampleRainAt,
   sampleRainAtCrosshair,
 } from './rainDistance';
 import { selectHighestPriority } from './rainPriority';
@@ -69,8 +71,9 @@ export function getCentreReading({
   if (!isCovered) return { kind: 'outOfRange', crosshairRain };
 
   const wetSteps = listWetSteps(sampler, headingDeg);
+  const distanceKm = findRainDistanceKm(sampler, headingDeg);
   // The crosshair can be on rain that lies between two steps of the search, or past its end.
-  const nearestRain = wetSteps.find((step) => step.distanceKm <= sampler.rangeKm) ?? crosshairRain;
+  const nearestRain = distanceKm === null ? crosshairRain : sampleRainAt(sampler, headingDeg, distanceKm);
   if (nearestRain) {
     return { kind: 'rain', nearestRain, heavierRain: findHeavierRain(wetSteps, nearestRain), crosshairRain };
   }

@@ -44,7 +44,7 @@ const LIGHT_DISPLAY_RGBS: readonly Rgb[] = [
 ];
 const DISPLAY_RGBS = [...LIGHT_DISPLAY_RGBS, ...LEVEL_RGBS.slice(LIGHT_DISPLAY_RGBS.length)];
 
-/** Returns the display color of a `level` from 1 to 15, before the overlay opacity is applied. */
+/** Returns the display color of a `level` from 1 to 15, before the opacity setting is applied. */
 export function getLevelColor(level: number, normalise: boolean): LevelColor {
   if (normalise) return { rgb: DISPLAY_RGBS[Math.max(level, MIN_NORMALISED_LEVEL) - 1], alpha: 1 };
   return { rgb: DISPLAY_RGBS[level - 1], alpha: level < MIN_MODERATE_LEVEL ? LIGHT_LEVEL_ALPHA : 1 };

@@ -75,6 +75,14 @@ export function findCoverageEndKm(sampler: RainSampler, bearingDeg: number): num
   );
 }
 
+export function sampleRainAt(
+  sampler: RainSampler,
+  bearingDeg: number,
+  distanceKm: number,
+): RainSample | null {
+  return sampleRain(sampler.grid, createGroundRay(sampler, bearingDeg)(distanceKm), distanceKm);
+}
+
 export function sampleRainAtCrosshair(
   sampler: RainSampler,
   { headingDeg, pitchDeg }: { headingDeg: number; pitchDeg: number },
@@ -82,6 +90,6 @@ export function sampleRainAtCrosshair(
 ): CrosshairRain | null {
   if (pitchDeg <= MIN_ELEVATION_DEG) return null;
   const distanceKm = getProjectedDistanceKm(virtualHeightM, pitchDeg);
-  const rain = sampleRain(sampler.grid, createGroundRay(sampler, headingDeg)(distanceKm), distanceKm);
+  const rain = sampleRainAt(sampler, headingDeg, distanceKm);
   return rain && { ...rain, lineOfSightKm: virtualHeightM / 1000 / Math.sin(toRadians(pitchDeg)) };
 }

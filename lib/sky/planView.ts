@@ -28,7 +28,7 @@ export function getNextPlanViewMode(mode: PlanViewMode, pitchDeg: number): PlanV
 }
 
 /** Returns the closest scale that shows the rain at `targetDistanceKm` clear of the rim. */
-export function selectPlanScale(targetDistanceKm: number): PlanScale {
+export function selectPlanScale(targetDistanceKm = 0): PlanScale {
   return (
     PLAN_SCALES.find(({ ringsKm }) => targetDistanceKm <= Math.max(...ringsKm)) ??
     PLAN_SCALES[PLAN_SCALES.length - 1]

@@ -99,7 +99,7 @@ describe('acceptance check 10: airplane mode with cached frames', () => {
     expect(screen.getByText('Offline – showing 14:00')).toBeOnTheScreen();
   });
 
-  test('still draws the overlay', async () => {
+  test('still draws the rain layer', async () => {
     await pointCamera({ headingDeg: 0, pitchDeg: 8 });
 
     expect(readRainLayerPixel().slice(0, 3)).toEqual([255, 255, 0]);

@@ -47,7 +47,7 @@ test('the heading strip marks the sector of a shower in its color', async () => 
   );
 });
 
-test('the label and the overlay find a small shower on its true bearing', async () => {
+test('the label and the rain layer find a small shower on its true bearing', async () => {
   radarServerMock.setGrid(buildGrid(SMALL_SHOWER_EAST));
   await launchApp();
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { Touchable } from '@/components/ui/Touchable';
 
-import { PlanCanvas, type PlanViewProps } from './PlanCanvas';
+import { PlanCanvas } from './PlanCanvas';
 
 const DIAMETER = 80;
 const SMALL_DIAMETER = 60;
@@ -12,14 +13,14 @@ const MIN_REGULAR_VIEWPORT_SIDE = 375;
 
 export function CompactPlanView({
   onExpand,
-  ...planProps
-}: PlanViewProps & { onExpand: () => void }): ReactNode {
-  const { width, height } = planProps.viewport;
+  ...canvasProps
+}: RainCanvasProps & { onExpand: () => void }): ReactNode {
+  const { width, height } = canvasProps.geometry.viewport;
   const diameter = Math.min(width, height) < MIN_REGULAR_VIEWPORT_SIDE ? SMALL_DIAMETER : DIAMETER;
 
   return (
     <Touchable accessibilityLabel="Show the rain from above" onPress={onExpand} hasHaptic>
-      <PlanCanvas {...planProps} diameter={diameter} isDetailed={false} />
+      <PlanCanvas {...canvasProps} diameter={diameter} isDetailed={false} />
     </Touchable>
   );
 }

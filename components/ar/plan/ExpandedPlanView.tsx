@@ -1,26 +1,28 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
-import { hasUncoveredArea } from '@/lib/sky/planView';
+import type { ArMode } from '@/lib/hooks/ar/useArMode';
+import { hasUncoveredArea, selectPlanScale } from '@/lib/sky/planView';
 import { describePlanLegend } from '@/lib/text/rainLabels';
 
-import { PlanCanvas, type PlanViewProps } from './PlanCanvas';
+import { PlanCanvas } from './PlanCanvas';
 
 const MAX_DIAMETER = 760;
 
-interface ExpandedPlanViewProps extends PlanViewProps {
-  /** Null while the device is lowered: only raising it returns to the sky. */
-  onCollapse: (() => void) | null;
-}
-
 /** Fills its parent. */
-export function ExpandedPlanView({ onCollapse, ...planProps }: ExpandedPlanViewProps): ReactNode {
-  const { sampler, scale, travelBearingDeg } = planProps;
+export function ExpandedPlanView({ mode, ...canvasProps }: RainCanvasProps & { mode: ArMode }): ReactNode {
+  const { scene, nowcast } = canvasProps.rain;
   const [diameter, setDiameter] = useState(0);
-  const legend = describePlanLegend(travelBearingDeg, hasUncoveredArea(sampler, scale.radiusKm));
+  const { radiusKm } = selectPlanScale(nowcast?.target?.distanceKm);
+  const isLowered = mode.planViewMode === 'lowered';
+  // A short viewport gives the image the line that would only explain its arrows.
+  const isTall = canvasProps.geometry.arrangement === 'tall';
+  const travelBearingDeg = isTall && nowcast ? nowcast.travelBearingDeg : null;
+  const legend = describePlanLegend(travelBearingDeg, hasUncoveredArea(scene.sampler, radiusKm));
 
   const content = (
     <View style={styles.content}>
@@ -28,13 +30,13 @@ export function ExpandedPlanView({ onCollapse, ...planProps }: ExpandedPlanViewP
         testID="plan-area"
         accessible
         role="img"
-        accessibilityLabel={`Rain within ${scale.radiusKm} km, seen from above`}
+        accessibilityLabel={`Rain within ${radiusKm} km, seen from above`}
         style={styles.planArea}
         onLayout={({ nativeEvent: { layout } }) =>
           setDiameter(Math.floor(Math.min(layout.width, layout.height)))
         }
       >
-        {diameter > 0 && <PlanCanvas {...planProps} diameter={diameter} isDetailed />}
+        {diameter > 0 && <PlanCanvas {...canvasProps} diameter={diameter} isDetailed />}
       </View>
       <View>
         {legend !== '' && (
@@ -42,18 +44,18 @@ export function ExpandedPlanView({ onCollapse, ...planProps }: ExpandedPlanViewP
             {legend}
           </AppText>
         )}
-        <AppText variant="caption" color={onCollapse ? 'accent' : 'muted'} isCentred>
-          {onCollapse ? 'Tap to see the rain on the sky' : 'Raise your phone to see the rain on the sky'}
+        <AppText variant="caption" color={isLowered ? 'muted' : 'accent'} isCentred>
+          {isLowered ? 'Raise your phone to see the rain on the sky' : 'Tap to see the rain on the sky'}
         </AppText>
       </View>
     </View>
   );
-  if (!onCollapse) return content;
+  if (isLowered) return content;
 
   return (
     <Touchable
       accessibilityLabel="Show the rain on the sky"
-      onPress={onCollapse}
+      onPress={mode.collapsePlanView}
       hasHaptic
       style={styles.fill}
     >
@@ -64,6 +66,6 @@ export function ExpandedPlanView({ onCollapse, ...planProps }: ExpandedPlanViewP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  content: { flex: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   planArea: { flex: 1, maxHeight: MAX_DIAMETER, alignItems: 'center', justifyContent: 'center' },
 });

@@ -26,12 +26,13 @@ function renderPlan({
 }) {
   return render(
     <PlanCanvas
-      sampler={buildSampler(buildGrid(rain), { vantage, rangeKm })}
-      loopFrames={[]}
+      rain={{
+        scene: { sampler: buildSampler(buildGrid(rain), { vantage, rangeKm }) },
+        loopFrames: [],
+        nowcast: { travelBearingDeg },
+      }}
       attitude={makeMutable(pose && buildAttitude(pose))}
-      viewport={{ width: 400, height: 800 }}
-      scale={{ radiusKm: RADIUS / POINTS_PER_KM, ringsKm: [10, 25, 50] }}
-      travelBearingDeg={travelBearingDeg}
+      geometry={{ viewport: { width: 400, height: 800 } }}
       font={null}
       diameter={2 * RADIUS}
       isDetailed

@@ -1,32 +1,18 @@
-import { Canvas, Circle, FilterMode, Group, Shader, type SkFont } from '@shopify/react-native-skia';
+import { Canvas, Circle, FilterMode, Group, Shader } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
+import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { RainTexture } from '@/components/ar/RainTexture';
 import { colors } from '@/constants/theme';
-import type { CameraAttitude } from '@/lib/attitude/types';
-import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { toRadians } from '@/lib/geo/angles';
 import { getPlanUniforms, PLAN_SHADER } from '@/lib/graphics/shaders/planShader';
-import type { RainSampler } from '@/lib/rain/rainSampler';
-import type { Viewport } from '@/lib/rain/skyProjection';
-import type { PlanScale } from '@/lib/sky/planView';
+import { selectPlanScale } from '@/lib/sky/planView';
 import { ORIGIN } from '@/lib/sky/rect';
 
 import { CameraWedge, DistanceRing, NorthMark, TravelArrows } from './PlanMarks';
 
-export interface PlanViewProps {
-  sampler: RainSampler;
-  loopFrames: DecodedFrame[];
-  attitude: SharedValue<CameraAttitude | null>;
-  viewport: Viewport;
-  scale: PlanScale;
-  /** The bearing that the rain moves towards. */
-  travelBearingDeg: number | null;
-  font: SkFont | null;
-}
-
-interface PlanCanvasProps extends PlanViewProps {
+interface PlanCanvasProps extends RainCanvasProps {
   diameter: number;
   /** Adds every ring with its label, and the direction of travel. */
   isDetailed: boolean;
@@ -34,16 +20,16 @@ interface PlanCanvasProps extends PlanViewProps {
 
 /** The radar image around the vantage point, heading up. While the attitude is unknown, north is up. */
 export function PlanCanvas({
-  sampler,
-  loopFrames,
+  rain,
   attitude,
-  viewport,
-  scale,
-  travelBearingDeg,
+  geometry,
   font,
   diameter,
   isDetailed,
 }: PlanCanvasProps): ReactNode {
+  const { sampler } = rain.scene;
+  const travelBearingDeg = rain.nowcast?.travelBearingDeg ?? null;
+  const scale = selectPlanScale(rain.nowcast?.target?.distanceKm);
   const radius = diameter / 2;
   const kmPerPoint = scale.radiusKm / radius;
   const ringsKm = isDetailed ? scale.ringsKm : scale.ringsKm.slice(1, 2);
@@ -60,18 +46,18 @@ export function PlanCanvas({
     >
       <Group transform={[{ translateX: radius }, { translateY: radius }]}>
         <Circle c={ORIGIN} r={radius} color={colors.card} />
-        <Group opacity={wedgeOpacity}>
-          <CameraWedge radius={radius} viewport={viewport} />
-        </Group>
         <Group transform={northUpTransform}>
           <Circle c={ORIGIN} r={radius}>
             <Shader source={PLAN_SHADER} uniforms={getPlanUniforms(sampler.groundToCell, kmPerPoint)}>
-              <RainTexture grid={sampler.grid} loopFrames={loopFrames} filter={FilterMode.Linear} />
+              <RainTexture grid={sampler.grid} loopFrames={rain.loopFrames} filter={FilterMode.Linear} />
             </Shader>
           </Circle>
           {isDetailed && travelBearingDeg !== null && (
             <TravelArrows radius={radius} bearingDeg={travelBearingDeg} />
           )}
+        </Group>
+        <Group opacity={wedgeOpacity}>
+          <CameraWedge radius={radius} viewport={geometry.viewport} />
         </Group>
         {ringsKm.map((distanceKm) => (
           <DistanceRing

@@ -17,19 +17,19 @@ const ARROW_OFFSET_RATIO = 0.62;
 const NORTH_MARK_INSET = 12;
 
 /** The label of a smaller ring would cover the vantage point. */
-const MIN_LABELLED_RING_RADIUS = 24;
+const MIN_LABELLED_RING_RADIUS = 16;
 
 /** The bearings that the camera sees when it is level. */
 export function CameraWedge({ radius, viewport }: { radius: number; viewport: Viewport }): ReactNode {
   const halfAngleRad = Math.atan2(viewport.width / 2, getFocalLength(viewport));
   const x = radius * Math.sin(halfAngleRad);
   const y = -radius * Math.cos(halfAngleRad);
+  const path = `M 0 0 L ${-x} ${y} A ${radius} ${radius} 0 0 1 ${x} ${y} Z`;
   return (
-    <Path
-      path={`M 0 0 L ${-x} ${y} A ${radius} ${radius} 0 0 1 ${x} ${y} Z`}
-      color={colors.text}
-      opacity={0.16}
-    />
+    <>
+      <Path path={path} color={colors.text} opacity={0.12} />
+      <Path path={path} color={colors.text} opacity={0.6} style="stroke" strokeWidth={1} />
+    </>
   );
 }
 

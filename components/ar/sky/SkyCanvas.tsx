@@ -1,18 +1,15 @@
-import { Canvas, Fill, FilterMode, Group, Shader, type SkFont } from '@shopify/react-native-skia';
+import { Canvas, Fill, FilterMode, Group, Shader } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
+import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { RainTexture } from '@/components/ar/RainTexture';
-import type { CameraAttitude } from '@/lib/attitude/types';
-import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { createMatrix3 } from '@/lib/geo/matrix';
 import { ARC_SHADER, HORIZON_SHADER } from '@/lib/graphics/shaders/arcShader';
 import { RAIN_LAYER_SHADER } from '@/lib/graphics/shaders/rainLayerShader';
 import { getSkyUniforms } from '@/lib/graphics/shaders/skyUniforms';
 import { UNKNOWN_AREA_SHADER } from '@/lib/graphics/shaders/unknownAreaShader';
-import type { ArGeometry } from '@/lib/hooks/ar/useArGeometry';
-import type { RainSampler } from '@/lib/rain/rainSampler';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { RainShafts } from './RainShafts';
@@ -20,29 +17,15 @@ import { SkyLabels } from './SkyLabels';
 
 const IDENTITY_MATRIX = createMatrix3();
 
-interface SkyCanvasProps {
-  sampler: RainSampler;
-  loopFrames: DecodedFrame[];
-  attitude: SharedValue<CameraAttitude | null>;
-  geometry: ArGeometry;
-  font: SkFont | null;
+interface SkyCanvasProps extends RainCanvasProps {
   hasCameraImage: boolean;
-  /** An estimate moves areas without coverage across the sky, so they are hatched. */
-  isEstimate: boolean;
-  hasCallouts: boolean;
 }
 
 /** Everything that is fixed to the sky. It is hidden while the attitude is unknown. */
-export function SkyCanvas({
-  sampler,
-  loopFrames,
-  attitude,
-  geometry,
-  font,
-  hasCameraImage,
-  isEstimate,
-  hasCallouts,
-}: SkyCanvasProps): ReactNode {
+export function SkyCanvas({ rain, attitude, geometry, font, hasCameraImage }: SkyCanvasProps): ReactNode {
+  const { sampler, isEstimate } = rain.scene;
+  // Callouts would jump with each step of playback, and have no room to say that a frame is stale.
+  const hasCallouts = !rain.isPlaying && !rain.isStale;
   const { viewport } = geometry;
   const { virtualHeightM, opacityPct } = useSettingsStore();
   const sceneUniforms = useMemo(
@@ -63,6 +46,7 @@ export function SkyCanvas({
             <Shader source={HORIZON_SHADER} uniforms={uniforms} />
           </Fill>
         )}
+        {/* An estimate moves areas without coverage across the sky. */}
         {isEstimate && (
           <Fill>
             <Shader source={UNKNOWN_AREA_SHADER} uniforms={uniforms} />
@@ -71,7 +55,7 @@ export function SkyCanvas({
         <RainShafts sampler={sampler} uniforms={uniforms} />
         <Fill>
           <Shader source={RAIN_LAYER_SHADER} uniforms={uniforms}>
-            <RainTexture grid={sampler.grid} loopFrames={loopFrames} filter={FilterMode.Nearest} />
+            <RainTexture grid={sampler.grid} loopFrames={rain.loopFrames} filter={FilterMode.Nearest} />
           </Shader>
         </Fill>
         <Fill>

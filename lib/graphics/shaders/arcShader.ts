@@ -9,6 +9,8 @@ const half3 DARK_RGB = half3(0.04, 0.06, 0.1);
 // Returns how much of the pixel is on a line, one point wide, at the elevation whose sine is elevationSine.
 float getLineCoverage(float2 pixel, float elevationSine) {
   float sine = normalize(getRay(pixel)).z;
+  // The sine changes by at most 1 / focalLength a point, so most pixels need no gradient.
+  if (abs(sine - elevationSine) * focalLength > 1.0) return 0.0;
   float2 gradient = float2(
     normalize(getRay(pixel + float2(1.0, 0.0))).z,
     normalize(getRay(pixel + float2(0.0, 1.0))).z) - sine;
@@ -38,9 +40,11 @@ half4 main(float2 pixel) {
     float arcSine = normalize(float2(ARC_DISTANCES_KM[index], virtualHeightKm)).y;
     if (abs(arcSine - sine) < abs(nearestArcSine - sine)) nearestArcSine = arcSine;
   }
+  float coverage = getLineCoverage(pixel, nearestArcSine);
+  if (coverage == 0.0) return half4(0.0);
+
   float dashPhase = abs(fract(getBearingTurns(ray) * DASHES_PER_TURN) - 0.5);
-  half4 color = mix(DARK_DASH_COLOR, LIGHT_DASH_COLOR, smoothstep(0.22, 0.28, dashPhase));
-  return color * getLineCoverage(pixel, nearestArcSine);
+  return mix(DARK_DASH_COLOR, LIGHT_DASH_COLOR, smoothstep(0.22, 0.28, dashPhase)) * coverage;
 }
 `);
 

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import type { ArMode } from '@/lib/hooks/ar/useArMode';
+import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
+
+import { AlignmentCard } from './alignment/AlignmentCard';
+import { NowcastCard } from './NowcastCard';
+import { CompactPlanView } from './plan/CompactPlanView';
+import type { RainCanvasProps } from './rainCanvasProps';
+import { TurnArrow } from './TurnArrow';
+
+interface ArCardProps extends RainCanvasProps {
+  mode: ArMode;
+  throttledAttitudeStore: ThrottledAttitudeStore;
+}
+
+/** The card in the bottom panel: the nowcast, or the instructions for aligning the compass. */
+export function ArCard({ mode, throttledAttitudeStore, ...canvasProps }: ArCardProps): ReactNode {
+  const { nowcast, scene, target } = canvasProps.rain;
+  if (mode.isAligning) {
+    return <AlignmentCard throttledAttitudeStore={throttledAttitudeStore} onDone={mode.toggleAlignment} />;
+  }
+  if (!nowcast) return null;
+
+  return (
+    <NowcastCard
+      nowcast={nowcast}
+      planView={mode.isSkyVisible && <CompactPlanView {...canvasProps} onExpand={mode.expandPlanView} />}
+      turnArrow={
+        target && (
+          <TurnArrow
+            sampler={scene.sampler}
+            target={target}
+            throttledAttitudeStore={throttledAttitudeStore}
+          />
+        )
+      }
+    />
+  );
+}
