@@ -45,8 +45,5 @@ export const typography = {
   footnote: { fontSize: 11 },
 } as const satisfies Record<string, TextStyle>;
 
-/** Controls over the camera and the map cannot scroll, and larger text would cover the crosshair. */
-export const MAX_FLOATING_FONT_SCALE = 1.3;
-
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

@@ -25,6 +25,7 @@ export function ArCard({ mode, throttledAttitudeStore, ...canvasProps }: ArCardP
   return (
     <NowcastCard
       nowcast={nowcast}
+      isCompact={canvasProps.geometry.arrangement !== 'tall'}
       planView={mode.isSkyVisible && <CompactPlanView {...canvasProps} onExpand={mode.expandPlanView} />}
       turnArrow={
         target && (

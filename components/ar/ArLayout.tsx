@@ -6,6 +6,7 @@ import { FloatingControls } from '@/components/ui/FloatingControls';
 import { Panel } from '@/components/ui/Panel';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { ArGeometry } from '@/lib/hooks/ar/useArGeometry';
+import { getCrosshairRect } from '@/lib/sky/centreLabelPlacement';
 
 import { CentreMarks } from './CentreMarks';
 
@@ -82,11 +83,11 @@ function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactN
     );
   }
   return (
-    <View style={[styles.stack, styles.spaced]}>
+    <View style={[styles.stack, styles.spaced, rain && styles.shrinkable]}>
       <View style={styles.coverageHelp}>{rain?.coverageHelp}</View>
       {arrangement === 'short' && notice}
-      <Panel>
-        {rain?.card}
+      <Panel style={styles.shrinkable}>
+        <ScrollView alwaysBounceVertical={false}>{rain?.card}</ScrollView>
         {rain?.playback}
       </Panel>
     </View>
@@ -102,8 +103,14 @@ function MiddleArea({ geometry, stateCard, rain }: ArLayoutProps): ReactNode {
       </ScrollView>
     );
   }
+  // The area always includes the crosshair. If the bottom controls do not fit under it, their card scrolls.
+  const crosshair = getCrosshairRect(geometry.viewport);
+  const canCardReachCrosshair = geometry.arrangement !== 'wide' && !rain.expandedPlanView;
+  const minHeight = canCardReachCrosshair
+    ? crosshair.y + crosshair.height + spacing.xs - geometry.clearArea.y
+    : 0;
   return (
-    <View style={styles.fill} onLayout={geometry.onClearAreaLayout}>
+    <View style={[styles.fill, { minHeight }]} onLayout={geometry.onClearAreaLayout}>
       {rain.expandedPlanView}
     </View>
   );
@@ -135,6 +142,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1, pointerEvents: 'box-none' },
   stack: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', pointerEvents: 'box-none' },
   spaced: { gap: spacing.xs, pointerEvents: 'box-none' },
+  shrinkable: { flexShrink: 1 },
   topRow: { flexDirection: 'row', alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.separator },
   chipLine: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },

@@ -68,6 +68,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
           rain={rain}
           {...canvasProps}
           hasCameraImage={hasCameraImage}
+          isAligning={mode.isAligning}
         />
       )}
       {mode.isAligning && mode.isSkyVisible && <SunMarker attitude={sharedAttitude} viewport={viewport} />}
@@ -97,7 +98,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
         stateCard={<ArStateCard feed={feed} />}
         rain={
           rain && {
-            centreLabel: (
+            centreLabel: !mode.isAligning && (
               <CentreLabel
                 rain={rain}
                 throttledAttitudeStore={throttledAttitudeStore}

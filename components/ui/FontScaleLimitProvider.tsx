@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { MAX_FLOATING_FONT_SCALE } from '@/constants/theme';
+import { getMaxFloatingFontScale } from '@/lib/sky/arrangement';
 
 import { MaxFontScaleContext } from './AppText';
 
 export function FontScaleLimitProvider({ children }: { children: ReactNode }): ReactNode {
-  return <MaxFontScaleContext value={MAX_FLOATING_FONT_SCALE}>{children}</MaxFontScaleContext>;
+  const maxFontScale = getMaxFloatingFontScale(useWindowDimensions());
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
 }

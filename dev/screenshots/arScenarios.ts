@@ -90,7 +90,7 @@ export const AR_SCENARIOS: Scenario[] = [
   {
     name: 'large-text-ar',
     expectedText: 'as of',
-    devices: PHONES,
+    devices: ['phone', 'landscapePhone'],
     fontScale: 1.3,
     fakeOptions: { frameAgeMinutes: 91 },
   },

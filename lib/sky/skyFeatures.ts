@@ -2,24 +2,18 @@ import type { RainSampler } from '@/lib/rain/rainSampler';
 import { findRainSectors, type SectorCell, type RainSector } from '@/lib/rain/rainSectors';
 
 import { selectCalloutCells } from './callouts';
-import { findShaftDistances, type ShaftDistances } from './rainShafts';
 
-/** What the AR View draws around the rain layer. None of it depends on where the camera points. */
+/** What the compass band and the callouts show. Neither depends on where the camera points. */
 export interface SkyFeatures {
   sectors: (RainSector | null)[];
   calloutCells: SectorCell[];
-  shaftDistances: ShaftDistances;
 }
 
 const featuresBySampler = new WeakMap<RainSampler, SkyFeatures>();
 
 function findSkyFeatures(sampler: RainSampler): SkyFeatures {
   const sectors = findRainSectors(sampler);
-  return {
-    sectors,
-    calloutCells: selectCalloutCells(sampler, sectors),
-    shaftDistances: findShaftDistances(sampler),
-  };
+  return { sectors, calloutCells: selectCalloutCells(sampler, sectors) };
 }
 
 /** They are found once for each `sampler`, so that playback does not delay the sensor samples. */

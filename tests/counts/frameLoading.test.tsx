@@ -40,13 +40,12 @@ test('two playback loops decode each of the six frames once', async () => {
   expect(decodeSpy).toHaveBeenCalledTimes(6);
 });
 
-test('a second playback loop creates no rain texture', async () => {
+test('a second playback loop creates no texture', async () => {
   await pressControl('Play');
   await advanceTime(LOOP_DURATION_MS, 500);
   const textureSpy = jest.spyOn(Skia.Image, 'MakeImage');
 
   await advanceTime(LOOP_DURATION_MS, 500);
 
-  // The other textures are the shafts', which are one row.
-  expect(textureSpy.mock.calls.filter(([{ height }]) => height > 1).length).toBe(0);
+  expect(textureSpy.mock.calls.length).toBe(0);
 });

@@ -6,6 +6,8 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
   getUISchedulerHolder: () => ({}),
+  // In order, as on a phone. The library's Jest path sets a timer for each job, and fake timers can reorder those.
+  scheduleOnUI: (worklet, ...args) => queueMicrotask(() => worklet(...args)),
 }));
 jest.mock('expo-sensors', () => require('../mocks/sensors').expoSensorsMock);
 jest.mock('expo-screen-orientation', () => require('../mocks/sensors').expoScreenOrientationMock);

@@ -7,12 +7,11 @@ import {
   Shader,
   type Uniforms,
 } from '@shopify/react-native-skia';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { SHAFT_SHADER } from '@/lib/graphics/shaders/shaftShader';
-import { createShaftTexture } from '@/lib/graphics/shaftTexture';
+import { getShaftTexture } from '@/lib/graphics/shaftTexture';
 import type { RainSampler } from '@/lib/rain/rainSampler';
-import { getSkyFeatures } from '@/lib/sky/skyFeatures';
 
 const SHAFT_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 
@@ -22,15 +21,10 @@ interface RainShaftsProps {
 }
 
 export function RainShafts({ sampler, uniforms }: RainShaftsProps): ReactNode {
-  const texture = useMemo(() => createShaftTexture(getSkyFeatures(sampler).shaftDistances), [sampler]);
-
-  // The cleanup runs after the commit that replaced the prop; the native recording holds its own reference.
-  useEffect(() => () => texture.dispose(), [texture]);
-
   return (
     <Fill>
       <Shader source={SHAFT_SHADER} uniforms={uniforms}>
-        <ImageShader image={texture} tx="repeat" ty="clamp" sampling={SHAFT_SAMPLING} />
+        <ImageShader image={getShaftTexture(sampler)} tx="repeat" ty="clamp" sampling={SHAFT_SAMPLING} />
       </Shader>
     </Fill>
   );

@@ -19,13 +19,22 @@ const IDENTITY_MATRIX = createMatrix3();
 
 interface SkyCanvasProps extends RainCanvasProps {
   hasCameraImage: boolean;
+  /** Nothing may then cover the landmark or the sun marker. */
+  isAligning: boolean;
 }
 
 /** Everything that is fixed to the sky. It is hidden while the attitude is unknown. */
-export function SkyCanvas({ rain, attitude, geometry, font, hasCameraImage }: SkyCanvasProps): ReactNode {
+export function SkyCanvas({
+  rain,
+  attitude,
+  geometry,
+  font,
+  hasCameraImage,
+  isAligning,
+}: SkyCanvasProps): ReactNode {
   const { sampler, isEstimate } = rain.scene;
   // Callouts would jump with each step of playback, and have no room to say that a frame is stale.
-  const hasCallouts = !rain.isPlaying && !rain.isStale;
+  const hasCallouts = !rain.isPlaying && !rain.isStale && !isAligning;
   const { viewport } = geometry;
   const { virtualHeightM, opacityPct } = useSettingsStore();
   const sceneUniforms = useMemo(

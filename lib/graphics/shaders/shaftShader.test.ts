@@ -1,16 +1,15 @@
 import { FilterMode, TileMode } from '@shopify/react-native-skia';
 
-import { findShaftDistances } from '@/lib/sky/rainShafts';
 import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
 import { buildSkyUniforms, CENTRE_PIXEL, drawSkyPixel } from '@/tests/support/skyPixels';
 
 import { SHAFT_SHADER } from './shaftShader';
-import { createShaftTexture } from '../shaftTexture';
+import { getShaftTexture } from '../shaftTexture';
 
 /** The rain is drawn from 5.8° to 12.3° of elevation, and up to 20° either side of north. */
 function buildShaftLayer(pose) {
   const sampler = buildSampler(buildGrid(HEAVY_RAIN_NORTH));
-  const image = createShaftTexture(findShaftDistances(sampler));
+  const image = getShaftTexture(sampler);
   return {
     source: SHAFT_SHADER,
     uniforms: buildSkyUniforms({ sampler, pose }),

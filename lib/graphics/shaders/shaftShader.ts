@@ -3,7 +3,7 @@ import { SHAFT_BEARING_COUNT } from '@/lib/sky/rainShafts';
 import { compileShader } from './compileShader';
 import { SKY_PRELUDE } from './skyUniforms';
 
-/** Draws vertical streaks below the rain that the texture from `createShaftTexture` lists. */
+/** Draws vertical streaks below the rain that the texture from `getShaftTexture` lists. */
 export const SHAFT_SHADER = compileShader(`
 uniform shader shaftTexture;
 ${SKY_PRELUDE}

@@ -3,12 +3,15 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { type SkFont, useFont } from '@shopify/react-native-skia';
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FLOATING_FONT_SCALE } from '@/constants/theme';
+import { getMaxFloatingFontScale } from '@/lib/sky/arrangement';
 
 const FONT_SIZE = 12;
 
 /** Returns the font for text on a Skia canvas, or null while it loads. Skia does not apply the system's text size. */
 export function useCanvasFont(): SkFont | null {
-  const { fontScale } = useWindowDimensions();
-  return useFont(Inter_600SemiBold, FONT_SIZE * Math.min(fontScale, MAX_FLOATING_FONT_SCALE));
+  const dimensions = useWindowDimensions();
+  return useFont(
+    Inter_600SemiBold,
+    FONT_SIZE * Math.min(dimensions.fontScale, getMaxFloatingFontScale(dimensions)),
+  );
 }
