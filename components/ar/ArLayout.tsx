@@ -87,7 +87,9 @@ function BottomControls({ geometry, notice, chip, rain }: ArLayoutProps): ReactN
       <View style={styles.coverageHelp}>{rain?.coverageHelp}</View>
       {arrangement === 'short' && notice}
       <Panel style={styles.shrinkable}>
-        <ScrollView alwaysBounceVertical={false}>{rain?.card}</ScrollView>
+        <ScrollView alwaysBounceVertical={false} style={styles.cardArea}>
+          {rain?.card}
+        </ScrollView>
         {rain?.playback}
       </Panel>
     </View>
@@ -143,6 +145,8 @@ const styles = StyleSheet.create({
   stack: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', pointerEvents: 'box-none' },
   spaced: { gap: spacing.xs, pointerEvents: 'box-none' },
   shrinkable: { flexShrink: 1 },
+  // A ScrollView grows by default, and Yoga would then stretch its panel to the full height available.
+  cardArea: { flexGrow: 0 },
   topRow: { flexDirection: 'row', alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.separator },
   chipLine: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },

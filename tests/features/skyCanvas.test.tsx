@@ -13,6 +13,9 @@ const RAIN_PIXEL = { x: 250, y: 310 };
 const SHAFT_PIXEL = { x: 250, y: 400 };
 const GROUND_PIXEL = { x: 250, y: 600 };
 
+/** 200 km away with a level camera and a virtual height of 10 km. */
+const UNCOVERED_PIXEL = { x: 250, y: 390 };
+
 const RAISE_PROMPT = 'Raise your phone to see the rain on the sky';
 
 const drawSkyAlpha = async (pixel) => (await drawCanvasPixel('sky-canvas', pixel))[3];
@@ -52,6 +55,32 @@ describe('the sky canvas', () => {
     await pressControl('Play');
 
     expect(listVisibleSkyTexts()).toEqual(['5 km', '10 km', '20 km', '50 km']);
+  });
+
+  test('has no callouts while the compass is being aligned', async () => {
+    await launchApp();
+
+    await pressControl(/^Facing/);
+
+    expect(listVisibleSkyTexts()).toEqual(['5 km', '10 km', '20 km', '50 km']);
+  });
+
+  test('hatches the area outside coverage only in an estimate', async () => {
+    await launchApp({ settings: { virtualHeightM: 10_000 } });
+    await pointCamera({ headingDeg: 180 });
+    expect(await drawSkyAlpha(UNCOVERED_PIXEL)).toBe(0);
+
+    await pressControl('Next 30 min');
+
+    expect(await drawSkyAlpha(UNCOVERED_PIXEL)).toBeGreaterThan(0);
+  });
+
+  test('reads five texture samples a pixel', async () => {
+    await launchApp();
+
+    const sources = findSkyElements('skShader').map((node) => node.props.source.source());
+
+    expect(sources.join('').match(/\.eval\(/g)).toHaveLength(5);
   });
 
   test('leaves the ground of the camera image clear', async () => {
