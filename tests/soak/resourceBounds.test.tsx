@@ -28,7 +28,8 @@ const MAX_COUNTS = {
   grids: 50,
   queries: 75,
   queryObservers: 90,
-  skiaImages: 1,
+  // The six frames of the loop, and the eight cached textures of the rain shafts.
+  skiaImages: 14,
   nativeSubscriptions: 25,
   timers: 60,
   // Ten radars, each with a frame every 5 minutes for 3 hours, plus the loops of the radars visited.
