@@ -2,7 +2,7 @@ import { Group, RoundedRect, type SkFont, Text } from '@shopify/react-native-ski
 import type { ReactNode } from 'react';
 
 import { colors } from '@/constants/theme';
-import { createCentredRect, type Size } from '@/lib/sky/rect';
+import { createCentredRect, type Size } from '@/lib/geo/rect';
 
 /** Of Inter, as a fraction of the font size. */
 const CAP_HEIGHT_RATIO = 0.73;

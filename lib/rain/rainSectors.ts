@@ -1,9 +1,10 @@
 import type { CellPosition } from './gridProjection';
 import { MAX_LEVEL, RAIN_LEVELS } from './palette';
-import { DRY, GRID_SIZE, NO_DATA, type RainGrid } from './rainGrid';
-import { selectHighestPriority } from './rainPriority';
+import { DRY, GRID_SIZE, NO_DATA } from './rainGrid';
+import { type RainAtDistance, selectHighestPriority } from './rainPriority';
 import {
   createGroundRay,
+  getCellSizeKm,
   getVantageCell,
   type GroundLocation,
   locateCell,
@@ -26,6 +27,11 @@ export interface RainSector {
   dominant: SectorCell;
 }
 
+interface IndexedCell extends RainAtDistance {
+  /** Into the grid. */
+  index: number;
+}
+
 /** A bearing is a great circle, which is a straight line on the gnomonic grid: a sector is an exact wedge. */
 interface Wedge {
   apex: CellPosition;
@@ -41,33 +47,35 @@ function getColumnOffset(edge: CellPosition, rowOffset: number): number {
   return edge.column * (edgeLength > 0 ? edgeLength : Infinity);
 }
 
-/** Returns, for each level, the grid index of the nearest such cell that `wedge` touches, or -1. */
-function findNearestIndexes(grid: RainGrid, { apex, firstEdge, secondEdge }: Wedge): number[] {
-  const top = firstEdge.row < 0 || secondEdge.row < 0 ? 0 : Math.max(0, apex.row);
-  const bottom = firstEdge.row > 0 || secondEdge.row > 0 ? GRID_SIZE : Math.min(GRID_SIZE, apex.row);
-  let firstTop = getColumnOffset(firstEdge, top - apex.row);
-  let secondTop = getColumnOffset(secondEdge, top - apex.row);
+/** Returns the nearest cell of each level that `wedge` touches. */
+function findNearestCells(sampler: RainSampler, { apex, firstEdge, secondEdge }: Wedge): IndexedCell[] {
+  const { column: apexColumn, row: apexRow } = apex;
+  const top = firstEdge.row < 0 || secondEdge.row < 0 ? 0 : Math.max(0, apexRow);
+  const bottom = firstEdge.row > 0 || secondEdge.row > 0 ? GRID_SIZE : Math.min(GRID_SIZE, apexRow);
+  let firstTop = getColumnOffset(firstEdge, top - apexRow);
+  let secondTop = getColumnOffset(secondEdge, top - apexRow);
   const nearestIndexes = Array<number>(MAX_LEVEL + 1).fill(-1);
   const minSquaredDistances = Array<number>(MAX_LEVEL + 1).fill(Infinity);
 
   // Each read of an import calls a getter, so the loops read local copies.
+  const { grid } = sampler;
   const gridSize = GRID_SIZE;
   const dry = DRY;
   const noData = NO_DATA;
   for (let row = Math.floor(top); row < bottom; row++) {
     // Within one row the wedge is a convex polygon, so its corners give its first and last column.
-    const bottomOffset = (row + 1 < bottom ? row + 1 : bottom) - apex.row;
+    const bottomOffset = (row + 1 < bottom ? row + 1 : bottom) - apexRow;
     const firstBottom = getColumnOffset(firstEdge, bottomOffset);
     const secondBottom = getColumnOffset(secondEdge, bottomOffset);
-    const apexCorner = row <= apex.row && apex.row < row + 1 ? 0 : firstTop;
-    const left = apex.column + Math.min(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
-    const right = apex.column + Math.max(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
+    const apexCorner = row <= apexRow && apexRow < row + 1 ? 0 : firstTop;
+    const left = apexColumn + Math.min(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
+    const right = apexColumn + Math.max(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
     firstTop = firstBottom;
     secondTop = secondBottom;
 
     const rowIndex = row * gridSize;
-    const apexIndex = rowIndex + apex.column - 0.5;
-    const squaredRowOffset = (row + 0.5 - apex.row) ** 2;
+    const apexIndex = rowIndex + apexColumn - 0.5;
+    const squaredRowOffset = (row + 0.5 - apexRow) ** 2;
     const endIndex = rowIndex + Math.min(gridSize, Math.ceil(right));
     for (let index = rowIndex + Math.max(0, Math.floor(left)); index < endIndex; index++) {
       const level = grid[index];
@@ -79,20 +87,29 @@ function findNearestIndexes(grid: RainGrid, { apex, firstEdge, secondEdge }: Wed
       }
     }
   }
-  return nearestIndexes;
+
+  const cellSizeKm = getCellSizeKm(sampler);
+  return RAIN_LEVELS.filter((level) => nearestIndexes[level] >= 0).map((level) => ({
+    level,
+    index: nearestIndexes[level],
+    distanceKm: Math.sqrt(minSquaredDistances[level]) * cellSizeKm,
+  }));
+}
+
+function locateSectorCell(sampler: RainSampler, { level, index }: IndexedCell): SectorCell {
+  const centre = { column: (index % GRID_SIZE) + 0.5, row: Math.floor(index / GRID_SIZE) + 0.5 };
+  return { level, centre, ...locateCell(sampler, centre) };
 }
 
 function findSector(sampler: RainSampler, wedge: Wedge): RainSector | null {
-  const nearestIndexes = findNearestIndexes(sampler.grid, wedge);
-  const cells = RAIN_LEVELS.filter((level) => nearestIndexes[level] >= 0).map((level) => {
-    const index = nearestIndexes[level];
-    const centre = { column: (index % GRID_SIZE) + 0.5, row: Math.floor(index / GRID_SIZE) + 0.5 };
-    return { level, centre, ...locateCell(sampler, centre) };
-  });
+  const cells = findNearestCells(sampler, wedge);
   if (cells.length === 0) return null;
+  const nearestCell = cells.reduce((nearest, cell) =>
+    cell.distanceKm < nearest.distanceKm ? cell : nearest,
+  );
   return {
-    nearest: cells.reduce((nearest, cell) => (cell.distanceKm < nearest.distanceKm ? cell : nearest)),
-    dominant: selectHighestPriority(cells),
+    nearest: locateSectorCell(sampler, nearestCell),
+    dominant: locateSectorCell(sampler, selectHighestPriority(cells)),
   };
 }
 

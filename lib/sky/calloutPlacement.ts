@@ -1,17 +1,17 @@
 import { clamp } from '@/lib/geo/clamp';
-
-import { DISTANT_BAND_TOP_DEG, getCrosshairRect } from './centreLabelPlacement';
-import type { LabelConstraints } from './distanceArcs';
 import {
   containsRect,
-  createBoundingRect,
+  getBoundingRect,
   createCentredRect,
   inflateRect,
   overlapsAnyRect,
   type Point,
   type Rect,
   type Size,
-} from './rect';
+} from '@/lib/geo/rect';
+
+import { DISTANT_BAND_TOP_DEG, getCrosshairRect } from './centreLabelPlacement';
+import type { LabelConstraints } from './distanceArcs';
 import { getHorizonRotationRad, projectToScreen } from './screenProjection';
 
 const MAX_VISIBLE_CALLOUT_COUNT = 3;
@@ -94,7 +94,7 @@ export function placeCallouts(
       const placement = getSlotPlacement(callout, slot, constraints);
       if (!placement) continue;
       const margin = previousPlacements[callout.id]?.slot === slot ? STAY_MARGIN : ENTER_MARGIN;
-      const parts = [placement.rect, createBoundingRect(placement.anchor, placement.leaderEnd)];
+      const parts = [placement.rect, getBoundingRect([placement.anchor, placement.leaderEnd])];
       const hasRoom = parts
         .map((part) => inflateRect(part, margin))
         .every((part) => containsRect(constraints.clearArea, part) && !overlapsAnyRect(part, obstacles));

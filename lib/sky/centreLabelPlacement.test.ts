@@ -1,5 +1,6 @@
+import { EMPTY_RECT, overlapsAnyRect } from '@/lib/geo/rect';
+
 import { getCrosshairRect, placeCentreLabel } from './centreLabelPlacement';
-import { EMPTY_RECT, overlapsAnyRect } from './rect';
 
 const PITCHES_DEG = Array.from({ length: 81 }, (_, index) => index / 4);
 

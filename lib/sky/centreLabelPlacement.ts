@@ -1,8 +1,7 @@
 import { toRadians } from '@/lib/geo/angles';
 import { clamp } from '@/lib/geo/clamp';
+import { createCentredRect, type Rect, type Size } from '@/lib/geo/rect';
 import { getFocalLength, MIN_ELEVATION_DEG, type Viewport } from '@/lib/rain/skyProjection';
-
-import { createCentredRect, type Rect, type Size } from './rect';
 
 export const CROSSHAIR_SIZE = 44;
 

@@ -1,6 +1,6 @@
+import { containsRect, createCentredRect, overlapsAnyRect, type Rect, type Size } from '@/lib/geo/rect';
 import { getProjectedElevationDeg, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
 
-import { containsRect, createCentredRect, overlapsAnyRect, type Rect, type Size } from './rect';
 import { projectToScreen, type SkyCamera } from './screenProjection';
 
 export const ARC_DISTANCES_KM = [5, 10, 20, 50] as const;

@@ -1,8 +1,7 @@
 import { toRadians } from '@/lib/geo/angles';
 import type { Matrix3 } from '@/lib/geo/matrix';
+import type { Point } from '@/lib/geo/rect';
 import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
-
-import type { Point } from './rect';
 
 export interface SkyCamera {
   screenToEnu: Matrix3;

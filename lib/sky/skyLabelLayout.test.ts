@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { containsRect, getRectCentre, overlapsAnyRect } from '@/lib/geo/rect';
 import { buildAttitude } from '@/tests/support/attitude';
 
 import { getCrosshairRect } from './centreLabelPlacement';
 import { listDistanceArcs } from './distanceArcs';
-import { containsRect, getRectCentre, overlapsAnyRect } from './rect';
 import { EMPTY_LABEL_LAYOUT, layOutSkyLabels } from './skyLabelLayout';
 
 const FOCAL_LENGTH = 600;

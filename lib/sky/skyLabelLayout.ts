@@ -1,9 +1,9 @@
 import type { CameraAttitude } from '@/lib/attitude/types';
+import type { Rect } from '@/lib/geo/rect';
 import type { Viewport } from '@/lib/rain/skyProjection';
 
 import { type Callout, type CalloutPlacements, placeCallouts } from './calloutPlacement';
 import { type ArcLabel, placeArcLabels } from './distanceArcs';
-import type { Rect } from './rect';
 import { getHorizonRotationRad } from './screenProjection';
 
 export interface SkyLabelInput {

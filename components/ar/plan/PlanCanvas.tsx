@@ -6,9 +6,9 @@ import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { RainTexture } from '@/components/ar/RainTexture';
 import { colors } from '@/constants/theme';
 import { toRadians } from '@/lib/geo/angles';
+import { ORIGIN } from '@/lib/geo/rect';
 import { getPlanUniforms, PLAN_SHADER } from '@/lib/graphics/shaders/planShader';
 import { selectPlanScale } from '@/lib/sky/planView';
-import { ORIGIN } from '@/lib/sky/rect';
 
 import { CameraWedge, DistanceRing, NorthMark, TravelArrows } from './PlanMarks';
 

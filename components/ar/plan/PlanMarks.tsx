@@ -5,8 +5,8 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 import { CanvasLabel } from '@/components/ar/CanvasLabel';
 import { colors } from '@/constants/theme';
 import { toRadians } from '@/lib/geo/angles';
+import { ORIGIN } from '@/lib/geo/rect';
 import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
-import { ORIGIN } from '@/lib/sky/rect';
 import { formatWholeKm } from '@/lib/text/format';
 
 // Each mark is drawn around the origin, which is the vantage point.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { CanvasLabel } from '@/components/ar/CanvasLabel';
-import { getRectCentre, ORIGIN } from '@/lib/sky/rect';
+import { getRectCentre, ORIGIN } from '@/lib/geo/rect';
 import type { SkyLabelLayout } from '@/lib/sky/skyLabelLayout';
 
 interface ArcLabelProps {

@@ -4,7 +4,7 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { CanvasLabel } from '@/components/ar/CanvasLabel';
 import { colors } from '@/constants/theme';
-import { getRectCentre, ORIGIN } from '@/lib/sky/rect';
+import { getRectCentre, ORIGIN } from '@/lib/geo/rect';
 import type { SkyLabelLayout } from '@/lib/sky/skyLabelLayout';
 
 interface CalloutProps {

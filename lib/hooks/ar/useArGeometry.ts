@@ -9,10 +9,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraAttitude } from '@/lib/attitude/types';
+import { EMPTY_RECT, ORIGIN, type Rect, type Size } from '@/lib/geo/rect';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { type Arrangement, getArrangement } from '@/lib/sky/arrangement';
 import { placeCentreLabel } from '@/lib/sky/centreLabelPlacement';
-import { EMPTY_RECT, ORIGIN, type Rect, type Size } from '@/lib/sky/rect';
 
 import { useDerivedReducer } from './useDerivedReducer';
 
