@@ -1,6 +1,6 @@
 import type { CellPosition } from './gridProjection';
 import { MAX_LEVEL, RAIN_LEVELS } from './palette';
-import { DRY, GRID_SIZE, NO_DATA } from './rainGrid';
+import { GRID_SIZE, isRain, NO_DATA, type RainGrid } from './rainGrid';
 import { type RainAtDistance, selectHighestPriority } from './rainPriority';
 import {
   createGroundRay,
@@ -40,59 +40,85 @@ interface Wedge {
   secondEdge: CellPosition;
 }
 
-/** Returns the column offset of `edge` at `rowOffset`. It is infinite if the edge never reaches that row. */
-function getColumnOffset(edge: CellPosition, rowOffset: number): number {
-  if (rowOffset === 0) return 0;
-  const edgeLength = rowOffset / edge.row;
-  return edge.column * (edgeLength > 0 ? edgeLength : Infinity);
+/** The nearest cell found so far of each level. Both arrays are indexed by cell value. */
+interface NearestCellTable {
+  indexes: number[];
+  squaredDistances: number[];
 }
 
-/** Returns the nearest cell of each level that `wedge` touches. */
-function findNearestCells(sampler: RainSampler, { apex, firstEdge, secondEdge }: Wedge): IndexedCell[] {
-  const { column: apexColumn, row: apexRow } = apex;
-  const top = firstEdge.row < 0 || secondEdge.row < 0 ? 0 : Math.max(0, apexRow);
-  const bottom = firstEdge.row > 0 || secondEdge.row > 0 ? GRID_SIZE : Math.min(GRID_SIZE, apexRow);
-  let firstTop = getColumnOffset(firstEdge, top - apexRow);
-  let secondTop = getColumnOffset(secondEdge, top - apexRow);
-  const nearestIndexes = Array<number>(MAX_LEVEL + 1).fill(-1);
-  const minSquaredDistances = Array<number>(MAX_LEVEL + 1).fill(Infinity);
+/** No distance is under 0, so dry cells and cells without data are never recorded. */
+const INITIAL_SQUARED_DISTANCES = Array.from({ length: NO_DATA + 1 }, (_, value) =>
+  isRain(value) ? Infinity : 0,
+);
 
-  // Each read of an import calls a getter, so the loops read local copies.
-  const { grid } = sampler;
+/** Returns the columns that `edge` crosses in one step of `rowStep`. It is infinite if the edge goes the other way. */
+function getSlope(edge: CellPosition, rowStep: number): number {
+  return edge.row * rowStep > 0 ? edge.column / Math.abs(edge.row) : edge.column * Infinity;
+}
+
+/** Updates `table` from the part of the wedge that is north (`rowStep` -1) or south (1) of its apex. */
+function scanRows(
+  grid: RainGrid,
+  { apex, firstEdge, secondEdge }: Wedge,
+  rowStep: number,
+  table: NearestCellTable,
+): void {
+  if (firstEdge.row * rowStep <= 0 && secondEdge.row * rowStep <= 0) return;
+  const slopes = [getSlope(firstEdge, rowStep), getSlope(secondEdge, rowStep)];
+  const leftSlope = Math.min(...slopes);
+  const rightSlope = Math.max(...slopes);
+  const firstRow =
+    rowStep > 0 ? Math.max(0, Math.floor(apex.row)) : Math.min(GRID_SIZE, Math.ceil(apex.row)) - 1;
+
+  // Each read of an import calls a getter, so the loops read a local copy.
   const gridSize = GRID_SIZE;
-  const dry = DRY;
-  const noData = NO_DATA;
-  for (let row = Math.floor(top); row < bottom; row++) {
+  const { indexes, squaredDistances } = table;
+  for (let row = firstRow; row >= 0 && row < gridSize; row += rowStep) {
     // Within one row the wedge is a convex polygon, so its corners give its first and last column.
-    const bottomOffset = (row + 1 < bottom ? row + 1 : bottom) - apexRow;
-    const firstBottom = getColumnOffset(firstEdge, bottomOffset);
-    const secondBottom = getColumnOffset(secondEdge, bottomOffset);
-    const apexCorner = row <= apexRow && apexRow < row + 1 ? 0 : firstTop;
-    const left = apexColumn + Math.min(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
-    const right = apexColumn + Math.max(firstTop, secondTop, firstBottom, secondBottom, apexCorner);
-    firstTop = firstBottom;
-    secondTop = secondBottom;
+    const rowOffset = (row + 0.5 - apex.row) * rowStep;
+    const nearOffset = rowOffset > 0.5 ? rowOffset - 0.5 : 0;
+    const farOffset = rowOffset + 0.5;
+    const startColumn = Math.max(
+      0,
+      Math.floor(apex.column + leftSlope * (leftSlope < 0 ? farOffset : nearOffset)),
+    );
+    const endColumn = Math.min(
+      gridSize,
+      Math.ceil(apex.column + rightSlope * (rightSlope > 0 ? farOffset : nearOffset)),
+    );
+    if (startColumn >= endColumn) continue;
 
+    // Rows are scanned outward, so this lower bound rules out most cells.
+    const minColumnOffset = Math.max(0, startColumn - apex.column, apex.column - endColumn);
+    const minSquaredDistance = rowOffset * rowOffset + minColumnOffset * minColumnOffset;
     const rowIndex = row * gridSize;
-    const apexIndex = rowIndex + apexColumn - 0.5;
-    const squaredRowOffset = (row + 0.5 - apexRow) ** 2;
-    const endIndex = rowIndex + Math.min(gridSize, Math.ceil(right));
-    for (let index = rowIndex + Math.max(0, Math.floor(left)); index < endIndex; index++) {
-      const level = grid[index];
-      if (level === dry || level === noData) continue;
-      const squaredDistance = (index - apexIndex) * (index - apexIndex) + squaredRowOffset;
-      if (squaredDistance < minSquaredDistances[level]) {
-        minSquaredDistances[level] = squaredDistance;
-        nearestIndexes[level] = index;
+    for (let column = startColumn; column < endColumn; column++) {
+      const level = grid[rowIndex + column];
+      if (squaredDistances[level] <= minSquaredDistance) continue;
+      const columnOffset = column + 0.5 - apex.column;
+      const squaredDistance = rowOffset * rowOffset + columnOffset * columnOffset;
+      if (squaredDistance < squaredDistances[level]) {
+        squaredDistances[level] = squaredDistance;
+        indexes[level] = rowIndex + column;
       }
     }
   }
+}
+
+/** Returns the nearest cell of each level that `wedge` touches. */
+function findNearestCells(sampler: RainSampler, wedge: Wedge): IndexedCell[] {
+  const table = {
+    indexes: Array<number>(MAX_LEVEL + 1).fill(-1),
+    squaredDistances: INITIAL_SQUARED_DISTANCES.slice(),
+  };
+  scanRows(sampler.grid, wedge, -1, table);
+  scanRows(sampler.grid, wedge, 1, table);
 
   const cellSizeKm = getCellSizeKm(sampler);
-  return RAIN_LEVELS.filter((level) => nearestIndexes[level] >= 0).map((level) => ({
+  return RAIN_LEVELS.filter((level) => table.indexes[level] >= 0).map((level) => ({
     level,
-    index: nearestIndexes[level],
-    distanceKm: Math.sqrt(minSquaredDistances[level]) * cellSizeKm,
+    index: table.indexes[level],
+    distanceKm: Math.sqrt(table.squaredDistances[level]) * cellSizeKm,
   }));
 }
 
