@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { SunDirection } from '@/lib/attitude/sunDirection';
 import type { ArMode } from '@/lib/hooks/ar/useArMode';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
 
@@ -11,14 +12,21 @@ import { TurnArrow } from './TurnArrow';
 
 interface ArCardProps extends RainCanvasProps {
   mode: ArMode;
+  sun: SunDirection | null;
   throttledAttitudeStore: ThrottledAttitudeStore;
 }
 
 /** The card in the bottom panel: the nowcast, or the instructions for aligning the compass. */
-export function ArCard({ mode, throttledAttitudeStore, ...canvasProps }: ArCardProps): ReactNode {
+export function ArCard({ mode, sun, throttledAttitudeStore, ...canvasProps }: ArCardProps): ReactNode {
   const { nowcast, scene, target } = canvasProps.rain;
   if (mode.isAligning) {
-    return <AlignmentCard throttledAttitudeStore={throttledAttitudeStore} onDone={mode.toggleAlignment} />;
+    return (
+      <AlignmentCard
+        sun={sun}
+        throttledAttitudeStore={throttledAttitudeStore}
+        onDone={mode.toggleAlignment}
+      />
+    );
   }
   if (!nowcast) return null;
 

@@ -11,6 +11,7 @@ import { useArMode } from '@/lib/hooks/ar/useArMode';
 import { useArNotice } from '@/lib/hooks/ar/useArNotice';
 import { useArRain } from '@/lib/hooks/ar/useArRain';
 import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
+import { useSunDirection } from '@/lib/hooks/ar/useSunDirection';
 import { useDeclinationDeg } from '@/lib/hooks/location/useDeclinationDeg';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
@@ -52,6 +53,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
   const notice = useArNotice({ feed, frame, attitudeStatus: status, hasCameraFailed });
   const geometry = useArGeometry(sharedAttitude, viewport);
   const mode = useArMode(throttledAttitudeStore, rain !== null);
+  const sun = useSunDirection(feed);
   const hasCompass = status !== 'unavailable';
   const hasCameraImage = isCameraGranted === true && !hasCameraFailed;
   const canvasProps = { attitude: sharedAttitude, geometry, font };
@@ -71,7 +73,9 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
           isAligning={mode.isAligning}
         />
       )}
-      {mode.isAligning && mode.isSkyVisible && <SunMarker attitude={sharedAttitude} viewport={viewport} />}
+      {sun && mode.isAligning && mode.isSkyVisible && (
+        <SunMarker sun={sun} attitude={sharedAttitude} viewport={viewport} />
+      )}
       {(mode.isAligning || !hasCompass) && <DragToRotate viewport={viewport} />}
       <ArLayout
         geometry={geometry}
@@ -114,6 +118,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
                 rain={rain}
                 {...canvasProps}
                 mode={mode}
+                sun={sun}
                 throttledAttitudeStore={throttledAttitudeStore}
               />
             ),

@@ -6,11 +6,11 @@ import { findSunDirection } from './sunDirection';
 const EQUINOX_NOON_MS = Date.parse('2027-03-21T02:07:30Z');
 const HOUR_MS = 3_600_000;
 
-function findSun({ hoursAfterNoon = 0, lat = -35, fixAgeMs = 0 }) {
+function findSun({ hoursAfterNoon = 0, lat = -35, fixAgeMs = 0, isDeviceClockFast = false }) {
   const nowMs = EQUINOX_NOON_MS + hoursAfterNoon * HOUR_MS;
   return findSunDirection(
     { lat, lon: 150, accuracyM: 10, updatedAt: new Date(nowMs - fixAgeMs).toISOString() },
-    nowMs,
+    { nowMs, isDeviceClockFast },
   );
 }
 
@@ -32,10 +32,11 @@ test.each([
   ['near the zenith', { lat: -12 }],
   ['for a fix over an hour old', { fixAgeMs: HOUR_MS + 1 }],
   ['for a fix dated over an hour ahead of the clock', { fixAgeMs: -HOUR_MS - 1 }],
+  ['when the device clock is fast', { isDeviceClockFast: true }],
 ])('returns null %s', (_condition, options) => {
   expect(findSun(options)).toBeNull();
 });
 
 test('returns null without a device fix', () => {
-  expect(findSunDirection(null, EQUINOX_NOON_MS)).toBeNull();
+  expect(findSunDirection(null, { nowMs: EQUINOX_NOON_MS, isDeviceClockFast: false })).toBeNull();
 });

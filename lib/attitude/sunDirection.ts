@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { getPosition } from 'suncalc';
 
+import type { FeedClock } from '@/lib/feed/feedClock';
 import type { Position } from '@/lib/geo/position';
 
 /** An hour's drive moves the sun by about 1°. */
@@ -15,7 +16,12 @@ export interface SunDirection {
 }
 
 /** Returns the sun's direction from `deviceFix`, or null if it cannot serve as a compass reference at `nowMs`. */
-export function findSunDirection(deviceFix: Position | null, nowMs: number): SunDirection | null {
+export function findSunDirection(
+  deviceFix: Position | null,
+  { nowMs, isDeviceClockFast }: Pick<FeedClock, 'nowMs' | 'isDeviceClockFast'>,
+): SunDirection | null {
+  // `nowMs` corrects only a slow clock. The sun moves 1° in 4 minutes, and an alignment passes that error to the rain.
+  if (isDeviceClockFast) return null;
   if (!deviceFix || Math.abs(nowMs - Date.parse(deviceFix.updatedAt)) > MAX_FIX_AGE_MS) return null;
   const { azimuth, altitude } = getPosition(new Date(nowMs), deviceFix.lat, deviceFix.lon);
   return altitude > 0 && altitude <= MAX_ELEVATION_DEG

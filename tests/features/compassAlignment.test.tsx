@@ -4,6 +4,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { findSunDirection } from '@/lib/attitude/sunDirection';
 
+import { radarServerMock } from '../mocks/radarServer';
 import { sensors } from '../mocks/sensors';
 import {
   enterBackground,
@@ -98,21 +99,28 @@ describe('facing the rain to the north with a compass that reads 30° high', () 
 describe('the sun marker', () => {
   const getMarkerStyle = () => getAnimatedStyle(screen.getByTestId('sun-marker'));
 
-  test('is at the centre of a camera that points at the sun', async () => {
-    const sun = findSunDirection(START_FIX, START_TIME.getTime());
-    await launchApp();
-    await pressControl(/^Facing/);
+  test.each([
+    ['correct', 0],
+    ['25 minutes slow', -25 * MINUTE_MS],
+  ])(
+    'is at the centre of a camera that points at the sun, with a device clock that is %s',
+    async (_state, clockErrorMs) => {
+      const sun = findSunDirection(START_FIX, { nowMs: START_TIME.getTime(), isDeviceClockFast: false });
+      radarServerMock.setDeviceClockError(clockErrorMs);
+      await launchApp();
+      await pressControl(/^Facing/);
 
-    await pointCamera({ headingDeg: sun.bearingDeg, pitchDeg: sun.elevationDeg });
+      await pointCamera({ headingDeg: sun.bearingDeg, pitchDeg: sun.elevationDeg });
 
-    expect(getMarkerStyle()).toMatchObject({
-      opacity: 1,
-      transform: [
-        { translateX: expect.closeTo(VIEWPORT.width / 2, -1) },
-        { translateY: expect.closeTo(VIEWPORT.height / 2, -1) },
-      ],
-    });
-  });
+      expect(getMarkerStyle()).toMatchObject({
+        opacity: 1,
+        transform: [
+          { translateX: expect.closeTo(VIEWPORT.width / 2, -1) },
+          { translateY: expect.closeTo(VIEWPORT.height / 2, -1) },
+        ],
+      });
+    },
+  );
 
   test('comes with a warning not to look at the sun', async () => {
     await launchApp();

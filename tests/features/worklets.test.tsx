@@ -1,6 +1,8 @@
+import vm from 'node:vm';
+
 import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { launchApp } from '../support/app';
+import { launchApp, pressControl } from '../support/app';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -12,22 +14,45 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
+/** Like a phone's UI runtime, it has none of the app's modules. A nested worklet reads `global.Error`. */
+const uiRuntime = vm.createContext({ global: { Error } });
+
+function listUpdaters() {
+  return [useAnimatedStyle, useDerivedValue].flatMap((hook) => hook.mock.calls.map(([updater]) => updater));
+}
+
 /** Returns `worklet` and every function that it captures, directly or through other worklets. */
 function listReachableFunctions(worklet) {
-  const capturedFunctions = Object.values(worklet.__closure ?? []).filter(
-    (value) => typeof value === 'function',
-  );
+  const capturedFunctions = (worklet.__closure ?? []).filter((value) => typeof value === 'function');
   return [worklet, ...capturedFunctions.flatMap(listReachableFunctions)];
 }
 
-// Calling a plain function on the UI thread throws on a phone, but works in Jest and in a browser.
-test('every function that the AR View runs on the UI thread is a worklet', async () => {
-  await launchApp();
+/** Rebuilds `worklet` as a phone does: from the code that Babel generated for it, and its closure. */
+function copyToUiRuntime(worklet) {
+  const closure = worklet.__closure?.map((value) => (value?.__workletHash ? copyToUiRuntime(value) : value));
+  return vm.runInContext(worklet.__initData.code, uiRuntime).bind({ __closure: closure });
+}
 
-  const functions = [useAnimatedStyle, useDerivedValue]
-    .flatMap((hook) => hook.mock.calls.map(([updater]) => updater))
-    .flatMap(listReachableFunctions);
+// Jest and a browser run a worklet as an ordinary function, which can reach its whole module.
+describe('the worklets of the AR View', () => {
+  beforeEach(async () => {
+    await launchApp();
+    // Mounts the sun marker.
+    await pressControl(/^Facing/);
+  });
 
-  expect(functions.map(({ name }) => name)).toContain('projectToScreen');
-  expect(functions.filter((value) => !value.__workletHash).map(({ name }) => name)).toEqual([]);
+  test('capture no function that is not a worklet', () => {
+    const functions = listUpdaters().flatMap(listReachableFunctions);
+
+    expect(functions.map(({ name }) => name)).toContain('projectToScreen');
+    expect(functions.filter((value) => !value.__workletHash).map(({ name }) => name)).toEqual([]);
+  });
+
+  test('return the same values with only their closures in scope', () => {
+    const updaters = listUpdaters();
+
+    const results = updaters.map((updater) => copyToUiRuntime(updater)());
+
+    expect(results).toEqual(updaters.map((updater) => updater()));
+  });
 });

@@ -5,17 +5,17 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
+import type { SunDirection } from '@/lib/attitude/sunDirection';
 import type { ThrottledAttitudeStore } from '@/lib/hooks/ar/useCameraAttitude';
-import { useSunDirection } from '@/lib/hooks/ar/useSunDirection';
 import { describeAlignmentSteps, formatBearing } from '@/lib/text/alignmentLabels';
 
 interface AlignmentCardProps {
+  sun: SunDirection | null;
   throttledAttitudeStore: ThrottledAttitudeStore;
   onDone: () => void;
 }
 
-export function AlignmentCard({ throttledAttitudeStore, onDone }: AlignmentCardProps): ReactNode {
-  const sun = useSunDirection();
+export function AlignmentCard({ sun, throttledAttitudeStore, onDone }: AlignmentCardProps): ReactNode {
   const heading = useStore(
     throttledAttitudeStore,
     ({ attitude }) => attitude && formatBearing(attitude.headingDeg),

@@ -3,25 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, radii } from '@/constants/theme';
+import type { SunDirection } from '@/lib/attitude/sunDirection';
 import type { CameraAttitude } from '@/lib/attitude/types';
-import { useSunDirection } from '@/lib/hooks/ar/useSunDirection';
 import type { Viewport } from '@/lib/rain/skyProjection';
 import { projectToScreen } from '@/lib/sky/screenProjection';
 
 const RING_SIZE = 64;
 
 interface SunMarkerProps {
+  sun: SunDirection;
   attitude: SharedValue<CameraAttitude | null>;
   viewport: Viewport;
 }
 
 /** A ring where the sun is by the current heading. Its dark outline shows against the glare. */
-export function SunMarker({ attitude, viewport }: SunMarkerProps): ReactNode {
-  const sun = useSunDirection();
+export function SunMarker({ sun, attitude, viewport }: SunMarkerProps): ReactNode {
   const positionStyle = useAnimatedStyle(() => {
     const screenToEnu = attitude.get()?.screenToEnu;
-    const point =
-      sun && screenToEnu && projectToScreen({ screenToEnu, viewport }, sun.bearingDeg, sun.elevationDeg);
+    const point = screenToEnu && projectToScreen({ screenToEnu, viewport }, sun.bearingDeg, sun.elevationDeg);
     return {
       opacity: point ? 1 : 0,
       transform: [{ translateX: point?.x ?? 0 }, { translateY: point?.y ?? 0 }],

@@ -1,12 +1,12 @@
-import { useMemo } from 'react';
-
 import { findSunDirection, type SunDirection } from '@/lib/attitude/sunDirection';
-import { useMinuteClock } from '@/lib/hooks/app/useMinuteClock';
+import type { RadarFeed } from '@/lib/feed/radarFeed';
 import { useVantageStore } from '@/lib/stores/vantageStore';
 
-/** The sun is seen from the phone's own position, which a manual or sample vantage point need not be. */
-export function useSunDirection(): SunDirection | null {
-  const nowMs = useMinuteClock(true);
+/**
+ * The sun is seen from the phone's own position, which a manual or sample vantage point need not be.
+ * `feed` supplies the time, because it checks the device clock against the server's.
+ */
+export function useSunDirection(feed: RadarFeed | null): SunDirection | null {
   const deviceFix = useVantageStore((state) => state.lastDevicePosition);
-  return useMemo(() => findSunDirection(deviceFix, nowMs), [deviceFix, nowMs]);
+  return feed && findSunDirection(deviceFix, feed);
 }
