@@ -14,7 +14,7 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
-/** Like a phone's UI runtime, it has none of the app's modules. A nested worklet reads `global.Error`. */
+/** It has only the language's built-ins, and the `global.Error` that a nested worklet reads in development. */
 const uiRuntime = vm.createContext({ global: { Error } });
 
 function listUpdaters() {
@@ -33,7 +33,7 @@ function copyToUiRuntime(worklet) {
   return vm.runInContext(worklet.__initData.code, uiRuntime).bind({ __closure: closure });
 }
 
-// Jest and a browser run a worklet as an ordinary function, which can reach its whole module.
+// Jest and a browser run a worklet on the JavaScript thread, where it can call any function and read any global.
 describe('the worklets of the AR View', () => {
   beforeEach(async () => {
     await launchApp();
@@ -48,7 +48,16 @@ describe('the worklets of the AR View', () => {
     expect(functions.filter((value) => !value.__workletHash).map(({ name }) => name)).toEqual([]);
   });
 
-  test('return the same values with only their closures in scope', () => {
+  // A module's worklet captures its closure when it is defined, so a later declaration is still undefined.
+  test('capture no value before its definition', () => {
+    const functions = listUpdaters().flatMap(listReachableFunctions);
+
+    expect(functions.filter((value) => value.__closure?.includes(undefined)).map(({ name }) => name)).toEqual(
+      [],
+    );
+  });
+
+  test('return the same values in a runtime without the globals of the JavaScript thread', () => {
     const updaters = listUpdaters();
 
     const results = updaters.map((updater) => copyToUiRuntime(updater)());
