@@ -115,7 +115,7 @@ export function MapControls({ layers, mapPlayback }: MapControlsProps): ReactNod
         <View style={[styles.group, isWide && styles.wideGroup]}>
           <Toast />
           <View style={styles.buttonLine}>
-            {!mapPlayback.canvasSources && <PinHint />}
+            {!notice && !mapPlayback.canvasSources && <PinHint />}
             <LocateButton />
           </View>
         </View>

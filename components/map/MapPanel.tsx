@@ -32,8 +32,10 @@ function NowcastHeadline({ feed }: { feed: RadarFeed | null }): ReactNode {
 
   return (
     <View style={styles.headline}>
-      <Icon name="location" size={18} color="mapBlue" />
-      <AppText variant="label">{describeStatement(nowcast.statements[0], nowcast.asOfTimestamp)}</AppText>
+      <Icon name="location" size={16} color="mapBlue" />
+      <AppText variant="smallLabel">
+        {describeStatement(nowcast.statements[0], nowcast.asOfTimestamp)}
+      </AppText>
     </View>
   );
 }

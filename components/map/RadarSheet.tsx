@@ -17,7 +17,7 @@ import { describeRadarDistance } from '@/lib/text/radarLabels';
 
 import { Sheet } from './Sheet';
 
-/** "Shown on the map" would be untrue of a radar without a current image; its status row speaks for it. */
+/** "Shown on the map" would be untrue of a radar without a current image; the status row describes it instead. */
 function getStateLabel(layer: MapLayer | undefined): string | null {
   if (!layer) return 'Not on the map';
   return layer.state === 'shown' && layer.status !== 'current' ? null : OVERLAY_STATE_LABELS[layer.state];

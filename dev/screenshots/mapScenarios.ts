@@ -56,7 +56,7 @@ export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInp
       name: `${name}-playing-loading`,
       devices: ['phone'],
       fakeOptions: { ...base.fakeOptions, latencyMs: 8000 },
-      expectedText: / [89] min ago/,
+      expectedText: 'Loading images',
       performSteps: startPlayback,
     },
     {

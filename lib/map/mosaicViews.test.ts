@@ -8,6 +8,8 @@ import { getGroundView, getPlaybackView, MAX_PLAYBACK_PIXEL_COUNT } from './mosa
 
 const PRODUCTS = RADARS.map((radar) => ({ radar, rangeKm: 128 }));
 
+const countPixels = ({ extent, scale }) => extent.width * extent.height * scale ** 2;
+
 test('every ground image is 450 to 650 px wide', () => {
   const widthsPx = PRODUCTS.map(getGroundView).map((view) => toViewRect(view, view.extent).width);
 
@@ -31,8 +33,13 @@ describe('getPlaybackView', () => {
   test('limits the pixel count when the map is zoomed out', async () => {
     const view = getPlaybackView(PRODUCTS, await measureRegion(buildRegion(SYDNEY.radar, 40)));
 
-    const { width, height } = toViewRect(view, view.extent);
-    expect((width * height) / MAX_PLAYBACK_PIXEL_COUNT).toBeCloseTo(1, 1);
+    expect(countPixels(view) / MAX_PLAYBACK_PIXEL_COUNT).toBeCloseTo(1, 1);
+  });
+
+  test('counts a pixel once for each radar that overlaps it', async () => {
+    const view = getPlaybackView(Array(4).fill(SYDNEY), await measureRegion(buildRegion(SYDNEY.radar, 9)));
+
+    expect(countPixels(view) / MAX_PLAYBACK_PIXEL_COUNT).toBeCloseTo(1 / 4, 1);
   });
 
   test('is null when no radar is on screen', async () => {

@@ -1,6 +1,6 @@
 import { getSquareBounds } from '@/lib/geo/bounds';
 import { projectMercator } from '@/lib/geo/mercator';
-import { getBoundingRect, intersectRects, roundRectOutward, uniteRects } from '@/lib/geo/rect';
+import { getBoundingRect, intersectRects, roundRectOutward, type Size, uniteRects } from '@/lib/geo/rect';
 import { EARTH_RADIUS_KM } from '@/lib/geo/sphere';
 import { GRID_CENTRE, type GridGeometry } from '@/lib/rain/gridProjection';
 
@@ -12,7 +12,7 @@ const PIXELS_PER_CELL = 1.75;
 /** Every product's range divides it. */
 const MAX_RANGE_KM = 512;
 
-/** A playback step of this size takes about as long to draw as one ground image takes to draw and encode. */
+/** Keeps the task that draws a playback step close to the one that draws and encodes a ground image. */
 export const MAX_PLAYBACK_PIXEL_COUNT = 500_000;
 
 function getGroundScale(rangeKm: number): number {
@@ -36,6 +36,10 @@ export function isProductInView(product: GridGeometry, view: MercatorView): bool
   return intersectRects(getGroundView(product).extent, view.extent) !== null;
 }
 
+function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
 /** Returns the view of one image for the parts of `products` on the screen, or null if there are none. */
 export function getPlaybackView(products: GridGeometry[], screenView: MercatorView): MercatorView | null {
   const groundViews = products.map(getGroundView);
@@ -44,7 +48,9 @@ export function getPlaybackView(products: GridGeometry[], screenView: MercatorVi
 
   const extent = uniteRects(visibleExtents);
   const groundScale = Math.max(...groundViews.map(({ scale }) => scale));
-  const maxScale = Math.sqrt(MAX_PLAYBACK_PIXEL_COUNT / (extent.width * extent.height));
+  // A pixel is drawn once for each radar that overlaps it.
+  const drawnArea = visibleExtents.reduce((sum, visibleExtent) => sum + getArea(visibleExtent), 0);
+  const maxScale = Math.sqrt(MAX_PLAYBACK_PIXEL_COUNT / Math.max(drawnArea, getArea(extent)));
   const scale = Math.min(groundScale, maxScale);
   return { extent: roundRectOutward(extent, 1 / scale), scale };
 }

@@ -1,3 +1,4 @@
+import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
 import { NEWCASTLE, SYDNEY, WOLLONGONG } from '@/tests/support/feeds';
 import { buildLayer } from '@/tests/support/mapLayers';
 
@@ -57,6 +58,10 @@ test.each([
   ['a fast device clock', 'This device’s clock is fast', Array(3).fill({ clockErrorMinutes: 25 })],
 ])('with %s, the message is %p', (_case, expectedMessage, feedOptions) => {
   expect(getNotice(feedOptions)?.message).toBe(expectedMessage);
+});
+
+test('a refusal of every listing gives its cause', () => {
+  expect(getNotice(Array(3).fill(NOT_FOUND)).detail).toBe(FAILURE_DESCRIPTIONS.notFound);
 });
 
 describe('outside coverage', () => {

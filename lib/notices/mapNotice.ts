@@ -46,13 +46,16 @@ function getServiceNotice(layers: MapLayer[]): Notice | null {
   if (feeds.length === 0) return null;
 
   const { failure } = feeds[0];
+  const isOffline = isConnectionFailure(failure);
   const oldestFrame = feeds
     .flatMap((feed) => feed.latestFrame ?? [])
     .sort((first, second) => first.timestamp.localeCompare(second.timestamp))
     .at(0);
-  if (oldestFrame) return { ...getOfflineNotice(oldestFrame, failure), action: SHOW_DETAILS };
+  // "Offline" is enough for a connection failure, and a second line would cover more of the map.
+  if (oldestFrame)
+    return { ...getOfflineNotice(oldestFrame, isOffline ? null : failure), action: SHOW_DETAILS };
 
-  const message = isConnectionFailure(failure) ? 'Offline – no saved images' : 'No radar data available';
+  const message = isOffline ? 'Offline – no saved images' : 'No radar data available';
   return { topic: 'offline', message, detail: describeFailure(feeds[0]) };
 }
 

@@ -21,7 +21,7 @@ import { chooseOption } from '../support/settings';
 describe('with a device position', () => {
   beforeEach(async () => {
     await launchApp();
-    await pressControl(/^Melbourne radar/);
+    await navigateTo('/map');
   });
 
   test('the map has 64 radar markers and one draggable marker', () => {
