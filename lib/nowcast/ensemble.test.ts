@@ -27,7 +27,23 @@ test.each([
 ])('a member ends at the %s, even if it returns', (_, exit) => {
   const trajectory = [CENTRE, exit, CENTRE].map((position) => ({ ...position, spreadCells: 0 }));
 
-  expect(sampleMembers(buildGrid(), trajectory)[0]).toEqual([0]);
+  expect(sampleMembers(buildGrid(), trajectory, 1)[0]).toEqual([0]);
+});
+
+describe('in a corner of the image', () => {
+  const trajectory = [CENTRE, { column: 20, row: 20 }].map((position) => ({ ...position, spreadCells: 0 }));
+
+  test('a member ends at an empty cell of the 256 km product', () => {
+    expect(sampleMembers(buildGrid(), trajectory, 2)[0]).toEqual([0]);
+  });
+
+  test('a member reads rain on the 256 km product', () => {
+    expect(sampleMembers(buildGrid().fill(5), trajectory, 2)[0]).toEqual([5, 5]);
+  });
+
+  test('a member reads an empty cell of the 128 km product as dry', () => {
+    expect(sampleMembers(buildGrid(), trajectory, 1)[0]).toEqual([0, 0]);
+  });
 });
 
 test.each([

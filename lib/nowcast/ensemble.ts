@@ -1,11 +1,14 @@
-import type { CellPosition } from '@/lib/rain/gridProjection';
+import { type CellPosition, GRID_CENTRE } from '@/lib/rain/gridProjection';
 import { STRIP_ROW_COUNT } from '@/lib/rain/imageLayout';
-import { GRID_SIZE, MIN_RAIN_LEVEL, NO_DATA, type RainGrid } from '@/lib/rain/rainGrid';
+import { DRY, GRID_SIZE, MIN_RAIN_LEVEL, NO_DATA, type RainGrid } from '@/lib/rain/rainGrid';
 
 import { STEP_MIN, type Trajectory, type TrajectoryPoint } from './trajectory';
 
 const MEMBER_COUNT = 64;
 const GOLDEN_ANGLE_RAD = 2.399963;
+
+/** Echoes end at about 300 km, so an empty corner of the 256 km product may not have been scanned. */
+const MAX_DRY_RANGE_KM = 256;
 
 /** A spiral of equally likely points of the two-dimensional standard normal distribution. */
 const MEMBER_OFFSETS: CellPosition[] = Array.from({ length: MEMBER_COUNT }, (_, index) => {
@@ -16,7 +19,7 @@ const MEMBER_OFFSETS: CellPosition[] = Array.from({ length: MEMBER_COUNT }, (_, 
 
 /**
  * The cell value at each step of one perturbed trajectory; `NO_DATA` under the caption. It ends early where the
- * member exits: where it leaves the image or enters the copyright strip.
+ * member exits the area that the image observes.
  */
 export type Member = number[];
 
@@ -28,13 +31,21 @@ export function getMemberPosition(point: TrajectoryPoint, memberIndex: number): 
   };
 }
 
-export function sampleMembers(grid: RainGrid, trajectory: Trajectory): Member[] {
+/** Returns null outside the image, in the copyright strip, and at an empty cell beyond `MAX_DRY_RANGE_KM`. */
+function readObservedCell(grid: RainGrid, { column, row }: CellPosition, cellSizeKm: number): number | null {
+  if (column < 0 || column >= GRID_SIZE || row < STRIP_ROW_COUNT || row >= GRID_SIZE) return null;
+  const cellValue = grid[Math.floor(row) * GRID_SIZE + Math.floor(column)];
+  const rangeKm = cellSizeKm * Math.hypot(column - GRID_CENTRE, row - GRID_CENTRE);
+  return cellValue === DRY && rangeKm > MAX_DRY_RANGE_KM ? null : cellValue;
+}
+
+export function sampleMembers(grid: RainGrid, trajectory: Trajectory, cellSizeKm: number): Member[] {
   return MEMBER_OFFSETS.map((_, memberIndex) => {
     const member: Member = [];
     for (const point of trajectory) {
-      const { column, row } = getMemberPosition(point, memberIndex);
-      if (column < 0 || column >= GRID_SIZE || row < STRIP_ROW_COUNT || row >= GRID_SIZE) break;
-      member.push(grid[Math.floor(row) * GRID_SIZE + Math.floor(column)]);
+      const cellValue = readObservedCell(grid, getMemberPosition(point, memberIndex), cellSizeKm);
+      if (cellValue === null) break;
+      member.push(cellValue);
     }
     return member;
   });

@@ -38,13 +38,14 @@ export interface PointForecast {
 export function forecastPoint(sampler: RainSampler, motionField: MotionField): PointForecast {
   const grid = getGridWithoutFaintEchoes(sampler.grid);
   const vantage = getVantageCell(sampler);
-  const trajectory = traceTrajectory(motionField, vantage, getCellSizeKm(sampler));
+  const cellSizeKm = getCellSizeKm(sampler);
+  const trajectory = traceTrajectory(motionField, vantage, cellSizeKm);
   return {
     sampler,
     motionField,
     level: readCell(grid, vantage),
     trajectory,
-    members: sampleMembers(grid, trajectory),
+    members: sampleMembers(grid, trajectory, cellSizeKm),
   };
 }
 
