@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import type { MapComponents } from '@/lib/dependencies';
+import { useDelayedRemoval } from '@/lib/hooks/map/useDelayedRemoval';
 import { assignImageBuffers, EMPTY_IMAGE_BUFFERS } from '@/lib/map/imageBuffers';
 import { getExtentBounds } from '@/lib/map/mercatorView';
 import { getGroundView } from '@/lib/map/mosaicViews';
@@ -13,7 +14,7 @@ export const TRANSPARENT_IMAGE_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAACklEQVR4AWMAAQAABQABNtCI3QAAAABJRU5ErkJggg==';
 
 /**
- * iOS leaks the image of an unmounted overlay, so a view stays mounted and its image changes.
+ * iOS never frees an unmounted overlay, so a view stays mounted and its image changes.
  * Android does not cancel an image load, so an older load could finish last: each image has its own view.
  */
 const IS_VIEW_REUSED = Platform.OS === 'ios';
@@ -30,21 +31,23 @@ interface GroundOverlayProps {
 /** A native overlay is blank while its image changes, which would look dry, so a product alternates between two. */
 export function GroundOverlay({ map, product, imageUri, loadedUri }: GroundOverlayProps): ReactNode {
   const [previousBuffers, setPreviousBuffers] = useState(EMPTY_IMAGE_BUFFERS);
-  const buffers = assignImageBuffers(previousBuffers, imageUri, loadedUri);
+  const buffers = assignImageBuffers(previousBuffers, imageUri, loadedUri, {
+    canReuseBuffer: IS_VIEW_REUSED,
+  });
   if (!shallow(buffers, previousBuffers)) setPreviousBuffers(buffers);
 
+  const usedIndexes = buffers.flatMap((uri, index) => (IS_VIEW_REUSED || uri !== null ? index : []));
+  const mountedIndexes = useDelayedRemoval(usedIndexes, String);
+
   const { boundsNE, boundsSW } = getExtentBounds(getGroundView(product).extent);
-  return buffers.map(
-    (uri, bufferIndex) =>
-      (IS_VIEW_REUSED || uri !== null) && (
-        <map.Overlay
-          key={IS_VIEW_REUSED ? bufferIndex : uri}
-          image={{ uri: uri ?? TRANSPARENT_IMAGE_URI }}
-          bounds={[
-            [boundsNE.lat, boundsNE.lon],
-            [boundsSW.lat, boundsSW.lon],
-          ]}
-        />
-      ),
-  );
+  return mountedIndexes.map((index) => (
+    <map.Overlay
+      key={index}
+      image={{ uri: buffers[index] ?? TRANSPARENT_IMAGE_URI }}
+      bounds={[
+        [boundsNE.lat, boundsNE.lon],
+        [boundsSW.lat, boundsSW.lon],
+      ]}
+    />
+  ));
 }

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import type { MapComponents } from '@/lib/dependencies';
+import { useDelayedRemoval } from '@/lib/hooks/map/useDelayedRemoval';
 import { useLoadedImages } from '@/lib/hooks/map/useLoadedImages';
 import type { GroundImage } from '@/lib/map/groundTiles';
 import { getOutlineStatus, type MapLayer } from '@/lib/map/mapLayer';
@@ -19,10 +20,14 @@ interface RadarLayersProps {
   canvasSources: MosaicSource[] | null;
 }
 
-/** The order is fixed because Android resets a reordered polygon to its first color. */
 function listDistinctProducts(owners: { product: RadarProduct }[]): RadarProduct[] {
   const productById = new Map(owners.map(({ product }) => [product.productId, product]));
-  return [...productById.values()].sort((first, second) => first.productId.localeCompare(second.productId));
+  return [...productById.values()];
+}
+
+/** The order is fixed because Android resets a reordered polygon to its first color. */
+function sortProducts(products: RadarProduct[]): RadarProduct[] {
+  return [...products].sort((first, second) => first.productId.localeCompare(second.productId));
 }
 
 /** Each radar's ground overlay and outline. It adds no view, so they are direct children of the native map. */
@@ -35,8 +40,9 @@ export function RadarLayers({ map, layers, groundImages, canvasSources }: RadarL
     ...(images ?? []),
     ...loadedImages,
   ]);
+  const mountedProducts = useDelayedRemoval(products, ({ productId }) => productId);
 
-  return products.map((product) => {
+  return sortProducts(mountedProducts).map((product) => {
     const hasProduct = (owner: { product: RadarProduct }): boolean =>
       owner.product.productId === product.productId;
     const layer = layers.find(({ feed }) => hasProduct(feed));

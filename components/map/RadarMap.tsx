@@ -21,6 +21,9 @@ import { PlaybackCanvas } from './PlaybackCanvas';
 import { RadarLayers } from './RadarLayers';
 import { RadarMarker } from './RadarMarker';
 
+/** MapKit's own offset, which puts the tip of its pin on the coordinate. react-native-maps would set it to 0. */
+const LEGACY_PIN_OFFSET = { x: 8, y: -15 };
+
 interface RadarMapProps {
   map: MapComponents;
   isVisible: boolean;
@@ -82,12 +85,15 @@ export function RadarMap({ map, isVisible }: RadarMapProps): ReactNode {
           ))}
           {vantage && (
             <map.Marker
+              // iOS reads `draggable` only when it creates the pin.
+              key={isSample ? 'fixed' : 'draggable'}
               identifier="vantage"
               title="Your vantage point"
               coordinate={toMapCoordinate(vantage)}
               pinColor={colors.mapBlue}
               // On iOS the default shape is the balloon of an overlaid radar, which has the same color.
               useLegacyPinView
+              centerOffset={LEGACY_PIN_OFFSET}
               zIndex={1}
               draggable={!isSample}
               onDragEnd={placeVantage}

@@ -9,7 +9,14 @@ import { getRadar } from '@/lib/radar/catalogue';
 import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
 import { DEFAULT_PNG, radarServerMock } from '../mocks/radarServer';
-import { advanceTime, getSlider, navigateTo, performAction, pressControl } from '../support/app';
+import {
+  advanceTime,
+  getSlider,
+  listCacheFiles,
+  navigateTo,
+  performAction,
+  pressControl,
+} from '../support/app';
 import { drawCanvasPixel } from '../support/canvasPixels';
 import { DEFAULT_POSITION, getDestination, MELBOURNE_RADAR } from '../support/geography';
 import { buildGrid } from '../support/grids';
@@ -17,8 +24,10 @@ import {
   findMapView,
   getOutlines,
   getOverlayProductIds,
+  getOverlays,
   getOverlayViews,
   openMap,
+  panMap,
   waitForImageLoad,
 } from '../support/map';
 import { buildRegion, getNativePoint, MAP_SIZE, projectToScreen } from '../support/mapProjection';
@@ -95,6 +104,7 @@ describe('with one radar', () => {
     const previousViews = getOverlayViews();
 
     await seekOldestStep();
+    await waitForImageLoad();
 
     expect(getOverlayProductIds()).toEqual([]);
     expect(getOverlayViews().filter((view) => previousViews.includes(view))).toHaveLength(
@@ -124,6 +134,15 @@ describe('with one radar', () => {
 
     await waitForImageLoad();
     expect(getOutlines()).toMatchObject([{ isFilled: false, strokeColor: colors.muted }]);
+  });
+
+  test('a ground image that the system deletes during playback is rendered again', async () => {
+    await seekOldestStep();
+    listCacheFiles('map-images').forEach((file) => file.delete());
+
+    await panMap(PANNED_REGION);
+
+    expect(listCacheFiles('map-images').map((file) => file.uri)).toEqual([getOverlays()[0].uri]);
   });
 
   test('the canvas waits for a map that moves without sending events', async () => {

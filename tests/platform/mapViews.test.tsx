@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Dimensions, Platform } from 'react-native';
 
+import { TRANSPARENT_IMAGE_URI } from '@/components/map/GroundOverlay';
 import { colors } from '@/constants/theme';
-import { patchSettings } from '@/lib/stores/settingsStore';
+import { chooseRadar, patchSettings } from '@/lib/stores/settingsStore';
 
 import { advanceTime, launchApp, MINUTE_MS, navigateTo, performAction } from '../support/app';
 import {
@@ -20,6 +21,12 @@ const isIos = Platform.OS === 'ios';
 
 /** Idle, overlaid and active, after `openMap(['IDR49'])`. */
 const RADAR_IDS = ['IDR68', 'IDR49', 'IDR02'];
+
+/** The new image loads, and then the transparent image that replaces the previous one. */
+async function waitForViewRemoval() {
+  await waitForImageLoad();
+  await waitForImageLoad();
+}
 
 function getSheetDetents() {
   const [sheet] = screen.container.queryAll((node) => node.props.stackPresentation === 'formSheet');
@@ -46,6 +53,19 @@ describe('markers', () => {
     expect(getMarker('vantage').useLegacyPinView).toBe(true);
     expect(getMarker('IDR49').useLegacyPinView).toBeUndefined();
   });
+
+  test('the vantage marker has the centerOffset that puts the tip of an iOS pin on its coordinate', () => {
+    expect(getMarker('vantage').centerOffset).toEqual({ x: 8, y: -15 });
+  });
+
+  test('the vantage marker remounts when draggable changes, because iOS reads it only once', async () => {
+    const getVantageView = () => findMapView().children.find(({ props }) => props.identifier === 'vantage');
+    const previousView = getVantageView();
+
+    await performAction(() => patchSettings({ sampleData: true }));
+
+    expect(getVantageView() === previousView).toBe(false);
+  });
 });
 
 describe('native views', () => {
@@ -59,7 +79,7 @@ describe('native views', () => {
     const previousViews = getOverlayViews();
 
     await advanceTime(6 * MINUTE_MS, MINUTE_MS);
-    await waitForImageLoad();
+    await waitForViewRemoval();
 
     expect(getOverlays()[0].uri).toMatch('202701150305');
     expect(getOverlayViews().map((view) => previousViews.includes(view))).toEqual(
@@ -76,6 +96,27 @@ describe('native views', () => {
 
     expect(getOverlays()).toEqual([previousOverlay, expect.anything()]);
     expect(getOverlayViews()[0] === previousView).toBe(true);
+  });
+
+  test.each([
+    ['the opacity', () => patchSettings({ opacityPct: 40 })],
+    ['the range', () => patchSettings({ rangePreference: 256 })],
+    ['sample data', () => patchSettings({ sampleData: true })],
+    ['the active radar', () => chooseRadar('IDR71')],
+  ])('a change of %s leaves no rain image in the previous view, mounted or not', async (_, applyChange) => {
+    const [previousView] = getOverlayViews();
+
+    await performAction(applyChange);
+    await waitForImageLoad();
+
+    expect(previousView.props.image).toEqual(isIos ? TRANSPARENT_IMAGE_URI : { uri: TRANSPARENT_IMAGE_URI });
+  });
+
+  test('the views of a radar that has left the map are unmounted', async () => {
+    await performAction(() => chooseRadar('IDR71'));
+    await waitForViewRemoval();
+
+    expect(getOverlayViews()).toHaveLength(isIos ? 2 : 1);
   });
 
   test('a return to the tab reuses the overlay view on iOS, and replaces it on Android', async () => {

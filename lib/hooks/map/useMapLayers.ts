@@ -12,11 +12,11 @@ interface MapLayers {
   groundImages: GroundImage[] | null;
 }
 
-/** With `screenView`, the radars in it load a whole loop. */
+/** With `screenView`, the radars in it load a whole loop, and the playback canvas replaces the ground images. */
 export function useMapLayers(mode: LoadMode, screenView: MercatorView | null = null): MapLayers {
   const overlays = useOverlayFeeds(mode === 'load', screenView);
   const drawnFeeds = overlays.filter(isOnMap).map(({ feed }) => feed);
-  const { groundImages, hasRenderingFailed } = useGroundImages(drawnFeeds, mode);
+  const { groundImages, hasRenderingFailed } = useGroundImages(drawnFeeds, screenView ? 'idle' : mode);
 
   const layers = overlays.map<MapLayer>((overlay) => ({
     ...overlay,
