@@ -34,6 +34,12 @@ async function startPlayback(page: Page): Promise<void> {
   await page.getByLabel('Play').click();
 }
 
+async function pauseOnOlderStep(page: Page): Promise<void> {
+  await startPlayback(page);
+  await page.getByText(/ [12]\d min ago/).waitFor();
+  await page.getByLabel('Pause').dispatchEvent('click');
+}
+
 /** The map with ten overlays, still and playing, its sheets and the eviction toast. */
 export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInput): Scenario[] {
   const base = {
@@ -53,11 +59,11 @@ export function createFullMapScenarios(name: string, fakeOptions: FakeOptionsInp
     },
     {
       ...base,
-      name: `${name}-playing-loading`,
+      name: `${name}-paused-loading`,
       devices: ['phone'],
-      fakeOptions: { ...base.fakeOptions, latencyMs: 8000 },
+      fakeOptions: { ...base.fakeOptions, latencyMs: 10_000 },
       expectedText: 'Loading images',
-      performSteps: startPlayback,
+      performSteps: pauseOnOlderStep,
     },
     {
       ...base,
