@@ -44,3 +44,7 @@ test.each([
 test('discards the offset once a fast clock has been set back', () => {
   expect(getFeedClock(buildListing(25 * MINUTE_MS), NOW_MS)).toEqual(CORRECT_CLOCK);
 });
+
+test('after a correct clock has been set back, nowMs is the Date of the listing', () => {
+  expect(getFeedClock(buildListing(0), NOW_MS - 25 * MINUTE_MS).nowMs).toBe(NOW_MS);
+});

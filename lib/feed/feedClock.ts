@@ -31,18 +31,22 @@ export function isListingRecent(listing: ReceivedListing, clock: FeedClock): boo
   return clock.serverNowMs - getListingTimeMs(listing) < STALE_AGE_MS;
 }
 
-/** Returns the server's time minus the device's. Rounding to minutes removes the request latency. */
-function getClockOffsetMs(listing: ReceivedListing): number {
-  const offsetMs = getListingTimeMs(listing) - listing.receivedAtMs;
-  return Math.round(offsetMs / millisecondsInMinute) * millisecondsInMinute;
+/** Returns the server's time minus the device's, in whole minutes. */
+function getClockOffsetMs({ serverTimeMs, receivedAtMs }: ReceivedListing, deviceMinuteMs: number): number {
+  if (serverTimeMs === null) return 0;
+
+  // After the clock is set back, the elapsed time is unknown, and `serverTimeMs` is only a lower bound.
+  const wasClockSetBack = receivedAtMs >= deviceMinuteMs + millisecondsInMinute;
+  if (wasClockSetBack)
+    return Math.max(0, serverTimeMs - (serverTimeMs % millisecondsInMinute) - deviceMinuteMs);
+
+  // Rounding removes the request latency.
+  return Math.round((serverTimeMs - receivedAtMs) / millisecondsInMinute) * millisecondsInMinute;
 }
 
 /** Corrects `deviceMinuteMs`, the start of the device's current minute, by the latest listing of any product. */
 export function getFeedClock(latestListing: ReceivedListing | null, deviceMinuteMs: number): FeedClock {
-  // A `receivedAtMs` in the future means that the device clock has been set back, which invalidates the offset.
-  const isOffsetValid =
-    latestListing !== null && latestListing.receivedAtMs < deviceMinuteMs + millisecondsInMinute;
-  const offsetMs = isOffsetValid ? getClockOffsetMs(latestListing) : 0;
+  const offsetMs = latestListing ? getClockOffsetMs(latestListing, deviceMinuteMs) : 0;
 
   return {
     nowMs: deviceMinuteMs + Math.max(0, offsetMs),
