@@ -40,6 +40,11 @@ test.each([
     [OFFLINE, { ...OFFLINE, ...NEVER_LISTED }, OFFLINE],
   ],
   ['no connection and one reused listing', 'Offline – showing 14:00', [{}, OFFLINE, OFFLINE]],
+  [
+    'no connection and a frame from the reused listing only',
+    'Offline – showing 14:00',
+    [{}, ...Array(2).fill({ ...OFFLINE, ...NEVER_LISTED })],
+  ],
   ['no connection and no cache', 'Offline – no saved images', Array(3).fill({ ...OFFLINE, ...NEVER_LISTED })],
   [
     'a 404 for every listing and no cache',

@@ -47,8 +47,8 @@ function getServiceNotice(layers: MapLayer[]): Notice | null {
 
   const { failure } = feeds[0];
   const isOffline = isConnectionFailure(failure);
-  const oldestFrame = feeds
-    .flatMap((feed) => feed.latestFrame ?? [])
+  const oldestFrame = layers
+    .flatMap(({ feed }) => feed.latestFrame ?? [])
     .sort((first, second) => first.timestamp.localeCompare(second.timestamp))
     .at(0);
   // "Offline" is enough for a connection failure, and a second line would cover more of the map.
