@@ -85,7 +85,7 @@ describe('the permissions gate', () => {
 
 describe('a request for Network', () => {
   test.each([
-    ['granted', answerRequest(GRANTED), 'network', 'endSampleMode'],
+    ['granted', answerRequest(GRANTED), 'network', undefined],
     ['refused', answerRequest(DENIED), 'manual', undefined],
     ['blocked', answerRequest(DENIED, true), 'manual', 'openAppSettings'],
     [
@@ -167,8 +167,8 @@ describe('an access check in a device mode', () => {
   });
 });
 
-test('choosing Manual ends sample mode', () => {
-  expect(applyEvents(GPS_STATE, MANUAL_CHOSEN).effect).toEqual({ type: 'endSampleMode' });
+test.each([MANUAL_CHOSEN, requestSource('network')])('$type ends sample mode', (event) => {
+  expect(applyEvents(GPS_STATE, event).effect).toEqual({ type: 'endSampleMode' });
 });
 
 test('entering the background clears locationAccess', () => {

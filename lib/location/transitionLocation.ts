@@ -39,7 +39,7 @@ function answerRequest(state: LocationState, access: LocationAccess, isBlocked: 
   if (!access.areServicesEnabled) {
     return { state: isManual ? state : fulfilRequest(state), effect: { type: 'openLocationSettings' } };
   }
-  if (access.isGranted) return { state: fulfilRequest(state), effect: { type: 'endSampleMode' } };
+  if (access.isGranted) return { state: fulfilRequest(state) };
   return { state: deferRequest(state), effect: isBlocked ? { type: 'openAppSettings' } : undefined };
 }
 
@@ -110,7 +110,10 @@ export function transitionLocation(
     case 'manualChosen':
       return { state: chooseManual(state), effect: { type: 'endSampleMode' } };
     case 'deviceSourceRequested':
-      return { state: { ...state, lastDeviceLocationSource: event.source, isAwaitingPermission: true } };
+      return {
+        state: { ...state, lastDeviceLocationSource: event.source, isAwaitingPermission: true },
+        effect: { type: 'endSampleMode' },
+      };
     case 'requestAnswered':
       return answerRequest({ ...state, locationAccess: event.access }, event.access, event.isBlocked);
     case 'accessChecked':
