@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SKY_GRADIENT } from '@/constants/theme';
 import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import type { Size } from '@/lib/geo/rect';
 import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
 import { useCanvasFont } from '@/lib/hooks/ar/useCanvasFont';
 import { useActiveProduct } from '@/lib/hooks/useActiveProduct';
 import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
-import type { Viewport } from '@/lib/rain/skyProjection';
 
 import { ArView } from './ArView';
 
@@ -19,7 +19,7 @@ export function ArScreen(): ReactNode {
   const requests = product ? [{ product, frameCount: LOOP_FRAME_COUNT }] : [];
   const feeds = useRadarFeeds(requests, { isEnabled: isActive });
   const activeFeed = useRadarFailover(feeds.at(0) ?? null, isActive);
-  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [viewport, setViewport] = useState<Size | null>(null);
   const font = useCanvasFont();
 
   // Unmounting ArView stops the camera, the sensors and playback. The frames and font stay loaded for the return.

@@ -5,7 +5,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import type { RadarFeed } from '@/lib/feed/radarFeed';
 import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 import { useRefreshFeeds } from '@/lib/hooks/useRefreshFeeds';
-import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
+import { describeFailure } from '@/lib/text/feedLabels';
 
 import { MissingVantageMessage } from './MissingVantageMessage';
 
@@ -15,7 +15,7 @@ export function ArStateCard({ feed }: { feed: RadarFeed | null }): ReactNode {
   const refreshFeeds = useRefreshFeeds();
 
   if (!vantage || !feed) return <MissingVantageMessage />;
-  if (feed.status === 'loading') {
+  if (feed.isAwaitingFirstFrame) {
     const description = feed.failure === 'timeout' ? 'Your connection is slow. Still trying.' : undefined;
     return <StateMessage icon="spinner" title="Loading radar" description={description} />;
   }
@@ -23,7 +23,7 @@ export function ArStateCard({ feed }: { feed: RadarFeed | null }): ReactNode {
     <StateMessage
       icon={feed.failure ? 'cloud-offline-outline' : 'radio-outline'}
       title="No radar data available"
-      description={feed.failure ? FAILURE_DESCRIPTIONS[feed.failure] : 'This radar has no recent images.'}
+      description={describeFailure(feed.failure) ?? 'This radar has no recent images.'}
     >
       <Button label="Retry" onPress={refreshFeeds} />
     </StateMessage>

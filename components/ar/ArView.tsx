@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { useDependencies } from '@/lib/dependencies';
 import type { ActiveFeed } from '@/lib/feed/failover';
+import type { Size } from '@/lib/geo/rect';
 import { useArGeometry } from '@/lib/hooks/ar/useArGeometry';
 import { useArMode } from '@/lib/hooks/ar/useArMode';
 import { useArNotice } from '@/lib/hooks/ar/useArNotice';
@@ -13,7 +14,6 @@ import { useArRain } from '@/lib/hooks/ar/useArRain';
 import { useCameraAttitude } from '@/lib/hooks/ar/useCameraAttitude';
 import { useSunDirection } from '@/lib/hooks/ar/useSunDirection';
 import { useDeclinationDeg } from '@/lib/hooks/location/useDeclinationDeg';
-import type { Viewport } from '@/lib/rain/skyProjection';
 import { useDeviceStore } from '@/lib/stores/deviceStore';
 
 import { DragToRotate } from './alignment/DragToRotate';
@@ -34,7 +34,7 @@ import { VantageChip } from './VantageChip';
 interface ArViewProps {
   /** Null until there is a radar to show. */
   feed: ActiveFeed | null;
-  viewport: Viewport;
+  viewport: Size;
   font: SkFont | null;
 }
 

@@ -2,7 +2,7 @@ import { Group, RoundedRect, type SkFont, Text } from '@shopify/react-native-ski
 import type { ReactNode } from 'react';
 
 import { colors } from '@/constants/theme';
-import { createCentredRect, type Size } from '@/lib/geo/rect';
+import { createCentredRect, ORIGIN, type Size } from '@/lib/geo/rect';
 
 /** Of Inter, as a fraction of the font size. */
 const CAP_HEIGHT_RATIO = 0.73;
@@ -33,7 +33,7 @@ export function measureCanvasLabel({ text, font, variant }: CanvasLabelProps): S
 export function CanvasLabel(props: CanvasLabelProps): ReactNode {
   const { text, font, variant } = props;
   const { textScale, backgroundColor } = VARIANTS[variant];
-  const rect = createCentredRect({ x: 0, y: 0 }, measureCanvasLabel(props));
+  const rect = createCentredRect(ORIGIN, measureCanvasLabel(props));
   const textBounds = font.measureText(text);
 
   return (

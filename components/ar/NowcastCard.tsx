@@ -16,11 +16,11 @@ const MAX_COMPACT_STATEMENT_COUNT = 3;
 interface NowcastCardProps {
   nowcast: Nowcast;
   /** Shown at the card's left. */
-  planView?: ReactNode;
+  planView: ReactNode;
   /** Shown after the statement that names `nowcast.target`. */
   turnArrow: ReactNode;
   /** On a short screen, a long outlook leaves out its chart so that the card stays below the crosshair. */
-  isCompact?: boolean;
+  isCompact: boolean;
 }
 
 /** A screen reader gets the whole card from the headline. Grouping the card instead would hide its controls. */

@@ -2,16 +2,16 @@ import { memo, type ReactNode } from 'react';
 
 import { type ColorName, colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
+import type { FeedStatus } from '@/lib/feed/radarFeed';
 import { toMapCoordinate } from '@/lib/geo/mapRegion';
 import { getCoverageOutline } from '@/lib/map/coverageOutline';
-import type { LayerStatus } from '@/lib/map/mapLayer';
 import { UNKNOWN_COLOR } from '@/lib/map/mosaicRanks';
 import type { GridGeometry } from '@/lib/rain/gridProjection';
 import { formatCssColor } from '@/lib/rain/palette';
 
 import { COLOR_BY_LAYER_STATUS } from './layerStatusColors';
 
-const STROKE_COLOR_BY_STATUS: Record<LayerStatus, ColorName> = {
+const STROKE_COLOR_BY_STATUS: Record<FeedStatus, ColorName> = {
   ...COLOR_BY_LAYER_STATUS,
   current: 'muted',
   loading: 'track',
@@ -19,7 +19,7 @@ const STROKE_COLOR_BY_STATUS: Record<LayerStatus, ColorName> = {
 
 interface CoverageOutlineProps extends GridGeometry {
   map: MapComponents;
-  status: LayerStatus;
+  status: FeedStatus;
   /** Fills the outline, for a radar that no image on screen accounts for. */
   isUnknown: boolean;
 }

@@ -1,7 +1,7 @@
 import type { ColorName } from '@/constants/theme';
-import type { LayerStatus } from '@/lib/map/mapLayer';
+import type { FeedStatus } from '@/lib/feed/radarFeed';
 
-export const COLOR_BY_LAYER_STATUS: Record<LayerStatus, ColorName> = {
+export const COLOR_BY_LAYER_STATUS: Record<FeedStatus, ColorName> = {
   loading: 'muted',
   current: 'success',
   stale: 'warning',

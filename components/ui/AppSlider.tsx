@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
+import { clamp } from '@/lib/geo/clamp';
 
 import { getAdjustableProps } from './getAdjustableProps';
 
@@ -29,7 +30,7 @@ export function AppSlider({
   const { value, minimumValue, maximumValue, step, disabled, onValueChange } = sliderProps;
 
   function adjustValue(direction: number): void {
-    if (!disabled) onValueChange(Math.min(Math.max(value + direction * step, minimumValue), maximumValue));
+    if (!disabled) onValueChange(clamp(value + direction * step, minimumValue, maximumValue));
   }
 
   // VoiceOver cannot adjust the library's own view, so the wrapper is the accessibility element.

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/geo/clamp';
+
 import type { FakePoseStore } from '../fakes/fakePoseStore';
 
 const STEP_DEG = 3;
@@ -17,7 +19,7 @@ export function bindArrowKeys(poseStore: FakePoseStore): void {
     if (!direction) return;
     poseStore.setState(({ headingDeg, pitchDeg }) => ({
       headingDeg: headingDeg + direction.heading * STEP_DEG,
-      pitchDeg: Math.min(Math.max(pitchDeg + direction.pitch * STEP_DEG, -MAX_PITCH_DEG), MAX_PITCH_DEG),
+      pitchDeg: clamp(pitchDeg + direction.pitch * STEP_DEG, -MAX_PITCH_DEG, MAX_PITCH_DEG),
     }));
   });
 }

@@ -1,4 +1,5 @@
 import { toRadians } from '@/lib/geo/angles';
+import { clamp } from '@/lib/geo/clamp';
 import { getFocalLength } from '@/lib/rain/skyProjection';
 import type { CameraViewProps } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -27,7 +28,7 @@ export function createFakeCameraView(
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
     const pitchDeg = useStore(poseStore, (pose) => pose.pitchDeg);
     const horizonY = viewport.height / 2 + getFocalLength(viewport) * Math.tan(toRadians(pitchDeg));
-    const skyHeight = Math.min(Math.max(horizonY, 0), viewport.height);
+    const skyHeight = clamp(horizonY, 0, viewport.height);
 
     useEffect(() => {
       if (camera === 'failing') onMountError?.({ message: 'The camera option is "failing"' });

@@ -21,7 +21,7 @@ const RECORDED_STATES: [name: string, timestamp: string, lat: number, lon: numbe
   ['wet', SHOWERS_TIMESTAMP, -28.54, 153.521, 'Chance of rain'],
 ];
 
-async function showEstimate(page: Page): Promise<void> {
+export async function showEstimate(page: Page): Promise<void> {
   await page.getByText('Next 30 min').click();
   await page.getByLabel('Estimate time').click();
 }

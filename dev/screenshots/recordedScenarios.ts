@@ -2,7 +2,7 @@ import { createFullMapScenarios } from './mapScenarios';
 import { readRecordedFrames } from './recordedFrames';
 import type { Scenario } from './scenario';
 
-const BRISBANE = { lat: -27.46794, lon: 153.02809 };
+export const BRISBANE = { lat: -27.46794, lon: 153.02809 };
 
 /** These show the Bureau's images, so their screenshots must never be committed. */
 export function createRecordedScenarios(fixturesDirectory: string): Scenario[] {

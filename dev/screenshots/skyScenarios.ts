@@ -1,7 +1,9 @@
 import { getDeclinationDeg } from '@/lib/attitude/declination';
 import type { LatLon } from '@/lib/geo/sphere';
 
+import { showEstimate } from './nowcastScenarios';
 import { readRecordedFrames } from './recordedFrames';
+import { BRISBANE } from './recordedScenarios';
 import { ALL_DEVICES, PHONES, type Scenario } from './scenario';
 import type { FakeOptionsInput } from '../fakes/fakeOptions';
 
@@ -29,10 +31,7 @@ const SAMPLE_SCENARIOS: Scenario[] = [
     expectedText: 'ESTIMATE',
     settings: { radarOverrideId: 'IDR66' },
     fakeOptions: { position: NEAR_COVERAGE_EDGE, pose: { headingDeg: 245, pitchDeg: 8 } },
-    async performSteps(page) {
-      await page.getByText('Next 30 min').click();
-      await page.getByLabel('Estimate time').click();
-    },
+    performSteps: showEstimate,
   },
   {
     name: 'plan-lowered',
@@ -63,8 +62,6 @@ interface RecordedWeather {
   /** From true north. */
   headingDeg: number;
 }
-
-const BRISBANE = { lat: -27.46794, lon: 153.02809 };
 
 const RECORDED_WEATHER: RecordedWeather[] = [
   {

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { getPosition } from 'suncalc';
 
 import type { FeedClock } from '@/lib/feed/feedClock';
-import type { Position } from '@/lib/geo/position';
+import { getPositionAgeMs, type Position } from '@/lib/geo/position';
 
 /** An hour's drive moves the sun by about 1°. */
 const MAX_FIX_AGE_MS = millisecondsInHour;
@@ -22,7 +22,7 @@ export function findSunDirection(
 ): SunDirection | null {
   // `nowMs` corrects only a slow clock. The sun moves 1° in 4 minutes, and an alignment passes that error to the rain.
   if (isDeviceClockFast) return null;
-  if (!deviceFix || Math.abs(nowMs - Date.parse(deviceFix.updatedAt)) > MAX_FIX_AGE_MS) return null;
+  if (!deviceFix || getPositionAgeMs(deviceFix, nowMs) > MAX_FIX_AGE_MS) return null;
   const { azimuth, altitude } = getPosition(new Date(nowMs), deviceFix.lat, deviceFix.lon);
   return altitude > 0 && altitude <= MAX_ELEVATION_DEG
     ? { bearingDeg: azimuth, elevationDeg: altitude }

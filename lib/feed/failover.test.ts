@@ -136,11 +136,11 @@ describe('buildActiveFeed', () => {
   });
 
   test.each([
-    ['loading', ['empty', 'pending', 'empty']],
-    ['loading', ['empty', 'reporting', 'empty']],
-    ['noData', ['empty', 'empty', 'refused']],
-    ['stale', ['stopped', 'pending', 'pending']],
-  ])('in Automatic, the status is %s for the states %j', (expectedStatus, states) => {
-    expect(buildFromStates(states, { isAutomatic: true }).status).toBe(expectedStatus);
+    [true, ['empty', 'pending', 'empty']],
+    [true, ['empty', 'reporting', 'empty']],
+    [false, ['empty', 'empty', 'refused']],
+    [false, ['stopped', 'pending', 'pending']],
+  ])('in Automatic, isAwaitingFirstFrame is %s for the states %j', (expected, states) => {
+    expect(buildFromStates(states, { isAutomatic: true }).isAwaitingFirstFrame).toBe(expected);
   });
 });

@@ -1,3 +1,4 @@
+import { findMaximum } from '@/lib/geo/extrema';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import type { RadarFrame } from '@/lib/source/radarSource';
 
@@ -64,8 +65,7 @@ function findNewestCachedProduct({
       .filter((frame) => frame.productId === product.productId)
       .map((frame) => ({ product, timeMs: getFrameTimeMs(frame) })),
   );
-  const newestMs = Math.max(...entries.map(({ timeMs }) => timeMs));
-  return entries.find(({ timeMs }) => timeMs === newestMs)?.product ?? null;
+  return entries.length > 0 ? findMaximum(entries, ({ timeMs }) => timeMs).product : null;
 }
 
 /** Returns the failover state after the latest results. Without new evidence, the active radar stays. */
@@ -86,7 +86,7 @@ export function decideFailover(input: FailoverInput): Failover | null {
   return { preferredRadarId, fallbackRadarId, isOutageConfirmed: wasOutageConfirmed || hasOutage };
 }
 
-/** A feed with an outage and no frame stays `loading` while an alternative may still replace it. */
+/** A feed with an outage and no frame keeps `isAwaitingFirstFrame` while an alternative may still replace it. */
 export function buildActiveFeed(feed: RadarFeed, probedFeeds: RadarFeed[], isAutomatic: boolean): ActiveFeed {
   if (!isOutage(feed.health)) return { ...feed, alternative: null };
 
@@ -97,6 +97,6 @@ export function buildActiveFeed(feed: RadarFeed, probedFeeds: RadarFeed[], isAut
   return {
     ...feed,
     alternative: null,
-    status: isSwitchPending && !feed.latestFrame ? 'loading' : feed.status,
+    isAwaitingFirstFrame: !feed.latestFrame && (feed.isRefreshing || isSwitchPending),
   };
 }

@@ -4,18 +4,36 @@ describe('status', () => {
   test.each([
     ['loading', 'the first listing is pending', { listedAges: null, listingState: { isLoading: true } }],
     ['loading', 'the first frame is pending', { decodedAges: [] }],
-    ['noData', 'the first listing has failed', { listedAges: null, listingState: { failure: 'network' } }],
+    [
+      'loading',
+      'a 25-minute-old listing is being refreshed',
+      { listedAges: [27], listingAgeMinutes: 25, listingState: { isLoading: true } },
+    ],
+    ['loading', 'a new frame is pending over a stale one', { cachedAges: [27], decodedAges: [27] }],
+    [
+      'noData',
+      'the first listing is retried after a 404',
+      { listedAges: null, listingState: { failure: 'notFound', isLoading: true } },
+    ],
     ['noData', 'the listing is empty', { listedAges: [] }],
     ['noData', 'every frame has failed', { failedAges: [12, 7, 2] }],
     ['noData', 'frameCount is 0', { frameCount: 0, listedAges: null, listingState: { isLoading: true } }],
-    ['offline', 'a later listing has failed', { listingState: { failure: 'refused' } }],
-    ['offline', 'only the newest frame has failed', { failedAges: [2] }],
     [
       'offline',
+      'the first listing has a network failure',
+      { listedAges: null, listingState: { failure: 'network' } },
+    ],
+    ['offline', 'a later listing has a network failure', { listingState: { failure: 'network' } }],
+    ['notUpdating', 'a later listing is refused', { listingState: { failure: 'refused' } }],
+    ['notUpdating', 'only the newest frame has failed', { failedAges: [2] }],
+    [
+      'notUpdating',
       'every listed frame has failed over an older cache',
       { cachedAges: [92], failedAges: [12, 7, 2] },
     ],
     ['stale', 'the listing is empty over an older cache', { listedAges: [], cachedAges: [32] }],
+    ['stale', 'a stopped radar is being refreshed', { listedAges: [40], listingState: { isLoading: true } }],
+    ['current', 'a fresh frame is being refreshed', { listingState: { isLoading: true } }],
     ['current', 'only an older frame has failed', { failedAges: [7] }],
     ['current', 'the newest frame is 19 minutes old', { listedAges: [19] }],
     ['stale', 'the newest frame is 20 minutes old', { listedAges: [20] }],
@@ -24,6 +42,19 @@ describe('status', () => {
   ])('is %s when %s', (expectedStatus, _condition, options) => {
     expect(buildFeed(options).status).toBe(expectedStatus);
   });
+});
+
+test.each([
+  [true, 'the first frame is pending', { decodedAges: [] }],
+  [
+    true,
+    'the first listing is retried',
+    { listedAges: null, listingState: { failure: 'timeout', isLoading: true } },
+  ],
+  [false, 'the first listing has failed', { listedAges: null, listingState: { failure: 'network' } }],
+  [false, 'a cached frame has decoded', { cachedAges: [27], decodedAges: [27] }],
+])('isAwaitingFirstFrame is %s when %s', (expected, _condition, options) => {
+  expect(buildFeed(options).isAwaitingFirstFrame).toBe(expected);
 });
 
 test('frames holds the newest frameCount decoded frames, oldest first', () => {

@@ -1,7 +1,7 @@
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 import type { RadarFrame } from '@/lib/source/radarSource';
-import type { FailureCause } from '@/lib/source/requestError';
+import { type FailureCause, isConnectionFailure } from '@/lib/source/requestError';
 
 import type { FeedInput } from './feedInput';
 import { isStale, LOOP_FRAME_COUNT, selectLoopFrames } from './frameAge';
@@ -14,8 +14,8 @@ export interface DecodedFrame extends RadarFrame {
   grid: RainGrid;
 }
 
-/** `loading` and `noData` have no frames; the others have at least one. */
-export type FeedStatus = 'loading' | 'noData' | 'offline' | 'stale' | 'current';
+/** `offline` is a connection failure. `notUpdating` is any other failure, while the feed has an earlier frame. */
+export type FeedStatus = 'loading' | 'current' | 'stale' | 'offline' | 'notUpdating' | 'noData';
 
 /** What the app can show of one product now. */
 export interface RadarFeed {
@@ -40,12 +40,22 @@ export interface RadarFeed {
   /** The requested frames that have neither loaded nor exhausted their retries. */
   pendingFrameCount: number;
   isRefreshing: boolean;
+  /** There is no frame, and a request or its retry is under way. */
+  isAwaitingFirstFrame: boolean;
 }
 
-function getStatus(feed: Omit<RadarFeed, 'status'>): FeedStatus {
-  if (!feed.latestFrame) return feed.isRefreshing ? 'loading' : 'noData';
-  if (feed.failure) return 'offline';
-  return feed.isStale ? 'stale' : 'current';
+function getStatus({
+  latestFrame,
+  isStale,
+  failure,
+  health,
+  isRefreshing,
+}: Omit<RadarFeed, 'status'>): FeedStatus {
+  if (latestFrame && !isStale && !failure) return 'current';
+  if (isConnectionFailure(failure)) return 'offline';
+  if (isRefreshing && !failure && health !== 'notReporting') return 'loading';
+  if (!latestFrame) return 'noData';
+  return failure ? 'notUpdating' : 'stale';
 }
 
 export function buildRadarFeed(input: FeedInput): RadarFeed {
@@ -59,6 +69,7 @@ export function buildRadarFeed(input: FeedInput): RadarFeed {
   const latestFrame = frames.at(-1) ?? null;
   const isLatestStale = latestFrame !== null && isStale(latestFrame, clock.nowMs);
   const pendingFrameCount = frameStates.filter((state) => state.isLoading).length;
+  const isRefreshing = (frameCount > 0 && listing.isLoading) || pendingFrameCount > 0;
 
   const feed = {
     product,
@@ -72,7 +83,8 @@ export function buildRadarFeed(input: FeedInput): RadarFeed {
     failure: listing.failure ?? newestState?.failure ?? null,
     health: getRadarHealth(input, latestFrame),
     pendingFrameCount,
-    isRefreshing: (frameCount > 0 && listing.isLoading) || pendingFrameCount > 0,
+    isRefreshing,
+    isAwaitingFirstFrame: isRefreshing && !latestFrame,
   };
   return { ...feed, status: getStatus(feed) };
 }

@@ -9,3 +9,8 @@ export interface Position extends LatLon {
   /** ISO time of the fix or the placement. */
   updatedAt: string;
 }
+
+/** A clock change can put `position` in the future, so the age is absolute. */
+export function getPositionAgeMs(position: Position, nowMs: number): number {
+  return Math.abs(nowMs - Date.parse(position.updatedAt));
+}

@@ -17,3 +17,8 @@ export function getDistanceKm(from: LatLon, to: LatLon): number {
       Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+/** Returns a copy of `points`, nearest to `origin` first. */
+export function sortByDistance<Item extends LatLon>(points: readonly Item[], origin: LatLon): Item[] {
+  return [...points].sort((first, second) => getDistanceKm(origin, first) - getDistanceKm(origin, second));
+}

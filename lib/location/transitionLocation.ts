@@ -1,10 +1,15 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { DeviceLocationSource, LocationSource, Position } from '@/lib/geo/position';
+import {
+  type DeviceLocationSource,
+  getPositionAgeMs,
+  type LocationSource,
+  type Position,
+} from '@/lib/geo/position';
 import type { LatLon } from '@/lib/geo/sphere';
 
 import type { LocationAccess, LocationEvent, LocationState, LocationTransition } from './locationState';
-import { getPositionAgeMs, selectWatchedSource } from './vantage';
+import { selectWatchedSource } from './vantage';
 
 const MAX_FRESH_FIX_AGE_MS = millisecondsInMinute;
 

@@ -1,15 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { DeviceLocationSource, Position } from '@/lib/geo/position';
+import { type DeviceLocationSource, getPositionAgeMs, type Position } from '@/lib/geo/position';
 
 import type { LocationState } from './locationState';
 
 type SavedPositions = Pick<LocationState, 'manualPosition' | 'lastDevicePosition'>;
-
-/** A clock change can put `position` in the future, so the age is absolute. */
-export function getPositionAgeMs(position: Position, nowMs: number): number {
-  return Math.abs(nowMs - Date.parse(position.updatedAt));
-}
 
 /** Manual mode without a pin uses the last fix, which no watch replaces in that mode. */
 export function selectSavedVantage(

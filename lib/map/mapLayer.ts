@@ -1,22 +1,18 @@
 import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
-import type { RadarFeed } from '@/lib/feed/radarFeed';
+import type { FeedStatus, RadarFeed } from '@/lib/feed/radarFeed';
 import { TRACKED_FRAME_COUNT } from '@/lib/nowcast/motionTracking';
 import { isOnMap, type ListedOverlay } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
-import { isConnectionFailure } from '@/lib/source/requestError';
 
 import type { MercatorView } from './mercatorView';
 import type { MosaicSource } from './mosaic';
 import { isProductInView } from './mosaicViews';
 
-/** `notUpdating` is a failure that is not the connection's, while an earlier frame is on the map. */
-export type LayerStatus = 'loading' | 'current' | 'stale' | 'offline' | 'notUpdating' | 'noData';
-
 /** A listed overlay with its data. */
 export interface MapLayer extends ListedOverlay {
   feed: RadarFeed;
   /** It has no meaning while the overlay is off the map. */
-  status: LayerStatus;
+  status: FeedStatus;
 }
 
 export interface LoadProgress {
@@ -35,22 +31,8 @@ export function getLayerFrameCount(
   return overlay.state === 'active' ? TRACKED_FRAME_COUNT : 1;
 }
 
-export function getLayerStatus({
-  latestFrame,
-  isStale,
-  failure,
-  health,
-  isRefreshing,
-}: RadarFeed): LayerStatus {
-  if (latestFrame && !isStale && !failure) return 'current';
-  if (isConnectionFailure(failure)) return 'offline';
-  if (isRefreshing && !failure && health !== 'notReporting') return 'loading';
-  if (!latestFrame) return 'noData';
-  return failure ? 'notUpdating' : 'stale';
-}
-
 /** A `current` outline says that its empty parts are dry, so it waits until a current frame is on screen. */
-export function getOutlineStatus(status: LayerStatus, drawnSource: MosaicSource | undefined): LayerStatus {
+export function getOutlineStatus(status: FeedStatus, drawnSource: MosaicSource | undefined): FeedStatus {
   const isCurrentFrameDrawn = drawnSource?.frame && !drawnSource.isStale;
   return status === 'current' && !isCurrentFrameDrawn ? 'loading' : status;
 }

@@ -5,7 +5,7 @@ import type { LocationConditions } from '@/lib/location/locationConditions';
 
 import { FAST_CLOCK_NOTICE, getFeedNotice, getRangeFallbackNotice } from './feedNotices';
 import { getApproximatePositionNotice, LOCATION_OFF_NOTICE } from './locationNotices';
-import { type Notice, OPEN_APP_SETTINGS } from './notice';
+import { type Notice, OPEN_APP_SETTINGS, selectNotice } from './notice';
 
 const STALLED_SENSORS_NOTICE: Notice = {
   topic: 'sensors',
@@ -58,5 +58,5 @@ export function getArNotice(conditions: ArConditions): Notice | null {
     conditions.hasCameraFailed ? CAMERA_FAILED_NOTICE : null,
     isLive && feed ? getRangeFallbackNotice(feed.product, rangePreference) : null,
   ];
-  return notices.find((notice) => notice && !dismissedMessages.includes(notice.message)) ?? null;
+  return selectNotice(notices, dismissedMessages);
 }

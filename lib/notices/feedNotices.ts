@@ -3,10 +3,11 @@ import type { RadarFeed } from '@/lib/feed/radarFeed';
 import type { RadarSelection } from '@/lib/feed/radarSelection';
 import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
 import { suggestProduct } from '@/lib/radar/coverage';
-import { type RadarProduct, STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
+import type { RadarProduct } from '@/lib/radar/selectRadar';
+import { SHALLOW_RAIN_RANGE_KM } from '@/lib/rain/gridProjection';
 import type { RadarFrame } from '@/lib/source/radarSource';
 import type { FailureCause } from '@/lib/source/requestError';
-import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
+import { describeFailure } from '@/lib/text/feedLabels';
 import { formatClockTime } from '@/lib/text/format';
 
 import type { Notice } from './notice';
@@ -28,7 +29,7 @@ export function getOfflineNotice(frame: RadarFrame, failure: FailureCause | null
   return {
     topic: 'offline',
     message: describeOffline(frame),
-    detail: failure ? FAILURE_DESCRIPTIONS[failure] : undefined,
+    detail: describeFailure(failure),
   };
 }
 
@@ -66,8 +67,7 @@ export function getFailoverNotice(
   vantage: LatLon | null,
 ): Notice | null {
   if (!activeProduct || !unavailableRadar || !vantage) return null;
-  // The beam rises with distance, and passes over shallow rain.
-  const isDistant = getDistanceKm(vantage, activeProduct.radar) > STANDARD_RANGE_KM;
+  const isDistant = getDistanceKm(vantage, activeProduct.radar) > SHALLOW_RAIN_RANGE_KM;
   return {
     topic: 'radar',
     message: `${unavailableRadar.name} is not reporting. Showing ${activeProduct.radar.name}.`,

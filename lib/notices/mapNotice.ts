@@ -1,4 +1,5 @@
-import type { RadarFeed } from '@/lib/feed/radarFeed';
+import { getFrameTimeMs } from '@/lib/feed/frameAge';
+import { findMinimum } from '@/lib/geo/extrema';
 import type { LatLon } from '@/lib/geo/sphere';
 import type { LocationConditions } from '@/lib/location/locationConditions';
 import type { MapLayer } from '@/lib/map/mapLayer';
@@ -9,13 +10,13 @@ import {
   isOutsideRadarNetwork,
 } from '@/lib/radar/coverage';
 import type { RadarPreferences } from '@/lib/radar/selectRadar';
-import { isConnectionFailure } from '@/lib/source/requestError';
-import { FAILURE_DESCRIPTIONS } from '@/lib/text/feedLabels';
+import { type FailureCause, isConnectionFailure } from '@/lib/source/requestError';
+import { describeFailure } from '@/lib/text/feedLabels';
 import { describeMissingCoverage } from '@/lib/text/radarLabels';
 
 import { describeOutage, FAST_CLOCK_NOTICE, getOfflineNotice } from './feedNotices';
 import { getPositionNotice } from './locationNotices';
-import type { Notice } from './notice';
+import { type Notice, selectNotice } from './notice';
 
 const SHOW_DETAILS = { label: 'Details', destination: 'overlays' } as const;
 
@@ -28,35 +29,29 @@ export interface MapConditions {
   dismissedMessages: string[];
 }
 
-function describeFailure({ failure }: RadarFeed): string | undefined {
-  return failure ? FAILURE_DESCRIPTIONS[failure] : undefined;
-}
-
-/** A radar whose listing was reused has not noticed a lost connection yet, so a majority is enough for that. */
-function findSharedFailure(layers: MapLayer[]): RadarFeed[] {
-  const feeds = layers.map(({ feed }) => feed);
-  const offlineFeeds = feeds.filter(({ failure }) => isConnectionFailure(failure));
-  if (offlineFeeds.length > feeds.length / 2) return offlineFeeds;
-  return feeds.every(({ failure }) => failure !== null) ? feeds : [];
+/** A majority is sufficient for a connection failure, because a feed that reused its listing has made no request. */
+function findSharedFailure(layers: MapLayer[]): FailureCause | null {
+  const failures = layers.map(({ feed }) => feed.failure);
+  const connectionFailures = failures.filter(isConnectionFailure);
+  if (connectionFailures.length > failures.length / 2) return connectionFailures[0];
+  return failures.includes(null) ? null : (failures.at(0) ?? null);
 }
 
 /** Returns the notice for a failure of the connection or the service, as opposed to some radars. */
 function getServiceNotice(layers: MapLayer[]): Notice | null {
-  const feeds = findSharedFailure(layers);
-  if (feeds.length === 0) return null;
+  const failure = findSharedFailure(layers);
+  if (!failure) return null;
 
-  const { failure } = feeds[0];
   const isOffline = isConnectionFailure(failure);
-  const oldestFrame = layers
-    .flatMap(({ feed }) => feed.latestFrame ?? [])
-    .sort((first, second) => first.timestamp.localeCompare(second.timestamp))
-    .at(0);
-  // "Offline" is enough for a connection failure, and a second line would cover more of the map.
-  if (oldestFrame)
-    return { ...getOfflineNotice(oldestFrame, isOffline ? null : failure), action: SHOW_DETAILS };
+  const frames = layers.flatMap(({ feed }) => feed.latestFrame ?? []);
+  if (frames.length > 0) {
+    // A connection failure has no second line, which would cover more of the map.
+    const notice = getOfflineNotice(findMinimum(frames, getFrameTimeMs), isOffline ? null : failure);
+    return { ...notice, action: SHOW_DETAILS };
+  }
 
   const message = isOffline ? 'Offline – no saved images' : 'No radar data available';
-  return { topic: 'offline', message, detail: describeFailure(feeds[0]) };
+  return { topic: 'offline', message, detail: describeFailure(failure) };
 }
 
 function getCoverageNotice(position: LatLon, { layers, preferences }: MapConditions): Notice | null {
@@ -92,7 +87,7 @@ function getRadarNotice(layers: MapLayer[]): Notice | null {
   const text =
     otherLayers.length > 0
       ? { message: `${failingLayers.length} radars have no current image` }
-      : { message: describeFailingRadar(layer), detail: describeFailure(layer.feed) };
+      : { message: describeFailingRadar(layer), detail: describeFailure(layer.feed.failure) };
   return { topic: 'radar', ...text, action: SHOW_DETAILS };
 }
 
@@ -115,9 +110,5 @@ export function getMapNotice(conditions: MapConditions): Notice | null {
     getPositionNotice(location),
     failoverNotice,
   ];
-  return (
-    notices.find(
-      (notice) => notice && !(notice.isDismissible && dismissedMessages.includes(notice.message)),
-    ) ?? null
-  );
+  return selectNotice(notices, dismissedMessages);
 }

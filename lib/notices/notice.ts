@@ -16,3 +16,10 @@ export interface Notice {
 }
 
 export const OPEN_APP_SETTINGS = { label: 'Open settings', destination: 'appSettings' } as const;
+
+/** Returns the first of `notices` that the user has not dismissed. */
+export function selectNotice(notices: (Notice | null)[], dismissedMessages: string[]): Notice | null {
+  const isDismissed = ({ isDismissible = false, message }: Notice): boolean =>
+    isDismissible && dismissedMessages.includes(message);
+  return notices.find((notice) => notice && !isDismissed(notice)) ?? null;
+}

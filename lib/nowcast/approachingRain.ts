@@ -1,4 +1,5 @@
 import { getAngleDifferenceDeg } from '@/lib/geo/angles';
+import { findMinimum } from '@/lib/geo/extrema';
 import type { CellPosition } from '@/lib/rain/gridProjection';
 import { locateRainCell, type RainCell } from '@/lib/rain/nearestRain';
 import { MIN_HEAVY_LEVEL } from '@/lib/rain/palette';
@@ -64,8 +65,9 @@ function findCentralCell(positions: CellPosition[]): CellPosition {
     positions.map(({ row }) => row),
     0.5,
   );
-  const distances = positions.map(({ column, row }) => Math.hypot(column - medianColumn, row - medianRow));
-  const { column, row } = positions[distances.indexOf(Math.min(...distances))];
+  const { column, row } = findMinimum(positions, (position) =>
+    Math.hypot(position.column - medianColumn, position.row - medianRow),
+  );
   return { column: Math.floor(column), row: Math.floor(row) };
 }
 

@@ -1,5 +1,5 @@
 import { getGridWithoutFaintEchoes, getRainPatches } from '@/lib/rain/echoPatches';
-import { GRID_CENTRE } from '@/lib/rain/gridProjection';
+import { GRID_CENTRE, SHALLOW_RAIN_RANGE_KM } from '@/lib/rain/gridProjection';
 import { findNearestRain } from '@/lib/rain/nearestRain';
 import { DRY } from '@/lib/rain/rainGrid';
 import {
@@ -21,9 +21,6 @@ export const MIN_LIKELY_CESSATION_PROBABILITY = 0.8;
 
 /** Showers form beside existing rain, which no trajectory predicts. */
 const MIN_CLEAR_DISTANCE_KM = 20;
-
-/** Further from the radar, its beam passes over shallow rain. */
-const MAX_CLEAR_RADAR_DISTANCE_KM = 128;
 
 /** The ensemble for one frame and vantage point. */
 export interface PointForecast {
@@ -55,8 +52,7 @@ export function isNothingApproaching({ sampler, members }: PointForecast, leadMi
     readCell(sampler.grid, getVantageCell(sampler)) === DRY &&
     forecastOnset(members, leadMin).probability === 0 &&
     !isBeyondImage(members, leadMin) &&
-    locateCell(sampler, { column: GRID_CENTRE, row: GRID_CENTRE }).distanceKm <=
-      MAX_CLEAR_RADAR_DISTANCE_KM &&
+    locateCell(sampler, { column: GRID_CENTRE, row: GRID_CENTRE }).distanceKm <= SHALLOW_RAIN_RANGE_KM &&
     (findNearestRain(sampler, getRainPatches(sampler.grid))?.distanceKm ?? Infinity) > MIN_CLEAR_DISTANCE_KM
   );
 }

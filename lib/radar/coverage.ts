@@ -1,5 +1,5 @@
 import { AUSTRALIA_BOUNDS, isWithinBounds } from '@/lib/geo/bounds';
-import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
+import { getDistanceKm, type LatLon, sortByDistance } from '@/lib/geo/sphere';
 import { getGroundToCellMatrix, isCellCovered, projectToCell } from '@/lib/rain/gridProjection';
 
 import { RADARS } from './catalogue';
@@ -42,8 +42,9 @@ function isCoveredWith(point: LatLon, preferences: RadarPreferences): boolean {
 
 /** Returns the radars that cover `point` at `rangeKm`, then the others that do at 256 km, each nearest first. */
 export function listCoveringProducts(point: LatLon, rangeKm: number): RadarProduct[] {
-  const nearbyRadars = RADARS.filter((radar) => getDistanceKm(point, radar) <= LARGE_RANGE_KM).sort(
-    (first, second) => getDistanceKm(point, first) - getDistanceKm(point, second),
+  const nearbyRadars = sortByDistance(
+    RADARS.filter((radar) => getDistanceKm(point, radar) <= LARGE_RANGE_KM),
+    point,
   );
   const products = [rangeKm, LARGE_RANGE_KM]
     .flatMap((productRangeKm) => nearbyRadars.map((radar) => selectProduct(radar, productRangeKm)))

@@ -1,4 +1,4 @@
-import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
+import { type LatLon, sortByDistance } from '@/lib/geo/sphere';
 
 import { type Radar, RADARS } from './catalogue';
 
@@ -95,7 +95,6 @@ export function findDepartedRadarIds(
 
 /** Returns one unlisted radar for each free slot, nearest to `point` first. */
 export function selectNearbyRadars(overlays: ListedOverlay[], point: LatLon): Radar[] {
-  return RADARS.filter((radar) => !overlays.some(({ radarId }) => radarId === radar.id))
-    .sort((first, second) => getDistanceKm(point, first) - getDistanceKm(point, second))
-    .slice(0, MAX_OVERLAY_COUNT - countUsedSlots(overlays));
+  const unlistedRadars = RADARS.filter((radar) => !overlays.some(({ radarId }) => radarId === radar.id));
+  return sortByDistance(unlistedRadars, point).slice(0, MAX_OVERLAY_COUNT - countUsedSlots(overlays));
 }

@@ -1,4 +1,4 @@
-import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
+import { type LatLon, sortByDistance } from '@/lib/geo/sphere';
 
 import { RADARS, STATE_NAMES } from './catalogue';
 import { type RadarMatch, searchRadars } from './searchRadars';
@@ -21,8 +21,7 @@ function buildGroupRows(groupTitle: string, matches: RadarMatch[]): RadarListRow
 }
 
 function findNearbyRadars(vantage: LatLon): RadarMatch[] {
-  return [...RADARS]
-    .sort((first, second) => getDistanceKm(vantage, first) - getDistanceKm(vantage, second))
+  return sortByDistance(RADARS, vantage)
     .slice(0, NEARBY_RADAR_COUNT)
     .map((radar) => ({ radar }));
 }

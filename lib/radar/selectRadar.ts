@@ -1,3 +1,4 @@
+import { findMinimum } from '@/lib/geo/extrema';
 import { getDistanceKm, type LatLon } from '@/lib/geo/sphere';
 
 import type { Radar } from './catalogue';
@@ -18,11 +19,6 @@ export interface RadarProduct {
   productId: string;
   radar: Radar;
   rangeKm: number;
-}
-
-function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
-  const costs = items.map(getCost);
-  return items[costs.indexOf(Math.min(...costs))];
 }
 
 /** Returns the product of `radar` whose range is closest to `preferredRangeKm`. */

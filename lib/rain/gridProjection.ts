@@ -21,6 +21,9 @@ export interface CellPosition {
 
 export const GRID_CENTRE = GRID_SIZE / 2;
 
+/** Further from the radar, its beam passes over shallow rain. */
+export const SHALLOW_RAIN_RANGE_KM = 128;
+
 /** Coverage is the circle of the product's range, less the part under the copyright strip. */
 export function isCellCovered({ column, row }: CellPosition): boolean {
   return row >= STRIP_ROW_COUNT && Math.hypot(column - GRID_CENTRE, row - GRID_CENTRE) <= GRID_CENTRE;

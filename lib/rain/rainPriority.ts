@@ -1,3 +1,5 @@
+import { findMaximum } from '@/lib/geo/extrema';
+
 /** The rain rate grows by about this factor from one level to the next. */
 const RATE_RATIO_PER_LEVEL = 1.5;
 
@@ -16,5 +18,5 @@ export function getRainPriority({ level, distanceKm }: RainAtDistance): number {
 
 /** `candidates` must not be empty. */
 export function selectHighestPriority<Rain extends RainAtDistance>(candidates: readonly Rain[]): Rain {
-  return candidates.reduce((best, rain) => (getRainPriority(rain) > getRainPriority(best) ? rain : best));
+  return findMaximum(candidates, getRainPriority);
 }

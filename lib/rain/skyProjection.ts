@@ -2,6 +2,7 @@ import { mat3 } from 'gl-matrix';
 
 import { toDegrees, toRadians } from '@/lib/geo/angles';
 import { createMatrix3, type Matrix3 } from '@/lib/geo/matrix';
+import type { Size } from '@/lib/geo/rect';
 
 /** Nothing is drawn at or below this elevation. */
 export const MIN_ELEVATION_DEG = 1;
@@ -10,14 +11,8 @@ export const MIN_ELEVATION_DEG = 1;
 const FOCAL_LENGTH_RATIO = 0.75;
 const CAMERA_ASPECT_RATIO = 4 / 3;
 
-/** In layout units. */
-export interface Viewport {
-  width: number;
-  height: number;
-}
-
 /** Returns the focal length, in layout units, of a camera preview that is centre-cropped to `viewport`. */
-export function getFocalLength({ width, height }: Viewport): number {
+export function getFocalLength({ width, height }: Size): number {
   'worklet';
   return FOCAL_LENGTH_RATIO * Math.max(width, height, Math.min(width, height) * CAMERA_ASPECT_RATIO);
 }

@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/geo/clamp';
-import type { Viewport } from '@/lib/rain/skyProjection';
+import type { Size } from '@/lib/geo/rect';
 
 const MIN_TALL_HEIGHT = 720;
 const MIN_STACKED_HEIGHT = 500;
@@ -14,12 +14,12 @@ const MIN_LONG_SIDE_PER_FONT_SCALE = 580;
  */
 export type Arrangement = 'tall' | 'short' | 'wide';
 
-export function getArrangement({ width, height }: Viewport): Arrangement {
+export function getArrangement({ width, height }: Size): Arrangement {
   if (height >= MIN_TALL_HEIGHT) return 'tall';
   return height < MIN_STACKED_HEIGHT && width > height ? 'wide' : 'short';
 }
 
 /** Returns the largest text scale at which the controls over the camera or the map leave its centre clear. */
-export function getMaxFloatingFontScale({ width, height }: Viewport): number {
+export function getMaxFloatingFontScale({ width, height }: Size): number {
   return clamp(Math.max(width, height) / MIN_LONG_SIDE_PER_FONT_SCALE, 1, MAX_FONT_SCALE);
 }

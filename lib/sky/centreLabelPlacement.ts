@@ -1,7 +1,7 @@
 import { toRadians } from '@/lib/geo/angles';
 import { clamp } from '@/lib/geo/clamp';
 import { createCentredRect, type Rect, type Size } from '@/lib/geo/rect';
-import { getFocalLength, MIN_ELEVATION_DEG, type Viewport } from '@/lib/rain/skyProjection';
+import { getFocalLength, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
 
 export const CROSSHAIR_SIZE = 44;
 
@@ -12,13 +12,13 @@ const GAP = 4;
 const PITCH_HYSTERESIS_DEG = 1;
 
 export interface CentreLabelInput {
-  viewport: Viewport;
+  viewport: Size;
   clearArea: Rect;
   size: Size;
   pitchDeg: number;
 }
 
-export function getCrosshairRect({ width, height }: Viewport): Rect {
+export function getCrosshairRect({ width, height }: Size): Rect {
   'worklet';
   return createCentredRect(
     { x: width / 2, y: height / 2 },

@@ -1,11 +1,11 @@
 import { toRadians } from '@/lib/geo/angles';
 import type { Matrix3 } from '@/lib/geo/matrix';
-import type { Point } from '@/lib/geo/rect';
-import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
+import type { Point, Size } from '@/lib/geo/rect';
+import { getFocalLength } from '@/lib/rain/skyProjection';
 
 export interface SkyCamera {
   screenToEnu: Matrix3;
-  viewport: Viewport;
+  viewport: Size;
 }
 
 /** Returns where a direction appears, which may be outside the viewport, or null if it is behind the camera. */

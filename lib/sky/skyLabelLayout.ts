@@ -1,6 +1,5 @@
 import type { CameraAttitude } from '@/lib/attitude/types';
-import type { Rect } from '@/lib/geo/rect';
-import type { Viewport } from '@/lib/rain/skyProjection';
+import type { Rect, Size } from '@/lib/geo/rect';
 
 import { type Callout, type CalloutPlacements, placeCallouts } from './calloutPlacement';
 import { type ArcLabel, placeArcLabels } from './distanceArcs';
@@ -8,7 +7,7 @@ import { getHorizonRotationRad } from './screenProjection';
 
 export interface SkyLabelInput {
   attitude: CameraAttitude | null;
-  viewport: Viewport;
+  viewport: Size;
   clearArea: Rect;
   centreLabelRect: Rect;
   arcLabels: readonly ArcLabel[];

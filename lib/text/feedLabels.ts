@@ -1,6 +1,6 @@
 import type { FailureCause } from '@/lib/source/requestError';
 
-export const FAILURE_DESCRIPTIONS: Record<FailureCause, string> = {
+const FAILURE_DESCRIPTIONS: Record<FailureCause, string> = {
   network: 'Check your connection and try again.',
   timeout: 'Your connection timed out.',
   refused: 'The Bureau refused the request.',
@@ -8,3 +8,7 @@ export const FAILURE_DESCRIPTIONS: Record<FailureCause, string> = {
   serverError: 'The Bureau’s service isn’t working right now.',
   unreadable: 'The radar data couldn’t be read. On public Wi-Fi, sign in first.',
 };
+
+export function describeFailure(cause: FailureCause | null): string | undefined {
+  return cause ? FAILURE_DESCRIPTIONS[cause] : undefined;
+}

@@ -19,8 +19,8 @@ export function formatLead(leadMin: number): string {
   return `+${leadMin} min`;
 }
 
-export function formatAge(timestamp: string, nowMs: number): string {
-  const minuteCount = differenceInMinutes(nowMs, timestamp);
+export function formatAge(time: string | number, nowMs: number): string {
+  const minuteCount = differenceInMinutes(nowMs, time);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) return 'just now';
   if (hourCount < 3) return `${minuteCount} min ago`;

@@ -1,9 +1,10 @@
-import type { MapLayer, LayerStatus, LoadProgress } from '@/lib/map/mapLayer';
+import type { FeedStatus } from '@/lib/feed/radarFeed';
+import type { MapLayer, LoadProgress } from '@/lib/map/mapLayer';
 import type { MapTime } from '@/lib/map/mapTimeline';
 import { getRadar } from '@/lib/radar/catalogue';
 import { MAX_OVERLAY_COUNT, type OverlayState } from '@/lib/radar/overlays';
 
-import { FAILURE_DESCRIPTIONS } from './feedLabels';
+import { describeFailure } from './feedLabels';
 import { formatAge, formatClockTime, formatFrameTime, joinDetails } from './format';
 
 export const OVERLAY_STATE_LABELS: Record<OverlayState, string> = {
@@ -13,7 +14,7 @@ export const OVERLAY_STATE_LABELS: Record<OverlayState, string> = {
   displaced: 'Not shown: map full',
 };
 
-export const LAYER_STATUS_LABELS: Record<LayerStatus, string> = {
+export const LAYER_STATUS_LABELS: Record<FeedStatus, string> = {
   loading: 'Loading',
   current: 'Current',
   stale: 'Out of date',
@@ -24,7 +25,7 @@ export const LAYER_STATUS_LABELS: Record<LayerStatus, string> = {
 
 /** Returns "14:00 · 2 min ago", or "13:48–14:00 · up to 14 min ago". Sample data has a null `nowMs`, and no age. */
 export function formatMapTime({ timeMs, laggingTimeMs }: MapTime, nowMs: number | null): string {
-  const age = nowMs !== null && formatAge(new Date(laggingTimeMs ?? timeMs).toISOString(), nowMs);
+  const age = nowMs !== null && formatAge(laggingTimeMs ?? timeMs, nowMs);
   if (laggingTimeMs === null) return joinDetails(formatClockTime(timeMs), age);
   return joinDetails(`${formatClockTime(laggingTimeMs)}–${formatClockTime(timeMs)}`, age && `up to ${age}`);
 }
@@ -38,7 +39,7 @@ export function describeLayerImage({ feed }: MapLayer): string {
   const { latestFrame, nowMs, failure, health } = feed;
   return [
     latestFrame ? `Image from ${formatFrameTime(latestFrame, nowMs)}` : 'No image yet',
-    failure && FAILURE_DESCRIPTIONS[failure],
+    describeFailure(failure),
     health === 'notReporting' && 'This radar is not reporting.',
   ]
     .filter(Boolean)

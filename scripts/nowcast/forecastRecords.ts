@@ -1,4 +1,3 @@
-import { unprojectGnomonic } from '@/lib/geo/gnomonic';
 import { isWet } from '@/lib/nowcast/ensemble';
 import { forecastCessation, forecastOnset } from '@/lib/nowcast/eventForecast';
 import type { MotionField } from '@/lib/nowcast/motionField';
@@ -11,7 +10,7 @@ import {
   type PointForecast,
 } from '@/lib/nowcast/pointForecast';
 import { STEP_MIN } from '@/lib/nowcast/trajectory';
-import { type CellPosition, GRID_CENTRE } from '@/lib/rain/gridProjection';
+import { type CellPosition, unprojectCell } from '@/lib/rain/gridProjection';
 import type { RainGrid } from '@/lib/rain/rainGrid';
 import { createRainSampler, type RainSampler, readCell } from '@/lib/rain/rainSampler';
 
@@ -48,13 +47,8 @@ function createCellCentreSampler(
   rangeKm: number,
   { column, row }: CellPosition,
 ): RainSampler {
-  const eastKm = ((column + 0.5 - GRID_CENTRE) / GRID_CENTRE) * rangeKm;
-  const northKm = ((GRID_CENTRE - row - 0.5) / GRID_CENTRE) * rangeKm;
-  return createRainSampler(
-    grid,
-    { radar: RADAR_POSITION, rangeKm },
-    unprojectGnomonic(RADAR_POSITION, eastKm, northKm),
-  );
+  const geometry = { radar: RADAR_POSITION, rangeKm };
+  return createRainSampler(grid, geometry, unprojectCell(geometry, { column: column + 0.5, row: row + 0.5 }));
 }
 
 function forecastLead(

@@ -203,7 +203,7 @@ describe('with two cached frames', () => {
       const { getFeed } = await renderFeed();
       await advanceSeconds(8);
 
-      expect(getFeed().status).toBe('noData');
+      expect(getFeed()).toMatchObject({ frames: [], isAwaitingFirstFrame: false });
     });
 
     test('an expired file that cannot be deleted does not hide the unexpired one', async () => {

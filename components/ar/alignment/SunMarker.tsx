@@ -5,7 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { colors, radii } from '@/constants/theme';
 import type { SunDirection } from '@/lib/attitude/sunDirection';
 import type { CameraAttitude } from '@/lib/attitude/types';
-import type { Viewport } from '@/lib/rain/skyProjection';
+import type { Size } from '@/lib/geo/rect';
 import { projectToScreen } from '@/lib/sky/screenProjection';
 
 const RING_SIZE = 64;
@@ -13,7 +13,7 @@ const RING_SIZE = 64;
 interface SunMarkerProps {
   sun: SunDirection;
   attitude: SharedValue<CameraAttitude | null>;
-  viewport: Viewport;
+  viewport: Size;
 }
 
 /** A ring where the sun is by the current heading. Its dark outline shows against the glare. */

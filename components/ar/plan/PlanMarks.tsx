@@ -5,8 +5,8 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 import { CanvasLabel } from '@/components/ar/CanvasLabel';
 import { colors } from '@/constants/theme';
 import { toRadians } from '@/lib/geo/angles';
-import { ORIGIN } from '@/lib/geo/rect';
-import { getFocalLength, type Viewport } from '@/lib/rain/skyProjection';
+import { ORIGIN, type Size } from '@/lib/geo/rect';
+import { getFocalLength } from '@/lib/rain/skyProjection';
 import { formatWholeKm } from '@/lib/text/format';
 
 // Each mark is drawn around the origin, which is the vantage point.
@@ -20,7 +20,7 @@ const NORTH_MARK_INSET = 12;
 const MIN_LABELLED_RING_RADIUS = 16;
 
 /** The bearings that the camera sees when it is level. */
-export function CameraWedge({ radius, viewport }: { radius: number; viewport: Viewport }): ReactNode {
+export function CameraWedge({ radius, viewport }: { radius: number; viewport: Size }): ReactNode {
   const halfAngleRad = Math.atan2(viewport.width / 2, getFocalLength(viewport));
   const x = radius * Math.sin(halfAngleRad);
   const y = -radius * Math.cos(halfAngleRad);

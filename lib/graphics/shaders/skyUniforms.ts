@@ -1,12 +1,8 @@
 import { toRadians } from '@/lib/geo/angles';
 import type { Matrix3 } from '@/lib/geo/matrix';
+import type { Size } from '@/lib/geo/rect';
 import { getCellSizeKm, type RainSampler } from '@/lib/rain/rainSampler';
-import {
-  getFocalLength,
-  getRayToCellMatrix,
-  MIN_ELEVATION_DEG,
-  type Viewport,
-} from '@/lib/rain/skyProjection';
+import { getFocalLength, getRayToCellMatrix, MIN_ELEVATION_DEG } from '@/lib/rain/skyProjection';
 
 /** The uniforms and functions that every shader of the sky canvas starts with. */
 export const SKY_PRELUDE = `
@@ -57,7 +53,7 @@ export interface SkyUniforms {
 
 export interface SkyParameters {
   sampler: RainSampler;
-  viewport: Viewport;
+  viewport: Size;
   virtualHeightM: number;
   opacityPct: number;
 }

@@ -10,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraAttitude } from '@/lib/attitude/types';
 import { EMPTY_RECT, ORIGIN, type Rect, type Size } from '@/lib/geo/rect';
-import type { Viewport } from '@/lib/rain/skyProjection';
 import { type Arrangement, getArrangement } from '@/lib/sky/arrangement';
 import { placeCentreLabel } from '@/lib/sky/centreLabelPlacement';
 
@@ -18,7 +17,7 @@ import { useDerivedReducer } from './useDerivedReducer';
 
 /** What `ArLayout` measures, so that the labels on the sky canvas can avoid the views above it. */
 export interface ArGeometry {
-  viewport: Viewport;
+  viewport: Size;
   arrangement: Arrangement;
   /** Between the top and the bottom controls. */
   clearArea: Rect;
@@ -28,7 +27,7 @@ export interface ArGeometry {
   onCentreLabelLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function useArGeometry(attitude: SharedValue<CameraAttitude | null>, viewport: Viewport): ArGeometry {
+export function useArGeometry(attitude: SharedValue<CameraAttitude | null>, viewport: Size): ArGeometry {
   const { left, top } = useSafeAreaInsets();
   const [{ x, y, width, height }, setClearAreaLayout] = useState<Rect>({ ...viewport, ...ORIGIN });
   const clearArea = useMemo(

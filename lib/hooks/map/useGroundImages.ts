@@ -34,8 +34,8 @@ export function useGroundImages(feeds: RadarFeed[], mode: LoadMode): GroundImage
       images?.every(({ frame }) => frame.isSample === isSample) ? images : undefined,
   });
 
-  // A feed that is loading may yet need a file from the last session.
-  const canPrune = mode === 'load' && !isFetching && feeds.every(({ status }) => status !== 'loading');
+  // A feed without its first frame may reuse a file from the previous launch.
+  const canPrune = mode === 'load' && !isFetching && !feeds.some((feed) => feed.isAwaitingFirstFrame);
   useEffect(() => {
     if (canPrune && data) pruneMapImages(mapImageStore, data);
   }, [canPrune, data, mapImageStore]);

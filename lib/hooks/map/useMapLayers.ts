@@ -1,5 +1,5 @@
 import type { GroundImage } from '@/lib/map/groundTiles';
-import { getLayerStatus, type MapLayer } from '@/lib/map/mapLayer';
+import type { MapLayer } from '@/lib/map/mapLayer';
 import type { MercatorView } from '@/lib/map/mercatorView';
 import { isOnMap } from '@/lib/radar/overlays';
 
@@ -20,7 +20,7 @@ export function useMapLayers(mode: LoadMode, screenView: MercatorView | null = n
 
   const layers = overlays.map<MapLayer>((overlay) => ({
     ...overlay,
-    status: hasRenderingFailed ? 'noData' : getLayerStatus(overlay.feed),
+    status: hasRenderingFailed ? 'noData' : overlay.feed.status,
   }));
   return { layers, groundImages };
 }
