@@ -7,7 +7,7 @@ import { DEFAULT_PNG, getNewestFileName, radarServerMock } from '../mocks/radarS
 import { advanceTime, launchApp, MINUTE_MS, navigateTo, pressControl } from '../support/app';
 import { buildGrid } from '../support/grids';
 
-/** Outlasts the delays of 2 s and 5 s between three attempts that fail at once. */
+/** Exceeds the delays of 2 s and 5 s between three attempts that fail at once. */
 const exhaustRetries = () => advanceTime(8000, 8000);
 
 describe('with a refused listing and an empty cache', () => {

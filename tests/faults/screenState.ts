@@ -8,7 +8,7 @@ export function findTexts(pattern) {
   return screen.queryAllByText(pattern).map((node) => node.children.join(''));
 }
 
-/** Without a frame there is no overlay and no label about rain, wet or dry. */
+/** Without a frame there is no sky canvas and no label about rain, wet or dry. */
 export function expectNoDataState() {
   expect(screen.getByText('No radar data available')).toBeOnTheScreen();
   expect(screen.queryByTestId('sky-canvas')).toBeNull();

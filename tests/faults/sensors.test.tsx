@@ -31,7 +31,7 @@ describe('with the crosshair on the rain to the north', () => {
     expect(screen.getByText('Rain 14.0 km')).toBeOnTheScreen();
   });
 
-  test('a stream of NaN angles replaces the overlay and the centre label with a notice', async () => {
+  test('a stream of NaN angles replaces the rain layer and the centre label with a notice', async () => {
     simulatedDevice.pose = null;
     setInterval(emitNanRotation, 20);
 

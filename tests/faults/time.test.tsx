@@ -17,6 +17,9 @@ import {
 } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { buildGrid } from '../support/grids';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 /** From 14:02 to 08:02 in Sydney. The newest frame changes from 03:00 to 21:00 UTC. */
 const SUSPENSION_MS = 18 * 60 * MINUTE_MS;
@@ -29,7 +32,7 @@ async function suspendApp(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
 }
 
-/** Resumes after a night, and returns the result of `readValue` at each commit until the requests end. */
+/** Resumes after `SUSPENSION_MS`, and returns the result of `readValue` at each commit until the requests end. */
 async function recordResume(readValue) {
   await suspendApp(SUSPENSION_MS);
   // The delay lets the native views become ready while the app still has only the old frames.
@@ -44,10 +47,10 @@ async function recordResumeTexts(pattern) {
   return [...new Set(texts.flat().map((text) => text.match(pattern)[0]))];
 }
 
-describe('the AR View after a night in the background', () => {
+describe('the AR View after 18 hours in the background', () => {
   const STATE_PATTERN = /\d\d:\d\d|Rain \d+|Loading radar|No radar data|No rain|Offline|not reporting/;
 
-  test('online, goes from loading straight to the morning frame', async () => {
+  test('online, goes from loading straight to the current frame', async () => {
     await launchApp();
 
     expect(await recordResumeTexts(STATE_PATTERN)).toEqual(['Loading radar', '08:00', 'Rain 14']);
@@ -61,7 +64,7 @@ describe('the AR View after a night in the background', () => {
     expectNoDataState();
   });
 
-  test('ignores a listing that was in flight last night', async () => {
+  test('ignores a listing that was in flight before the suspension', async () => {
     await launchApp();
     const oldListing = radarServerMock.handleListing('IDR023');
     radarServerMock.handleListing = () => waitForDelay(3000).then(() => oldListing);
@@ -82,7 +85,7 @@ describe('the map', () => {
     await navigateTo('/map');
   });
 
-  test('online after a night in the background, goes from an empty outline to the current morning frame', async () => {
+  test('online after 18 hours in the background, goes from an empty outline to the current frame', async () => {
     const states = await recordResume(() =>
       JSON.stringify({ ...readMapState(), notices: findTexts(NOTICE_PATTERN) }),
     );
@@ -94,14 +97,14 @@ describe('the map', () => {
     ]);
   });
 
-  describe('offline after a night in the background', () => {
+  describe('offline after 18 hours in the background', () => {
     beforeEach(() => radarServerMock.disconnect());
 
     test('reports the connection and not an outage', async () => {
       expect(await recordResumeTexts(NOTICE_PATTERN)).toEqual(['Offline']);
     });
 
-    test('deletes the files of last night', async () => {
+    test('deletes the expired files', async () => {
       await suspendApp(SUSPENSION_MS);
 
       await enterForeground();
@@ -132,7 +135,7 @@ describe('the map', () => {
     expect(readImageTime()).toBeNull();
   });
 
-  test('under the open overlay list, never lists the frame of last night', async () => {
+  test('under the open overlay list, never lists the expired frame', async () => {
     await pressControl(/^Overlays/);
 
     expect(await recordResumeTexts(/\d\d:\d\d/)).toEqual(['08:00']);

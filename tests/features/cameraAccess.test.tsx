@@ -13,7 +13,7 @@ describe('with the camera denied', () => {
     await launchApp();
   });
 
-  test('the overlay draws without a camera', () => {
+  test('the rain layer draws without a camera', () => {
     expect(screen.queryByTestId('camera')).toBeNull();
     expect(findRainRows()).not.toEqual([]);
   });

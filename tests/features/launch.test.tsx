@@ -45,7 +45,7 @@ test('nothing is shown or written before the stored state has loaded', async () 
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
-test.each(['/missing', '/radar/IDR999'])('the unknown path %s leads back to the AR View', async (path) => {
+test.each(['/missing', '/radar/IDR999'])('the unknown path %s links to the AR View', async (path) => {
   await launchApp();
   await navigateTo(path);
 

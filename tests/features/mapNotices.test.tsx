@@ -7,6 +7,9 @@ import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, launchApp, MINUTE_MS, navigateTo, pressControl, restartApp } from '../support/app';
 import { DEFAULT_POSITION } from '../support/geography';
 import { dragVantageMarker, getMapRegion, openMap, pressRadarAction, tapRadar } from '../support/map';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 const RETRY_DURATION_MS = 8000;
 

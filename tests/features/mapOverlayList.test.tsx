@@ -14,6 +14,9 @@ import {
   pressRadarAction,
   tapRadar,
 } from '../support/map';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 const openOverlayList = () => pressControl(/^Overlays/);
 

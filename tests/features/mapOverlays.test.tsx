@@ -205,7 +205,7 @@ describe('the radar sheet', () => {
     expect(getOverlayProductIds()).toEqual(['IDR023', 'IDR493']);
   });
 
-  test('"Show on map" adds a blue overlay that survives a restart', async () => {
+  test('"Show on map" adds a blue overlay that persists across a restart', async () => {
     await openMap();
     await pressRadarAction('IDR49', 'Show on map');
 

@@ -17,6 +17,9 @@ import {
   touchMap,
 } from '../support/map';
 import { chooseOption } from '../support/settings';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 describe('with a device position', () => {
   beforeEach(async () => {
@@ -65,7 +68,7 @@ describe('with a device position', () => {
     expect(getMapRegion()).toEqual(AUSTRALIA_REGION);
   });
 
-  test('a manual vantage point survives a restart', async () => {
+  test('a manual vantage point persists across a restart', async () => {
     await dragVantageMarker(getTown('Sydney'));
 
     await restartApp();

@@ -17,6 +17,9 @@ import { DEFAULT_POSITION, getTown } from '../support/geography';
 import { buildGrid } from '../support/grids';
 import { dragVantageMarker, getMarker, getOverlays, pressRadarAction, touchMap } from '../support/map';
 import { chooseOption, toggleSwitch } from '../support/settings';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 const launchInSampleMode = () => launchApp({ settings: { sampleData: true }, overlayRadarIds: ['IDR49'] });
 

@@ -49,7 +49,7 @@ test.each([
   expect(screen.getByText(`Shows rain up to ${expectedKm} km away`)).toBeOnTheScreen();
 });
 
-test('the opacity applies to the AR overlay', async () => {
+test('the opacity applies to the rain layer', async () => {
   await moveSlider('Overlay opacity', 20);
 
   await navigateTo('/');
@@ -57,7 +57,7 @@ test('the opacity applies to the AR overlay', async () => {
   expect(readRainLayerPixel({ x: 195, y: 320 })[3]).toBe(51);
 });
 
-test('changes survive a restart', async () => {
+test('changes persist across a restart', async () => {
   await chooseOption('Large');
   await toggleSwitch('Normalise rain');
 

@@ -150,7 +150,7 @@ describe('the plan view', () => {
     expect(screen.getByTestId('plan-canvas')).toHaveStyle({ width: 300, height: 300 });
   });
 
-  test('gives way to the sky when the phone is raised again', async () => {
+  test('collapses when the phone is raised again', async () => {
     await pointCamera({ headingDeg: 0, pitchDeg: -50 });
 
     await pointCamera({ headingDeg: 0, pitchDeg: 0 });
@@ -164,7 +164,7 @@ describe('the plan view', () => {
     expect(screen.queryByTestId('sky-canvas')).toBeNull();
   });
 
-  test('gives way to the sky on a second tap', async () => {
+  test('collapses on a second tap', async () => {
     await pressControl('Show the rain from above');
 
     await pressControl('Show the rain on the sky');

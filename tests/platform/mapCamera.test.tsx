@@ -6,6 +6,9 @@ import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';
 import { launchApp, moveDevice, navigateTo, performAction } from '../support/app';
 import { DEFAULT_POSITION, getTown } from '../support/geography';
 import { getMapRegion, openMap, panMap } from '../support/map';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 const PERTH_RADAR = getRadar('IDR70');
 

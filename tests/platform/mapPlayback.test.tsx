@@ -168,7 +168,7 @@ describe('with one radar', () => {
     expect(await readCanvasPixel(STORM_CENTRE, REGION, landscapeSize)).toEqual(STORM_PIXEL);
   });
 
-  test('a pause survives a visit to Settings', async () => {
+  test('a pause persists across a visit to Settings', async () => {
     await seekOldestStep();
 
     await navigateTo('/settings');

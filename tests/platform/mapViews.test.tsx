@@ -16,6 +16,9 @@ import {
   openMap,
   waitForImageLoad,
 } from '../support/map';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 const isIos = Platform.OS === 'ios';
 

@@ -1,3 +1,6 @@
+// The preset's `jest.fn` records every call, and React makes several for each component that it renders.
+performance.now = Date.now;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

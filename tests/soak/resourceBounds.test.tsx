@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { QueryClient } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { differenceInHours } from 'date-fns/differenceInHours';
@@ -15,6 +14,9 @@ import { sensors } from '../mocks/sensors';
 import { advanceTime, launchApp, listCacheFiles, MINUTE_MS, navigateTo, START_TIME } from '../support/app';
 import { getRadarSummary } from '../support/arView';
 import { getOutlines, NINE_RADAR_IDS, waitForImageLoad } from '../support/map';
+import { shrinkMapImages } from '../support/shrinkMapImages';
+
+shrinkMapImages();
 
 // A round of 90 minutes visits eight radars on the AR View in 48, then stays on the map for 42.
 const VISIT_COUNT = 8;
@@ -36,10 +38,6 @@ const MAX_COUNTS = {
   frameFiles: 400,
   mapImageFiles: 10,
 };
-
-// Rasterising 600 map images at full size would take minutes, and their size affects no count.
-const makeSurface = Skia.Surface.Make.bind(Skia.Surface);
-Skia.Surface.Make = () => makeSurface(1, 1);
 
 const mountSpy = jest.spyOn(QueryClient.prototype, 'mount');
 const undisposedImages = trackSkiaImages();
