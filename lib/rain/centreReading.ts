@@ -52,7 +52,8 @@ function getIntensityRank({ level, isFaint }: RainSample): number {
 
 /** Of the intensities above that of `nearestRain`, takes the one with the highest priority, and returns its start. */
 function findHeavierRain(wetSteps: RainSample[], nearestRain: RainSample): RainSample | null {
-  const heavierSteps = wetSteps.filter((step) => getIntensityRank(step) > getIntensityRank(nearestRain));
+  const nearestRank = getIntensityRank(nearestRain);
+  const heavierSteps = wetSteps.filter((step) => getIntensityRank(step) > nearestRank);
   if (heavierSteps.length === 0) return null;
   const rank = getIntensityRank(selectHighestPriority(heavierSteps));
   return heavierSteps.find((step) => getIntensityRank(step) === rank) ?? null;

@@ -111,6 +111,8 @@ export function classifyPixels(rgbaBytes: Uint8Array): RainGrid {
   const gridSize = GRID_SIZE;
   const cellSizePx = CELL_SIZE_PX;
   const maxLevel = MAX_LEVEL;
+  let previousPixel = 0;
+  let pixelClass = DRY;
   for (let row = STRIP_ROW_COUNT; row < gridSize; row++) {
     const rowPixelIndex = getPixelIndex(row, 0);
     for (let column = 0; column < gridSize; column++) {
@@ -118,7 +120,8 @@ export function classifyPixels(rgbaBytes: Uint8Array): RainGrid {
       const pixel = pixels[pixelIndex];
       if (pixel === 0) continue;
 
-      const pixelClass = classifyPixel(pixel);
+      if (pixel !== previousPixel) pixelClass = classifyPixel(pixel);
+      previousPixel = pixel;
       if (pixelClass <= maxLevel) {
         grid[row * gridSize + column] = pixelClass;
       } else if (pixelClass === TEXT && row >= FIRST_CAPTION_ROW) {

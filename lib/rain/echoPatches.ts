@@ -1,6 +1,6 @@
 import { type CellRun, findRuns, GRID_ROWS, groupConnectedRuns } from './cellRuns';
 import type { CellPosition } from './gridProjection';
-import { MIN_MODERATE_LEVEL } from './palette';
+import { MIN_HEAVY_LEVEL, MIN_MODERATE_LEVEL, MIN_VERY_HEAVY_LEVEL } from './palette';
 import { DRY, GRID_SIZE, MIN_ECHO_LEVEL, MIN_RAIN_LEVEL, type RainGrid } from './rainGrid';
 import { readCell } from './rainSampler';
 
@@ -53,11 +53,12 @@ function createPatch(grid: RainGrid, runs: CellRun[]): EchoPatch {
 }
 
 function findPatches(grid: RainGrid, minLevel: number): EchoPatch[] {
-  // A patch of a higher level lies inside one echo patch, so the rest of the grid is not scanned again.
+  const enclosingLevel = minLevel > MIN_HEAVY_LEVEL ? MIN_HEAVY_LEVEL : MIN_ECHO_LEVEL;
+  // A patch lies inside one patch of each lower level, so the rest of the grid is not scanned again.
   const searchAreas =
     minLevel === MIN_ECHO_LEVEL
       ? [GRID_ROWS]
-      : getEchoPatches(grid)
+      : getEchoPatches(grid, enclosingLevel)
           .filter((patch) => patch.peakLevel >= minLevel)
           .map((patch) => patch.runs);
   return searchAreas
@@ -93,6 +94,13 @@ export function getGridWithoutFaintEchoes(grid: RainGrid): RainGrid {
   const filteredGrid = filteredGridCache.get(grid) ?? removeFaintEchoes(grid);
   filteredGridCache.set(grid, filteredGrid);
   return filteredGrid;
+}
+
+/** Fills the caches that the outlook and the labels read for `grid`. */
+export function cacheEchoPatches(grid: RainGrid): void {
+  getGridWithoutFaintEchoes(grid);
+  getEchoPatches(grid, MIN_HEAVY_LEVEL);
+  getEchoPatches(grid, MIN_VERY_HEAVY_LEVEL);
 }
 
 /** True if the cell at `position` belongs to a faint patch. */

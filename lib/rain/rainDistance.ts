@@ -3,7 +3,7 @@ import { toRadians } from '@/lib/geo/angles';
 import { isFaintEcho } from './echoPatches';
 import { type CellPosition, isCellCovered } from './gridProjection';
 import { isRain, type RainGrid } from './rainGrid';
-import { createGroundRay, type RainSampler, readCell } from './rainSampler';
+import { createGroundRay, isInGrid, type RainSampler, readCell } from './rainSampler';
 import { getProjectedDistanceKm, MIN_ELEVATION_DEG } from './skyProjection';
 
 export const DISTANCE_STEP_KM = 0.5;
@@ -24,22 +24,34 @@ export interface CrosshairRain extends RainSample {
   lineOfSightKm: number;
 }
 
+/** The centre label and the turn arrow each read the same ray twice in one render. */
+const lastRayBySampler = new WeakMap<RainSampler, { bearingDeg: number; wetSteps: RainSample[] }>();
+
 function sampleRain(grid: RainGrid, position: CellPosition, distanceKm: number): RainSample | null {
   const level = readCell(grid, position);
   return isRain(level) ? { level, distanceKm, isFaint: isFaintEcho(grid, position) } : null;
 }
 
-function findFirstStepKm(
-  sampler: RainSampler,
-  bearingDeg: number,
-  maxDistanceKm: number,
-  isMatch: (position: CellPosition) => boolean,
-): number | null {
+function findWetSteps(sampler: RainSampler, bearingDeg: number): RainSample[] {
   const getPosition = createGroundRay(sampler, bearingDeg);
+  const maxDistanceKm = sampler.rangeKm * MAX_GRID_DISTANCE_IN_RANGES;
+  const startsInGrid = isInGrid(getPosition(0));
+  const wetSteps: RainSample[] = [];
   for (let distanceKm = 0; distanceKm <= maxDistanceKm; distanceKm += DISTANCE_STEP_KM) {
-    if (isMatch(getPosition(distanceKm))) return distanceKm;
+    const position = getPosition(distanceKm);
+    if (startsInGrid && !isInGrid(position)) break;
+    const rain = sampleRain(sampler.grid, position, distanceKm);
+    if (rain) wetSteps.push(rain);
   }
-  return null;
+  return wetSteps;
+}
+
+/** Returns every step with level >= 1 along `bearingDeg`, nearest first, to the far side of the grid. */
+export function listWetSteps(sampler: RainSampler, bearingDeg: number): RainSample[] {
+  const lastRay = lastRayBySampler.get(sampler);
+  const wetSteps = lastRay?.bearingDeg === bearingDeg ? lastRay.wetSteps : findWetSteps(sampler, bearingDeg);
+  lastRayBySampler.set(sampler, { bearingDeg, wetSteps });
+  return wetSteps;
 }
 
 /** Returns the ground distance to the first step with level >= 1 along `bearingDeg`, or null. */
@@ -48,31 +60,17 @@ export function findRainDistanceKm(
   bearingDeg: number,
   maxDistanceKm: number = sampler.rangeKm,
 ): number | null {
-  return findFirstStepKm(sampler, bearingDeg, maxDistanceKm, (position) =>
-    isRain(readCell(sampler.grid, position)),
-  );
-}
-
-/** Returns every step with level >= 1 along `bearingDeg`, nearest first, to the far side of the grid. */
-export function listWetSteps(sampler: RainSampler, bearingDeg: number): RainSample[] {
-  const getPosition = createGroundRay(sampler, bearingDeg);
-  const maxDistanceKm = sampler.rangeKm * MAX_GRID_DISTANCE_IN_RANGES;
-  const wetSteps: RainSample[] = [];
-  for (let distanceKm = 0; distanceKm <= maxDistanceKm; distanceKm += DISTANCE_STEP_KM) {
-    const rain = sampleRain(sampler.grid, getPosition(distanceKm), distanceKm);
-    if (rain) wetSteps.push(rain);
-  }
-  return wetSteps;
+  const firstStep = listWetSteps(sampler, bearingDeg).at(0);
+  return firstStep && firstStep.distanceKm <= maxDistanceKm ? firstStep.distanceKm : null;
 }
 
 /** Returns the distance along `bearingDeg` to the coverage circle or the copyright strip, if within 50 km. */
 export function findCoverageEndKm(sampler: RainSampler, bearingDeg: number): number | null {
-  return findFirstStepKm(
-    sampler,
-    bearingDeg,
-    COVERAGE_WARNING_DISTANCE_KM,
-    (position) => !isCellCovered(position),
-  );
+  const getPosition = createGroundRay(sampler, bearingDeg);
+  for (let distanceKm = 0; distanceKm <= COVERAGE_WARNING_DISTANCE_KM; distanceKm += DISTANCE_STEP_KM) {
+    if (!isCellCovered(getPosition(distanceKm))) return distanceKm;
+  }
+  return null;
 }
 
 export function sampleRainAt(

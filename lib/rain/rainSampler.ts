@@ -59,8 +59,13 @@ export function getCellSizeKm({ rangeKm }: RainSampler): number {
   return (2 * rangeKm) / GRID_SIZE;
 }
 
-/** Returns the cell value at a position, or `NO_DATA` outside the grid. */
-export function readCell(grid: RainGrid, { column, row }: CellPosition): number {
-  const isInside = column >= 0 && column < GRID_SIZE && row >= 0 && row < GRID_SIZE;
-  return isInside ? grid[Math.floor(row) * GRID_SIZE + Math.floor(column)] : NO_DATA;
+export function isInGrid({ column, row }: CellPosition): boolean {
+  return column >= 0 && column < GRID_SIZE && row >= 0 && row < GRID_SIZE;
+}
+
+/** Returns the cell value at `position`, or `NO_DATA` outside the grid. */
+export function readCell(grid: RainGrid, position: CellPosition): number {
+  return isInGrid(position)
+    ? grid[Math.floor(position.row) * GRID_SIZE + Math.floor(position.column)]
+    : NO_DATA;
 }

@@ -13,6 +13,23 @@ test('a shaft starts at the nearest moderate rain, past any light rain', () => {
   expect(findNorthDistance(lightRain, moderateRain, HEAVY_RAIN_NORTH)).toBe(10);
 });
 
+test.each([20, 21, 22, 23])('a single cell %i km away is found in every direction', (distanceKm) => {
+  const ahead = [distanceKm, distanceKm + 1];
+  const behind = [-distanceKm, 1 - distanceKm];
+  const grid = buildGrid(
+    { level: 4, east: [0, 1], north: ahead },
+    { level: 4, east: ahead, north: [0, 1] },
+    { level: 4, east: [0, 1], north: behind },
+    { level: 4, east: behind, north: [0, 1] },
+  );
+
+  const distances = findShaftDistances(
+    buildSampler(grid, { vantage: getDestination(MELBOURNE_RADAR, 45, 0.7) }),
+  );
+
+  expect([0, 180, 360, 540].map((index) => distances[index])).toEqual(Array(4).fill(distanceKm));
+});
+
 test('cells without data have no shaft', () => {
   expect(findNorthDistance({ ...HEAVY_RAIN_NORTH, level: NO_DATA })).toBeNull();
 });
