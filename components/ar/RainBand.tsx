@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { wrapDegrees } from '@/lib/geo/angles';
-import { useSkyFeatures } from '@/lib/hooks/ar/useSkyFeatures';
 import { formatCssColor } from '@/lib/rain/palette';
 import type { RainSampler } from '@/lib/rain/rainSampler';
 import { SECTOR_WIDTH_DEG } from '@/lib/rain/rainSectors';
 import { getBandBars } from '@/lib/sky/compassBand';
+import { getSkyFeatures } from '@/lib/sky/skyFeatures';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 import { BAND_HEIGHT, listBearings, POINTS_PER_DEGREE } from './headingAxis';
@@ -14,8 +14,7 @@ import { BAND_HEIGHT, listBearings, POINTS_PER_DEGREE } from './headingAxis';
 /** The rain in each sector, on the same axis as `HeadingScale`. */
 export const RainBand = memo(function RainBand({ sampler }: { sampler: RainSampler }): ReactNode {
   const normalise = useSettingsStore((settings) => settings.normalise);
-  const sectors = useSkyFeatures(sampler)?.sectors;
-  if (!sectors) return null;
+  const { sectors } = getSkyFeatures(sampler);
 
   return listBearings(SECTOR_WIDTH_DEG).flatMap((bearingDeg) =>
     getBandBars(sectors[wrapDegrees(bearingDeg) / SECTOR_WIDTH_DEG], normalise).map(

@@ -8,9 +8,12 @@ import { buildGrid } from '@/tests/support/grids';
 import { OPAQUE_APPEARANCE } from '@/tests/support/mapMosaic';
 
 import { getGroundImagesQuery } from './mapImageCache';
+import { createQueryClient } from './queryClient';
+import { waitForNextTask } from './waitForNextTask';
 
 const MELBOURNE = selectProduct(getRadar('IDR02'), 128);
 
+const client = createQueryClient();
 const surfaceSpy = jest.spyOn(Skia.Surface, 'Make');
 
 function buildSource(product, ageMinutes = 2) {
@@ -19,17 +22,15 @@ function buildSource(product, ageMinutes = 2) {
 }
 
 function loadImages(store, sources, signal = new AbortController().signal) {
-  return getGroundImagesQuery(store, sources, OPAQUE_APPEARANCE).queryFn({ signal });
+  return getGroundImagesQuery(store, sources, OPAQUE_APPEARANCE).queryFn({ client, signal });
 }
-
-const waitForTimerTask = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 beforeEach(() => surfaceSpy.mockClear());
 
 test('other tasks run between two images', async () => {
   const loading = loadImages(createMemoryFileStore(), [buildSource(SYDNEY), buildSource(MELBOURNE)]);
 
-  await waitForTimerTask();
+  await waitForNextTask(client);
 
   expect(surfaceSpy).toHaveBeenCalledTimes(1);
   await loading;

@@ -1,4 +1,4 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
+import type { QueryFunctionContext, UseQueryOptions } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { str as computeCrc32 } from 'crc-32';
 
@@ -30,14 +30,14 @@ async function loadGroundImages(
   store: FileStore,
   sources: GroundSource[],
   appearance: RainAppearance,
-  signal: AbortSignal,
+  { client, signal }: QueryFunctionContext,
 ): Promise<GroundImage[]> {
   const images: GroundImage[] = [];
   for (const tile of planGroundTiles(sources)) {
     const fileName = getTileFileName(tile, appearance);
     let uri = store.findFileUri(fileName);
     if (uri === null) {
-      await waitForNextTask();
+      await waitForNextTask(client);
       if (signal.aborted) throw new Error(`Rendering was aborted before fileName=${fileName}`);
       uri = await writeImage(store, fileName, renderMosaicPng(tile, appearance));
     }
@@ -54,7 +54,7 @@ export function getGroundImagesQuery(
 ): UseQueryOptions<GroundImage[]> {
   return {
     queryKey: [QUERY_NAMES.mapImage, getSourcesKey(sources, appearance)],
-    queryFn: ({ signal }) => loadGroundImages(store, sources, appearance, signal),
+    queryFn: (context) => loadGroundImages(store, sources, appearance, context),
     // A superseded image's file is deleted, so its URI must not stay cached.
     gcTime: 0,
   };

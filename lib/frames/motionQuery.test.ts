@@ -1,6 +1,7 @@
 import { buildStormFrames } from '@/tests/support/storms';
 
 import { getMotionQuery } from './motionQuery';
+import { createQueryClient } from './queryClient';
 
 test('the key ignores frames before the newest three', () => {
   const frames = buildStormFrames({}, [15, 10, 5, 0]);
@@ -12,7 +13,10 @@ test('an abort from a later task stops the computation', async () => {
   const controller = new AbortController();
   setTimeout(() => controller.abort(), 0);
 
-  const result = getMotionQuery(buildStormFrames({})).queryFn({ signal: controller.signal });
+  const result = getMotionQuery(buildStormFrames({})).queryFn({
+    client: createQueryClient(),
+    signal: controller.signal,
+  });
 
   await expect(result).rejects.toThrow('aborted');
 });

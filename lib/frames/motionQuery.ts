@@ -1,4 +1,9 @@
-import { keepPreviousData, skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryFunctionContext,
+  skipToken,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import { getFrameKey, type TrackedMotion } from '@/lib/feed/feedNowcast';
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
@@ -7,10 +12,13 @@ import { computeMotionField, selectTrackedFrames } from '@/lib/nowcast/motionTra
 import { QUERY_NAMES } from './queryClient';
 import { waitForNextTask } from './waitForNextTask';
 
-async function trackMotion(trackedFrames: DecodedFrame[], signal: AbortSignal): Promise<TrackedMotion> {
+async function trackMotion(
+  trackedFrames: DecodedFrame[],
+  { client, signal }: QueryFunctionContext,
+): Promise<TrackedMotion> {
   const frameKey = getFrameKey(trackedFrames[trackedFrames.length - 1]);
   const field = await computeMotionField(trackedFrames, async () => {
-    await waitForNextTask();
+    await waitForNextTask(client);
     if (signal.aborted) throw new Error(`Motion tracking was aborted for frameKey=${frameKey}`);
   });
   return { field, frameKey };
@@ -21,7 +29,7 @@ export function getMotionQuery(frames: DecodedFrame[]): UseQueryOptions<TrackedM
   const trackedFrames = selectTrackedFrames(frames);
   return {
     queryKey: [QUERY_NAMES.motionField, trackedFrames?.map(getFrameKey)],
-    queryFn: trackedFrames ? ({ signal }) => trackMotion(trackedFrames, signal) : skipToken,
+    queryFn: trackedFrames ? (context) => trackMotion(trackedFrames, context) : skipToken,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   };

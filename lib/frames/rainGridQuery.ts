@@ -3,13 +3,13 @@ import type { QueryClient, QueryKey, QueryState, UseQueryOptions } from '@tansta
 import type { RequestState } from '@/lib/feed/feedInput';
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { getBackoffDelayMs } from '@/lib/feed/refreshSchedule';
-import { decodeFrame } from '@/lib/graphics/decodeFrame';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import type { RadarFrame } from '@/lib/source/radarSource';
 import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
 
 import { addCachedFrame } from './cachedFramesQuery';
 import { type FrameDependencies, loadRainGrid } from './frameCache';
+import { prepareRainGrid } from './prepareRainGrid';
 import { QUERY_NAMES } from './queryClient';
 import { getRefetchInterval, getRequestState, REQUEST_OPTIONS } from './requestQuery';
 
@@ -30,11 +30,11 @@ export function getRainGridQuery(
 ): UseQueryOptions<DecodedFrame | null> {
   return {
     queryKey: getRainGridKey(frame),
-    queryFn: async ({ client, signal }) => {
-      if (frame.isSample)
-        return { ...frame, product, grid: decodeFrame(await sampleRadarSource.fetchFrame(frame)) };
-      const grid = await loadRainGrid(dependencies, frame, signal);
-      addCachedFrame(client, frame);
+    queryFn: async (context) => {
+      const grid = frame.isSample
+        ? await prepareRainGrid(await sampleRadarSource.fetchFrame(frame), context.client)
+        : await loadRainGrid(dependencies, frame, context);
+      if (!frame.isSample) addCachedFrame(context.client, frame);
       return { ...frame, product, grid };
     },
     staleTime: ({ state }) => (state.data ? Infinity : 0),

@@ -6,10 +6,10 @@ import { measureCanvasLabel } from '@/components/ar/CanvasLabel';
 import type { CameraAttitude } from '@/lib/attitude/types';
 import type { ArGeometry } from '@/lib/hooks/ar/useArGeometry';
 import { useDerivedReducer } from '@/lib/hooks/ar/useDerivedReducer';
-import { useSkyFeatures } from '@/lib/hooks/ar/useSkyFeatures';
 import type { RainSampler } from '@/lib/rain/rainSampler';
 import { getProjectedElevationDeg } from '@/lib/rain/skyProjection';
 import { listDistanceArcs } from '@/lib/sky/distanceArcs';
+import { getSkyFeatures } from '@/lib/sky/skyFeatures';
 import { EMPTY_LABEL_LAYOUT, layOutSkyLabels, type SkyLabelInput } from '@/lib/sky/skyLabelLayout';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { formatWholeKm } from '@/lib/text/format';
@@ -29,7 +29,6 @@ interface SkyLabelsProps {
 /** The text on the sky canvas. It is measured here, and placed on the UI thread for each sensor sample. */
 export function SkyLabels({ sampler, hasCallouts, attitude, geometry, font }: SkyLabelsProps): ReactNode {
   const virtualHeightM = useSettingsStore((settings) => settings.virtualHeightM);
-  const features = useSkyFeatures(sampler);
   const arcLabels = useMemo(
     () =>
       listDistanceArcs(virtualHeightM).map(({ distanceKm, elevationDeg }) => {
@@ -40,7 +39,7 @@ export function SkyLabels({ sampler, hasCallouts, attitude, geometry, font }: Sk
   );
   const callouts = useMemo(
     () =>
-      (hasCallouts && features ? features.calloutCells : []).map((cell) => {
+      (hasCallouts ? getSkyFeatures(sampler).calloutCells : []).map((cell) => {
         const text = describeCallout(cell);
         return {
           id: `${cell.centre.column},${cell.centre.row}`,
@@ -50,7 +49,7 @@ export function SkyLabels({ sampler, hasCallouts, attitude, geometry, font }: Sk
           size: measureCanvasLabel({ text, font, variant: 'callout' }),
         };
       }),
-    [features, font, hasCallouts, virtualHeightM],
+    [font, hasCallouts, sampler, virtualHeightM],
   );
 
   const { viewport, clearArea, centreLabelRect } = geometry;
