@@ -1,30 +1,24 @@
 import type { FileStore } from '@/lib/dependencies';
 import { fromByteArray } from 'base64-js';
 
-function toDataUri(pngBytes: Uint8Array): string {
-  return `data:image/png;base64,${fromByteArray(pngBytes)}`;
-}
-
 export function createMemoryFileStore(): FileStore {
-  const bytesByFileName = new Map<string, Uint8Array>();
+  const fileByName = new Map<string, { bytes: Uint8Array; uri: string }>();
 
   return {
-    listFileNames: () => [...bytesByFileName.keys()],
+    listFileNames: () => [...fileByName.keys()],
     getByteCount: () =>
-      [...bytesByFileName.values()].reduce((byteCount, bytes) => byteCount + bytes.length, 0),
-    findFileUri(fileName) {
-      const bytes = bytesByFileName.get(fileName);
-      return bytes ? toDataUri(bytes) : null;
-    },
+      [...fileByName.values()].reduce((byteCount, { bytes }) => byteCount + bytes.length, 0),
+    findFileUri: (fileName) => fileByName.get(fileName)?.uri ?? null,
     async readFile(fileName) {
-      const bytes = bytesByFileName.get(fileName);
-      if (!bytes) throw new Error(`fileName "${fileName}" does not exist`);
-      return bytes;
+      const file = fileByName.get(fileName);
+      if (!file) throw new Error(`fileName "${fileName}" does not exist`);
+      return file.bytes;
     },
     async writeFile(fileName, bytes) {
-      bytesByFileName.set(fileName, bytes);
-      return toDataUri(bytes);
+      const uri = `data:image/png;base64,${fromByteArray(bytes)}`;
+      fileByName.set(fileName, { bytes, uri });
+      return uri;
     },
-    deleteFile: (fileName) => bytesByFileName.delete(fileName),
+    deleteFile: (fileName) => fileByName.delete(fileName),
   };
 }

@@ -6,9 +6,9 @@ import { sanitiseFramePng } from '@/lib/source/sanitiseFramePng';
 
 import { readRgbaBytes } from './rgbaPixels';
 
-/** Throws unless `pngBytes` is a complete PNG in the Bureau's layout. */
-export function decodeFrame(pngBytes: Uint8Array): RainGrid {
-  const data = Skia.Data.fromBytes(sanitiseFramePng(pngBytes));
+/** Gives `pngBytes` to Skia as they are. The app must use `decodeFrame`, because Skia accepts damaged files. */
+export function decodeUncheckedPng(pngBytes: Uint8Array): RainGrid {
+  const data = Skia.Data.fromBytes(pngBytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new Error('Skia could not decode the PNG');
@@ -17,4 +17,9 @@ export function decodeFrame(pngBytes: Uint8Array): RainGrid {
   } finally {
     image.dispose();
   }
+}
+
+/** Throws unless `pngBytes` is a complete PNG in the Bureau's layout. */
+export function decodeFrame(pngBytes: Uint8Array): RainGrid {
+  return decodeUncheckedPng(sanitiseFramePng(pngBytes));
 }
