@@ -1,9 +1,13 @@
 import { Skia } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
+
+import { encodeFramePng } from '@/scripts/support/encodeFramePng';
 
 import { recordCommits } from './commits';
 import { radarServerMock } from '../mocks/radarServer';
 import { advanceTime, launchApp, MINUTE_MS, pointCamera, pressControl, restartApp } from '../support/app';
 import { getRadarSummary, readRainLayerPixel } from '../support/arView';
+import { buildGrid } from '../support/grids';
 
 const LOOP_DURATION_MS = 3000;
 
@@ -29,6 +33,18 @@ test.each([
   await performTrigger();
 
   expect(radarServerMock.requests).toEqual(['IDR023', 'IDR023.T.202701150305.png']);
+});
+
+test('the compass band and the centre label change to a new frame in the same commit', async () => {
+  radarServerMock.handleFrame = () => new Response(encodeFramePng(buildGrid()));
+  const readRainStates = () => ({
+    isBandWet: screen.queryAllByTestId('rain-sector', { includeHiddenElements: true }).length > 0,
+    isLabelWet: screen.queryByText('Rain 14.0 km') !== null,
+  });
+
+  const commits = await recordCommits(readRainStates, () => advanceTime(6 * MINUTE_MS, MINUTE_MS));
+
+  expect(commits.find(({ isLabelWet }) => !isLabelWet)).toEqual({ isBandWet: false, isLabelWet: false });
 });
 
 test('two playback loops decode each of the six frames once', async () => {
