@@ -43,7 +43,7 @@ function formatFrameLines(frames) {
   return frames.map(({ timestamp }) => `${timestamp}  ${FRAME_PNG.length} bytes  12 rain cells\n`).join('');
 }
 
-test('prints the timestamp and size of the newest six frames', async () => {
+test('prints the timestamp, size and rain cell count of the newest six frames', async () => {
   expect(await runCheck('IDR663')).toMatchObject({ exitCode: 0, stdout: formatFrameLines(FRAMES.slice(1)) });
 });
 

@@ -9,7 +9,7 @@ import { describeFailure } from '@/lib/text/feedLabels';
 
 import { MissingVantageMessage } from './MissingVantageMessage';
 
-/** Says why there is no rain to draw, and what to do about it. */
+/** The loading, empty and error states, shown while there is no frame to draw. */
 export function ArStateCard({ feed }: { feed: RadarFeed | null }): ReactNode {
   const vantage = useVantagePoint();
   const refreshFeeds = useRefreshFeeds();

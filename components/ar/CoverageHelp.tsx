@@ -8,7 +8,7 @@ import { findCoverageSuggestion, findOutOfRangeDistanceKm, isCovered } from '@/l
 import { patchSettings, useSettingsStore } from '@/lib/stores/settingsStore';
 import { describeMissingCoverage } from '@/lib/text/radarLabels';
 
-/** Outside the active radar's coverage, offers the change that restores it, or says why none would. */
+/** Outside the active radar's coverage, offers the change that restores it, or shows why there is none. */
 export function CoverageHelp(): ReactNode {
   const settings = useSettingsStore();
   const vantage = useVantagePoint();

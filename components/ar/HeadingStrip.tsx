@@ -20,7 +20,7 @@ interface HeadingStripProps {
   attitude: SharedValue<CameraAttitude | null>;
   throttledAttitudeStore: ThrottledAttitudeStore;
   sampler: RainSampler | undefined;
-  /** Where the turn arrow leads. */
+  /** The bearing of the turn arrow's target. */
   targetBearingDeg: number | undefined;
   hasCompass: boolean;
   onPress: () => void;
@@ -28,7 +28,7 @@ interface HeadingStripProps {
 
 type HeadingButtonProps = PropsWithChildren<Pick<HeadingStripProps, 'throttledAttitudeStore' | 'onPress'>>;
 
-/** Carries the heading for screen readers. A change of heading does not render `children`. */
+/** Its accessibility label is the heading. A change of heading does not render `children`. */
 function HeadingButton({ throttledAttitudeStore, onPress, children }: HeadingButtonProps): ReactNode {
   const label = useStore(throttledAttitudeStore, ({ attitude }) =>
     attitude ? `Facing ${getCompassPoint(attitude.headingDeg)}` : 'Direction unknown',

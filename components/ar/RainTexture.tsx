@@ -13,7 +13,7 @@ interface RainTextureProps {
   filter: FilterMode;
 }
 
-/** A canvas commits its children later than their parent, so only a child knows when a texture is unused. */
+/** A canvas commits its children later than their parent, so a child must retain and release the texture. */
 export function RainTexture({ grid, loopFrames, filter }: RainTextureProps): ReactNode {
   const normalise = useSettingsStore((settings) => settings.normalise);
   const texture = useRainTexture(grid, loopFrames, normalise);

@@ -7,7 +7,7 @@ import { POINTS_PER_DEGREE } from './headingAxis';
 
 const MARK_SIZE = 13;
 
-/** Rings the bearing that the turn arrow leads to, on the same axis as `HeadingScale`. */
+/** Marks the bearing of the turn arrow's target, on the same axis as `HeadingScale`. */
 export function TargetMark({ bearingDeg }: { bearingDeg: number }): ReactNode {
   return [-360, 0, 360].map((turnDeg) => (
     <View

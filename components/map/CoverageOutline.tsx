@@ -20,7 +20,7 @@ const STROKE_COLOR_BY_STATUS: Record<FeedStatus, ColorName> = {
 interface CoverageOutlineProps extends GridGeometry {
   map: MapComponents;
   status: FeedStatus;
-  /** Fills the outline, for a radar that no image on screen accounts for. */
+  /** Fills the outline, for a radar that has no image on screen. */
   isUnknown: boolean;
 }
 
@@ -34,7 +34,7 @@ export const CoverageOutline = memo(function CoverageOutline({
   return (
     <map.Polygon
       coordinates={getCoverageOutline({ radar, rangeKm }).map(toMapCoordinate)}
-      // Unlike a circle's, a polygon's width is in points on both platforms.
+      // A polygon's stroke width is in points on both platforms.
       strokeWidth={1}
       strokeColor={colors[STROKE_COLOR_BY_STATUS[status]]}
       fillColor={isUnknown ? formatCssColor(UNKNOWN_COLOR) : 'transparent'}

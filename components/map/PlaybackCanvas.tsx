@@ -36,7 +36,7 @@ export function PlaybackCanvas({ screenView, steps, stepIndex }: PlaybackCanvasP
   const vantage = useVantagePoint();
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+    <View style={[StyleSheet.absoluteFill, styles.nonInteractive]}>
       <Canvas testID="playback-canvas" colorSpace="srgb" style={StyleSheet.absoluteFill}>
         {image && screenView && (
           <Image
@@ -53,5 +53,5 @@ export function PlaybackCanvas({ screenView, steps, stepIndex }: PlaybackCanvasP
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

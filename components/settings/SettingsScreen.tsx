@@ -6,9 +6,9 @@ import { ButtonRow } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 
+import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
 import { LocationSection } from './LocationSection';
-import { OverlaySection } from './OverlaySection';
 import { RadarSection } from './RadarSection';
 import { RangeSection } from './RangeSection';
 import { SampleModeSection } from './SampleModeSection';
@@ -22,7 +22,7 @@ export function SettingsScreen(): ReactNode {
       <RadarSection />
       <RangeSection />
       <LocationSection />
-      <OverlaySection />
+      <AppearanceSection />
       <DataSection />
       <Section>
         <ButtonRow

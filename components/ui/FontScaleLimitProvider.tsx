@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getMaxFloatingFontScale } from '@/lib/sky/arrangement';
+import { getMaxFloatingFontScale } from '@/lib/sky/floatingFontScale';
 
 import { MaxFontScaleContext } from './AppText';
 

@@ -3,7 +3,7 @@ import type { Quaternion } from '@/lib/attitude/types';
 import { toRadians } from '@/lib/geo/angles';
 import { quat } from 'gl-matrix';
 
-export interface Pose {
+interface Pose {
   /** Camera azimuth, clockwise from north. */
   headingDeg: number;
   /** Camera elevation; up is positive. */

@@ -16,7 +16,6 @@ export const AR_SCENARIOS: Scenario[] = [
   {
     name: 'ar-older-frame',
     expectedText: 'as of',
-    // Not playback: Skia's web build defers its draws, and on a slow machine one outlives its texture.
     async performSteps(page) {
       await page.getByText('At crosshair').waitFor();
       await page.getByLabel('Radar image time').click();

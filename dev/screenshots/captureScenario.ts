@@ -11,7 +11,7 @@ const ORIGIN = 'http://localhost';
 /** Covers the fake latency of a listing and a frame, and the drawing that follows them. */
 const SETTLE_DELAY_MS = 2000;
 
-export interface CaptureContext {
+interface CaptureContext {
   browser: Browser;
   bundleDirectory: string;
   outputDirectory: string;

@@ -50,7 +50,7 @@ test('a stream that never starts is stalled', () => {
   expect(onStatusChange.mock.calls).toEqual([['stalled']]);
 });
 
-test('a stream that stops withdraws the attitude', () => {
+test('a stream that stops sets the attitude to null', () => {
   const { onAttitude, emitHeading } = startTracker();
   emitHeading(90);
 

@@ -24,7 +24,7 @@ interface AttitudeTracker {
   setHeadingOffset: (offsetDeg: number) => void;
 }
 
-/** Turns sensor samples into a filtered camera attitude, and withdraws it when the samples stop. */
+/** Turns sensor samples into a filtered camera attitude, and sets it to null when the samples stop. */
 export function createAttitudeTracker(listener: TrackerListener): AttitudeTracker {
   let filterRotation = createOneEuroFilter();
   let filteredSample: AttitudeSample | null = null;

@@ -10,7 +10,7 @@ import type { AttitudeSample, CameraAttitude, Quaternion } from './types';
 /** Above this pitch, a small tilt changes the camera's azimuth by tens of degrees. */
 const ZENITH_BLEND_START_DEG = 80;
 
-/** A lowered device shows the plan view and no crosshair, so its heading can leave the camera's much sooner. */
+/** A lowered device shows the plan view and no crosshair, so this blend can start far from the vertical. */
 const LOWERED_BLEND_START_DEG = -30;
 const LOWERED_BLEND_END_DEG = -60;
 
@@ -22,7 +22,7 @@ export function addHeadingOffset(deviceToEnu: Quaternion, offsetDeg: number): Qu
   return result;
 }
 
-/** `headingOffsetDeg` converts the sample's heading to a true one: the declination, or the user's drag. */
+/** `headingOffsetDeg` converts the sample's heading to a true one: the declination plus the user's correction. */
 export function getCameraAttitude(
   sample: Omit<AttitudeSample, 'timestampMs'>,
   headingOffsetDeg: number,

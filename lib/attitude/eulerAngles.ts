@@ -6,7 +6,7 @@ import { createQuaternion } from './quaternion';
 import type { Quaternion } from './types';
 
 /** `DeviceMotion.rotation`: intrinsic rotations about z, x and y, in radians. */
-export interface EulerAngles {
+interface EulerAngles {
   alpha: number;
   beta: number;
   gamma: number;

@@ -15,12 +15,12 @@ export interface SunDirection {
   elevationDeg: number;
 }
 
-/** Returns the sun's direction from `deviceFix`, or null if it cannot serve as a compass reference at `nowMs`. */
+/** Returns the sun's direction from `deviceFix`, or null if it is not a valid compass reference at `nowMs`. */
 export function findSunDirection(
   deviceFix: Position | null,
   { nowMs, isDeviceClockFast }: Pick<FeedClock, 'nowMs' | 'isDeviceClockFast'>,
 ): SunDirection | null {
-  // `nowMs` corrects only a slow clock. The sun moves 1° in 4 minutes, and an alignment passes that error to the rain.
+  // `nowMs` corrects only a slow clock. The sun moves 1° in 4 minutes, and an alignment adds that error to the heading.
   if (isDeviceClockFast) return null;
   if (!deviceFix || getPositionAgeMs(deviceFix, nowMs) > MAX_FIX_AGE_MS) return null;
   const { azimuth, altitude } = getPosition(new Date(nowMs), deviceFix.lat, deviceFix.lon);

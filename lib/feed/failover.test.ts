@@ -124,13 +124,13 @@ describe('an offline launch', () => {
 });
 
 describe('buildActiveFeed', () => {
-  function buildFromStates(states, { isAutomatic }) {
+  function buildFeedFromStates(states, { isAutomatic }) {
     const { activeFeed, probedFeeds } = buildInput(states, 0);
     return buildActiveFeed(activeFeed, probedFeeds, isAutomatic);
   }
 
   test('offers an override the nearest alternative that is reporting', () => {
-    expect(buildFromStates(['stopped', 'stopped', 'reporting'], { isAutomatic: false }).alternative).toBe(
+    expect(buildFeedFromStates(['stopped', 'stopped', 'reporting'], { isAutomatic: false }).alternative).toBe(
       NEWCASTLE,
     );
   });
@@ -141,6 +141,6 @@ describe('buildActiveFeed', () => {
     [false, ['empty', 'empty', 'refused']],
     [false, ['stopped', 'pending', 'pending']],
   ])('in Automatic, isAwaitingFirstFrame is %s for the states %j', (expected, states) => {
-    expect(buildFromStates(states, { isAutomatic: true }).isAwaitingFirstFrame).toBe(expected);
+    expect(buildFeedFromStates(states, { isAutomatic: true }).isAwaitingFirstFrame).toBe(expected);
   });
 });

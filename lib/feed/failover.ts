@@ -16,11 +16,11 @@ export interface Failover {
 
 /** The feed of the active product. */
 export interface ActiveFeed extends RadarFeed {
-  /** A working product to offer while this one has an outage. */
+  /** A reporting product to offer while this one has an outage. */
   alternative: RadarProduct | null;
 }
 
-export interface FailoverInput {
+interface FailoverInput {
   /** The preferred product, followed by its alternatives. */
   candidates: RadarProduct[];
   failover: Failover | null;
@@ -43,7 +43,7 @@ function isAwaitingResult({ health, isRefreshing, failure }: RadarFeed): boolean
 }
 
 /** Returns the first product that is reporting, once every product before it has a result. */
-function findWorkingProduct(probedFeeds: RadarFeed[]): RadarProduct | null {
+function findReportingProduct(probedFeeds: RadarFeed[]): RadarProduct | null {
   const feed = probedFeeds.find(
     (candidate) => candidate.health === 'reporting' || isAwaitingResult(candidate),
   );
@@ -68,12 +68,12 @@ function findNewestCachedProduct({
   return entries.length > 0 ? findMaximum(entries, ({ timeMs }) => timeMs).product : null;
 }
 
-/** Returns the failover state after the latest results. Without new evidence, the active radar stays. */
+/** Returns the next failover state. Except at an offline launch, it selects only a reporting radar. */
 export function decideFailover(input: FailoverInput): Failover | null {
   const { candidates, failover, activeFeed, probedFeeds } = input;
   const feeds = [activeFeed, ...probedFeeds];
   const isOfflineLaunch = feeds.every(({ health }) => health === 'unreachable');
-  const nextProduct = isOfflineLaunch ? findNewestCachedProduct(input) : findWorkingProduct(probedFeeds);
+  const nextProduct = isOfflineLaunch ? findNewestCachedProduct(input) : findReportingProduct(probedFeeds);
 
   const preferredRadarId = candidates[0].radar.id;
   const fallbackRadarId = (nextProduct ?? activeFeed.product).radar.id;
@@ -90,10 +90,10 @@ export function decideFailover(input: FailoverInput): Failover | null {
 export function buildActiveFeed(feed: RadarFeed, probedFeeds: RadarFeed[], isAutomatic: boolean): ActiveFeed {
   if (!isOutage(feed.health)) return { ...feed, alternative: null };
 
-  const workingProduct = findWorkingProduct(probedFeeds);
-  if (!isAutomatic) return { ...feed, alternative: workingProduct };
+  const reportingProduct = findReportingProduct(probedFeeds);
+  if (!isAutomatic) return { ...feed, alternative: reportingProduct };
 
-  const isSwitchPending = workingProduct !== null || probedFeeds.some(isAwaitingResult);
+  const isSwitchPending = reportingProduct !== null || probedFeeds.some(isAwaitingResult);
   return {
     ...feed,
     alternative: null,

@@ -22,12 +22,16 @@ test('with a slow device clock, nowMs is the server time plus the time since the
   expect(clock.nowMs).toBe(NOW_MS + 4 * MINUTE_MS);
 });
 
-test('with a fast device clock, nowMs is the device time and serverNowMs is corrected', () => {
+describe('with a fast device clock', () => {
   const deviceMs = NOW_MS + 25 * MINUTE_MS;
+  const listing = buildListing(25 * MINUTE_MS);
 
-  expect(getFeedClock(buildListing(25 * MINUTE_MS), deviceMs)).toMatchObject({
-    nowMs: deviceMs,
-    serverNowMs: NOW_MS,
+  test('nowMs is the device time', () => {
+    expect(getFeedClock(listing, deviceMs).nowMs).toBe(deviceMs);
+  });
+
+  test('serverNowMs is the server time', () => {
+    expect(getFeedClock(listing, deviceMs).serverNowMs).toBe(NOW_MS);
   });
 });
 

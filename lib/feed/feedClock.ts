@@ -26,7 +26,7 @@ export function getListingTimeMs({ serverTimeMs, receivedAtMs }: ReceivedListing
   return serverTimeMs ?? receivedAtMs;
 }
 
-/** False for a listing from before a long suspension, which says nothing about the present. */
+/** False from an age of `STALE_AGE_MS`, as after a long suspension. */
 export function isListingRecent(listing: ReceivedListing, clock: FeedClock): boolean {
   return clock.serverNowMs - getListingTimeMs(listing) < STALE_AGE_MS;
 }

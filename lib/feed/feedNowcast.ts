@@ -26,7 +26,7 @@ export function getFrameKey({ isSample, productId, timestamp }: RadarFrame): str
 }
 
 /**
- * The previous frame's motion serves while the new frame's is computed, so that the forecast does not
+ * The previous frame's motion is used while the new frame's is computed, so that the forecast does not
  * disappear for a moment on each refresh.
  */
 export function selectMotion(

@@ -13,7 +13,7 @@ export function getFrameTimeMs(frame: RadarFrame): number {
   return Date.parse(frame.timestamp);
 }
 
-/** Sample frames have fixed timestamps, and never age. */
+/** 0 for a sample frame, whose timestamp is fixed. */
 function getAgeMs(frame: RadarFrame, nowMs: number): number {
   return frame.isSample ? 0 : nowMs - getFrameTimeMs(frame);
 }

@@ -6,7 +6,7 @@ import type { FeedInput } from './feedInput';
 import { isFutureDated, isStale } from './frameAge';
 
 /**
- * What the requests prove about the radar itself, by the server's clock.
+ * The state of the radar itself, derived from its requests and the server's clock.
  * - `reporting`: it lists a fresh frame, and a fresh frame has decoded.
  * - `notReporting`: it lists no fresh frame.
  * - `notFound`: its listing is a 404.

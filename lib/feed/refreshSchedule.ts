@@ -10,8 +10,8 @@ export const REUSABLE_LISTING_AGE_MS = millisecondsInMinute;
 
 const MAX_REFRESH_DELAY_MS = 6 * millisecondsInMinute;
 const DEFAULT_FRAME_INTERVAL_MS = 5 * millisecondsInMinute;
-/** A frame is published about 72 s after its timestamp. */
-const PUBLICATION_ALLOWANCE_MS = 90_000;
+/** A frame is published about 72 s after its timestamp; the rest is a margin. */
+const PUBLICATION_DELAY_MS = 90_000;
 const LATE_FRAME_DELAY_MS = millisecondsInMinute;
 /** Two consecutive scheduled delays add up to at least this, which allows 20 listings an hour. */
 const MIN_DELAY_PAIR_MS = 6 * millisecondsInMinute;
@@ -36,7 +36,7 @@ function getNextFrameDelayMs(frames: RadarFrame[], listedAtMs: number): number {
   if (timesMs.length === 0) return MAX_REFRESH_DELAY_MS;
 
   const intervalMs = estimateFrameIntervalMs(timesMs);
-  const dueAtMs = Math.max(...timesMs) + intervalMs + PUBLICATION_ALLOWANCE_MS;
+  const dueAtMs = Math.max(...timesMs) + intervalMs + PUBLICATION_DELAY_MS;
   if (listedAtMs < dueAtMs) return dueAtMs - listedAtMs;
   const hasRadarStopped = listedAtMs - dueAtMs >= intervalMs;
   return hasRadarStopped ? MAX_REFRESH_DELAY_MS : LATE_FRAME_DELAY_MS;
@@ -64,7 +64,7 @@ export function getBackoffDelayMs(failureCount: number): number {
   return Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_REFRESH_DELAY_MS);
 }
 
-/** A server that has answered with an error is not asked again early. */
+/** Only a connection failure is retried before `MAX_REFRESH_DELAY_MS`. */
 export function getFailedListingDelayMs(cause: FailureCause, failureCount: number): number {
   return isConnectionFailure(cause) ? getBackoffDelayMs(failureCount) : MAX_REFRESH_DELAY_MS;
 }

@@ -46,9 +46,9 @@ function getMeanAgeMinutes(listings) {
 
 function getPeakHourlyCount(listings) {
   const timesMs = listings.map(({ serverTimeMs }) => serverTimeMs);
-  const countInHourFrom = (startMs) =>
+  const countHourlyListings = (startMs) =>
     timesMs.filter((timeMs) => timeMs >= startMs && timeMs <= startMs + HOUR_MS).length;
-  return Math.max(...timesMs.map(countInHourFrom));
+  return Math.max(...timesMs.map(countHourlyListings));
 }
 
 // These rows are the table in docs/feeds.md.

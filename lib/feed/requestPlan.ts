@@ -6,7 +6,7 @@ import { getFrameTimeMs, isExpired, isFutureDated, selectLoopFrames } from './fr
 /** After its newest frame fails, a feed of one frame also requests the frame before. */
 const MIN_FALLBACK_FRAME_COUNT = 2;
 
-export interface FrameRequest {
+interface FrameRequest {
   frame: RadarFrame;
   /** While false, the frame is not loaded, but it is kept if it has already loaded. */
   isEnabled: boolean;
@@ -34,8 +34,8 @@ export function selectAvailableFrames(
 }
 
 /**
- * Returns the frames that a feed needs, newest first. The older frames wait until the newest has loaded or
- * failed, so that none delays it on the network or in the decoder.
+ * Returns the frames that a feed needs, newest first. The older frames are disabled until the newest has loaded
+ * or failed, so that none delays it on the network or in the decoder.
  */
 export function planFrameRequests(input: FeedInput): FrameRequest[] {
   if (input.frameCount === 0) return [];

@@ -9,7 +9,7 @@ import { tryDeleteFile } from './tryDeleteFile';
 
 const QUERY_KEY = [QUERY_NAMES.cachedFrames];
 
-/** Also deletes every file that is not a frame, such as the remains of an interrupted write. */
+/** Also deletes every file that is not a frame, such as the temporary file of an interrupted write. */
 function listCachedFrames(frameStore: FileStore): RadarFrame[] {
   const frames: RadarFrame[] = [];
   for (const fileName of frameStore.listFileNames()) {

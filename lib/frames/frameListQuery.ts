@@ -20,7 +20,7 @@ export const LATEST_LISTING_QUERY = queryOptions<ReceivedListing>({
   queryFn: skipToken,
 });
 
-function getListingRefetchInterval(state: QueryState<ListingData | null>): number | false {
+function getListingRefetchIntervalMs(state: QueryState<ListingData | null>): number | false {
   const { data, error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
   if (fetchStatus !== 'idle') return false;
   if (!error) return data ? getRefetchInterval(data.receivedAtMs, data.refreshDelayMs) : false;
@@ -47,7 +47,7 @@ export function getFrameListQuery(
         priorErrorCount: previousState?.errorUpdateCount ?? 0,
       };
     },
-    refetchInterval: ({ state }) => getListingRefetchInterval(state),
+    refetchInterval: ({ state }) => getListingRefetchIntervalMs(state),
     ...REQUEST_OPTIONS,
   };
 }

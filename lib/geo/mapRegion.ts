@@ -31,11 +31,11 @@ export function fromMapCoordinate({ latitude, longitude }: MapCoordinate): LatLo
 
 /** Returns the region centred on `centre` that shows `bounds`, zoomed out no further than all of Australia. */
 export function getRegionAround(centre: LatLon, { boundsNE, boundsSW }: Bounds): MapRegion {
-  const latitudeSpan = 2 * Math.max(boundsNE.lat - centre.lat, centre.lat - boundsSW.lat);
-  const longitudeSpan = 2 * Math.max(boundsNE.lon - centre.lon, centre.lon - boundsSW.lon);
+  const latitudeSpanDeg = 2 * Math.max(boundsNE.lat - centre.lat, centre.lat - boundsSW.lat);
+  const longitudeSpanDeg = 2 * Math.max(boundsNE.lon - centre.lon, centre.lon - boundsSW.lon);
   return {
     ...toMapCoordinate(centre),
-    latitudeDelta: Math.min(latitudeSpan * MARGIN_FACTOR, AUSTRALIA_REGION.latitudeDelta),
-    longitudeDelta: Math.min(longitudeSpan * MARGIN_FACTOR, AUSTRALIA_REGION.longitudeDelta),
+    latitudeDelta: Math.min(latitudeSpanDeg * MARGIN_FACTOR, AUSTRALIA_REGION.latitudeDelta),
+    longitudeDelta: Math.min(longitudeSpanDeg * MARGIN_FACTOR, AUSTRALIA_REGION.longitudeDelta),
   };
 }

@@ -8,7 +8,7 @@ function requestOtherTextures(textureCount) {
   for (let index = 0; index < textureCount; index++) getShaftTexture(buildSampler(GRID));
 }
 
-test('a texture survives a loop of seven other samplers after each use', () => {
+test('a texture stays cached through a loop of seven other samplers after each use', () => {
   const sampler = buildSampler(GRID);
   const texture = getShaftTexture(sampler);
   requestOtherTextures(7);

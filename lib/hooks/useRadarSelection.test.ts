@@ -21,13 +21,21 @@ async function recordRadarIds(distancesKm) {
   return radarIds;
 }
 
-test('a drive in 1 km steps changes radar once, within 6 km of the boundary', async () => {
-  const radarIds = await recordRadarIds(Array.from({ length: 70 }, (_, distanceKm) => distanceKm));
+describe('a drive in 1 km steps', () => {
+  const distancesKm = Array.from({ length: 70 }, (_, distanceKm) => distanceKm);
 
-  const changeKm = radarIds.indexOf('IDR03');
-  expect(radarIds.lastIndexOf('IDR71')).toBe(changeKm - 1);
-  expect(changeKm).toBeGreaterThanOrEqual(35);
-  expect(changeKm).toBeLessThanOrEqual(40);
+  test('changes radar once', async () => {
+    const radarIds = await recordRadarIds(distancesKm);
+
+    expect(radarIds.lastIndexOf('IDR71')).toBe(radarIds.indexOf('IDR03') - 1);
+  });
+
+  test('changes radar within 6 km of the boundary', async () => {
+    const changeKm = (await recordRadarIds(distancesKm)).indexOf('IDR03');
+
+    expect(changeKm).toBeGreaterThanOrEqual(35);
+    expect(changeKm).toBeLessThanOrEqual(40);
+  });
 });
 
 test('position noise on the boundary does not alternate the radars', async () => {

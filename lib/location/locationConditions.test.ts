@@ -32,10 +32,8 @@ describe('a pin on the site of a radar', () => {
 test.each([
   ['waiting', true],
   ['fresh', false],
-])('with services last seen off and fixStatus %s, areServicesOff is %s', (fixStatus, isExpected) => {
-  expect(buildConditions({ locationAccess: ANDROID_SERVICES_OFF, fixStatus }).areServicesOff).toBe(
-    isExpected,
-  );
+])('with services last seen off and fixStatus %s, areServicesOff is %s', (fixStatus, expected) => {
+  expect(buildConditions({ locationAccess: ANDROID_SERVICES_OFF, fixStatus }).areServicesOff).toBe(expected);
 });
 
 describe('isPositionApproximate', () => {
@@ -44,20 +42,20 @@ describe('isPositionApproximate', () => {
     ['gps', 5001, true],
     ['network', 20_000, true],
     ['manual', 20_000, true],
-  ])('in %s mode with a fix accurate to %d m is %s', (locationSource, accuracyM, isExpected) => {
+  ])('in %s mode with a fix accurate to %d m is %s', (locationSource, accuracyM, expected) => {
     const lastDevicePosition = buildPosition('Melbourne', { accuracyM });
 
-    expect(isPositionApproximate(buildConditions({ locationSource, lastDevicePosition }))).toBe(isExpected);
+    expect(isPositionApproximate(buildConditions({ locationSource, lastDevicePosition }))).toBe(expected);
   });
 
   test.each([
     ['a fix', true, {}],
     ['a pin', false, { locationSource: 'manual', manualPosition: SYDNEY_PIN }],
     ['no position', false, { lastDevicePosition: null }],
-  ])('with an approximate-only permission and %s is %s', (_position, isExpected, fields) => {
+  ])('with an approximate-only permission and %s is %s', (_position, expected, fields) => {
     const locationAccess = { ...GRANTED, isApproximate: true };
 
-    expect(isPositionApproximate(buildConditions({ ...fields, locationAccess }))).toBe(isExpected);
+    expect(isPositionApproximate(buildConditions({ ...fields, locationAccess }))).toBe(expected);
   });
 });
 
@@ -65,6 +63,6 @@ test.each([
   [{}, false],
   [{ lastDevicePosition: null }, true],
   [{ locationSource: 'manual' }, true],
-])('needsManualPlacement with %j is %s', (fields, isExpected) => {
-  expect(needsManualPlacement(buildConditions(fields))).toBe(isExpected);
+])('needsManualPlacement with %j is %s', (fields, expected) => {
+  expect(needsManualPlacement(buildConditions(fields))).toBe(expected);
 });

@@ -35,12 +35,16 @@ function placePin(state: LocationState, { lat, lon }: LatLon, nowMs: number): Lo
   return { state: { ...chooseManual(state), manualPosition } };
 }
 
-function answerRequest(state: LocationState, access: LocationAccess, isBlocked: boolean): LocationTransition {
+function applyRequestResult(
+  state: LocationState,
+  access: LocationAccess,
+  isBlocked: boolean,
+): LocationTransition {
   const isManual = state.locationSource === 'manual';
   const isCancelled = isManual && !state.isAwaitingPermission;
   if (isCancelled) return { state };
 
-  // The permission is unknown until the services are on, so a device mode is kept and Manual waits.
+  // The permission is unknown until the services are on, so in Manual mode the request stays pending.
   if (!access.areServicesEnabled) {
     return { state: isManual ? state : fulfilRequest(state), effect: { type: 'openLocationSettings' } };
   }
@@ -48,13 +52,13 @@ function answerRequest(state: LocationState, access: LocationAccess, isBlocked: 
   return { state: deferRequest(state), effect: isBlocked ? { type: 'openAppSettings' } : undefined };
 }
 
-/** iOS reports a denial while location services are off, which is no refusal of this app. */
+/** iOS reports a denial while location services are off, so a denial counts only while they are on. */
 export function isAccessLost(locationSource: LocationSource, access: LocationAccess): boolean {
   return locationSource !== 'manual' && !access.isGranted && access.areServicesEnabled;
 }
 
 /** The only transition that changes the source without the user's action, so each change has a message. */
-function followAccess(state: LocationState, access: LocationAccess): LocationTransition {
+function applyAccessCheck(state: LocationState, access: LocationAccess): LocationTransition {
   if (isAccessLost(state.locationSource, access)) {
     const message = state.manualPosition ? 'switchedToPin' : 'switchedToManual';
     return { state: deferRequest(state), effect: { type: 'showMessage', message } };
@@ -90,7 +94,7 @@ function recordFix(
   return { ...state, lastDevicePosition: position, fixStatus: 'fresh', fixSource: source };
 }
 
-/** The system's last known position can come from any source, so it only fills in until the watch delivers. */
+/** The system's last known position can come from any source, so it is saved only until `fixStatus` is `fresh`. */
 function recordLastKnownFix(
   state: LocationState,
   source: DeviceLocationSource,
@@ -120,9 +124,9 @@ export function transitionLocation(
         effect: { type: 'endSampleMode' },
       };
     case 'requestAnswered':
-      return answerRequest({ ...state, locationAccess: event.access }, event.access, event.isBlocked);
+      return applyRequestResult({ ...state, locationAccess: event.access }, event.access, event.isBlocked);
     case 'accessChecked':
-      return followAccess({ ...state, locationAccess: event.access }, event.access);
+      return applyAccessCheck({ ...state, locationAccess: event.access }, event.access);
     case 'appBackgrounded':
       return { state: { ...state, locationAccess: null } };
     case 'fixReceived':

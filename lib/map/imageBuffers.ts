@@ -1,5 +1,5 @@
 /** The image URI of each of a radar's native overlays. Null is an empty one. */
-export type ImageBuffers = (string | null)[];
+type ImageBuffers = (string | null)[];
 
 export const EMPTY_IMAGE_BUFFERS: ImageBuffers = [null, null];
 

@@ -31,7 +31,7 @@ export function getLayerFrameCount(
   return overlay.state === 'active' ? TRACKED_FRAME_COUNT : 1;
 }
 
-/** A `current` outline says that its empty parts are dry, so it waits until a current frame is on screen. */
+/** An empty area inside a `current` outline means dry, so the status is `loading` until a current frame is drawn. */
 export function getOutlineStatus(status: FeedStatus, drawnSource: MosaicSource | undefined): FeedStatus {
   const isCurrentFrameDrawn = drawnSource?.frame && !drawnSource.isStale;
   return status === 'current' && !isCurrentFrameDrawn ? 'loading' : status;

@@ -9,16 +9,16 @@ import type { MercatorView } from './mercatorView';
 import type { Mosaic, MosaicSource } from './mosaic';
 import { getPlaybackView, isProductInView } from './mosaicViews';
 
-/** Radars scan every 5 minutes, each at its own minute. */
+/** Most radars scan every 5 minutes, each at its own minute. */
 const MIN_STEP_INTERVAL_MS = 5 * millisecondsInMinute;
 
-/** A frame stands for a time only if it is less than this much older. */
+/** A step draws a frame only if the frame is less than this much older than the step. */
 const MAX_FRAME_LAG_MS = 10 * millisecondsInMinute;
 
 /** The time of the rain that the map shows. */
 export interface MapTime {
   timeMs: number;
-  /** The time of the oldest frame, if `timeMs` cannot stand for it. */
+  /** The time of the oldest frame, if it is `MAX_FRAME_LAG_MS` or more before `timeMs`. */
   laggingTimeMs: number | null;
   /** No radar has a current frame. */
   isStale: boolean;

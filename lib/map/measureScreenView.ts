@@ -20,15 +20,15 @@ export async function measureScreenView(
   size: Size,
 ): Promise<MercatorView> {
   const { x, y } = projectMercator(fromMapCoordinate(region));
-  const span = toRadians(region.latitudeDelta);
-  const northY = y - span / 2;
+  const spanRad = toRadians(region.latitudeDelta);
+  const northY = y - spanRad / 2;
   const [northPoint, southPoint] = await Promise.all(
-    [northY, northY + span].map((pointY) =>
+    [northY, northY + spanRad].map((pointY) =>
       map.pointForCoordinate(toMapCoordinate(unprojectMercator({ x, y: pointY }))),
     ),
   );
 
-  const scale = (southPoint.y - northPoint.y) / span;
+  const scale = (southPoint.y - northPoint.y) / spanRad;
   if (!(scale > 0)) throw new Error(`pointForCoordinate gave scale=${scale}, which is not positive`);
   const extent = {
     x: x - northPoint.x / scale,

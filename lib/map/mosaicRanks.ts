@@ -11,7 +11,7 @@ const UNCOVERED_RANK = 0;
 const UNKNOWN_RANK = 1;
 const DRY_RANK = UNKNOWN_RANK + MAX_LEVEL + 1;
 
-/** Marks coverage that has no current image. The overlay opacity does not apply to it. */
+/** Marks coverage that has no current image. `opacityPct` does not apply to it. */
 export const UNKNOWN_COLOR: LevelColor = { rgb: [147, 163, 181], alpha: 0.25 };
 
 const TRANSPARENT_COLOR: LevelColor = { rgb: [0, 0, 0], alpha: 0 };
@@ -22,7 +22,7 @@ export function getCellRank(
   { isCovered, isStale }: { isCovered: boolean; isStale: boolean },
 ): number {
   const dryRank = isStale ? UNKNOWN_RANK : DRY_RANK;
-  // Echoes reach the corners of a grid, where their absence proves nothing.
+  // The corners of a grid can hold echoes, but an empty cell there is not known to be dry.
   if (isRain(cellValue)) return dryRank + cellValue;
   if (!isCovered) return UNCOVERED_RANK;
   return cellValue === DRY ? dryRank : UNKNOWN_RANK;

@@ -12,7 +12,7 @@ import { createFileStore } from './createFileStore';
 import { permissions } from './permissions';
 import { watchPosition } from './watchPosition';
 
-/** Google Maps crashes a standalone Android build that has no API key. Expo Go brings its own. */
+/** Google Maps crashes a standalone Android build that has no API key. Expo Go includes a key. */
 function canMountMap(): boolean {
   return (
     Platform.OS !== 'android' ||

@@ -32,12 +32,15 @@ describe('getFeedNotice', () => {
     });
   });
 
-  test('the offline notice shows the time of the shown frame, and announces that of the latest', () => {
+  describe('offline on an older frame', () => {
     const feed = buildFeed({ listingState: { failure: 'network' } });
 
-    expect(getFeedNotice(feed, feed.frames[0], 128)).toMatchObject({
-      message: 'Offline – showing 13:50',
-      announcement: 'Offline – showing 14:00',
+    test('the message has the time of that frame', () => {
+      expect(getFeedNotice(feed, feed.frames[0], 128).message).toBe('Offline – showing 13:50');
+    });
+
+    test('the announcement has the time of the latest frame', () => {
+      expect(getFeedNotice(feed, feed.frames[0], 128).announcement).toBe('Offline – showing 14:00');
     });
   });
 

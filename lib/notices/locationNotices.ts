@@ -14,7 +14,7 @@ export function getApproximatePositionNotice(conditions: LocationConditions): No
   return conditions.isPermissionApproximate ? { ...notice, action: OPEN_APP_SETTINGS } : notice;
 }
 
-/** Returns the most serious reason to doubt an existing position. */
+/** Returns the most serious notice about an existing position. */
 export function getPositionNotice(conditions: LocationConditions): Notice | null {
   return conditions.areServicesOff ? LOCATION_OFF_NOTICE : getApproximatePositionNotice(conditions);
 }

@@ -105,7 +105,7 @@ test('a failover is reported when nothing is more serious', () => {
   expect(getNotice([], { failoverNotice: FAILOVER_NOTICE })).toBe(FAILOVER_NOTICE);
 });
 
-test('a dismissed notice gives way to the next', () => {
+test('falls back to the next notice after a dismissal', () => {
   const conditions = {
     location: { position: { ...SYDNEY.radar, accuracyM: 20_000 } },
     failoverNotice: FAILOVER_NOTICE,

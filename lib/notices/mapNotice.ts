@@ -20,7 +20,7 @@ import { type Notice, selectNotice } from './notice';
 
 const SHOW_DETAILS = { label: 'Details', destination: 'overlays' } as const;
 
-export interface MapConditions {
+interface MapConditions {
   /** The live layers that are on the map. */
   layers: MapLayer[];
   location: LocationConditions;

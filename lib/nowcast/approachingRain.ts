@@ -32,7 +32,7 @@ interface Arrival {
   peakLevel: number;
 }
 
-/** Returns the bearing that the rain in `cell` moves towards, or null if it is nearly still. */
+/** Returns the bearing that the rain in `cell` moves towards, or null if it is nearly stationary. */
 export function getTravelBearingDeg(
   { sampler, motionField }: PointForecast,
   cell: CellPosition,
@@ -71,7 +71,7 @@ function findCentralCell(positions: CellPosition[]): CellPosition {
   return { column: Math.floor(column), row: Math.floor(row) };
 }
 
-/** Returns the rain behind `prediction`, or null if that rain is close by but not moving this way. */
+/** Returns the rain that the prediction refers to, or null if it is not moving towards the vantage point. */
 export function findApproachingRain(
   forecast: PointForecast,
   { kind, leadMin }: ArrivalPrediction,

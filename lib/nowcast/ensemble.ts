@@ -56,7 +56,7 @@ export function isWet(cellValue: number, minLevel: number = MIN_RAIN_LEVEL): boo
 }
 
 /** The chance of rain at `leadMin`, a multiple of `STEP_MIN`. Members under the caption are not counted. */
-export function getWetShare(members: Member[], leadMin: number): number {
+export function getWetFraction(members: Member[], leadMin: number): number {
   const step = leadMin / STEP_MIN;
   const countedMembers = members.filter((member) => member[step] !== NO_DATA);
   return countedMembers.filter((member) => isWet(member[step])).length / Math.max(1, countedMembers.length);

@@ -10,8 +10,8 @@ export interface EventWindow {
   latestMin: number;
 }
 
-export interface EventForecast {
-  /** The share of all members that have the event within the lead. */
+interface EventForecast {
+  /** The fraction of all members that have the event within the lead. */
   probability: number;
   /** Null when `probability` is 0. */
   window: EventWindow | null;

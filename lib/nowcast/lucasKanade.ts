@@ -11,7 +11,7 @@ const SMOOTHING_DISTANCE_CELLS = 25;
 const DAMPING = 0.3;
 
 /** Two images of one size. */
-export interface ImagePair {
+interface ImagePair {
   older: LevelImage;
   newer: LevelImage;
   intervalMin: number;

@@ -26,7 +26,7 @@ const matchVelocity = (eastKmPerHour, northKmPerHour) => [
   expect.closeTo(northKmPerHour, -1),
 ];
 
-async function predictAtRadar(storm) {
+async function getPredictionAtRadar(storm) {
   const frames = buildStormFrames(storm);
   const sampler = buildSampler(frames.at(-1).grid, { rangeKm: storm.rangeKm });
   return getPrediction(forecastPoint(sampler, await computeMotionField(frames)), 0);
@@ -129,7 +129,7 @@ describe('computeMotionField', () => {
 
 describe.each([128, 256])('the prediction from tracked frames at %i km', (rangeKm) => {
   test('an approaching storm is likely, in a window around its arrival', async () => {
-    expect(await predictAtRadar({ ...APPROACHING_STORM, rangeKm })).toMatchObject({
+    expect(await getPredictionAtRadar({ ...APPROACHING_STORM, rangeKm })).toMatchObject({
       kind: 'rainLikely',
       timing: { fromMin: 15, toMin: 25 },
     });
@@ -140,6 +140,6 @@ describe.each([128, 256])('the prediction from tracked frames at %i km', (rangeK
     ['passes by', { ...APPROACHING_STORM, eastKm: -15, northKm: 25 }],
     ['is stationary', { eastKm: -30 }],
   ])('a nearby storm that %s gives no prediction', async (_, storm) => {
-    expect(await predictAtRadar({ ...storm, rangeKm })).toBeNull();
+    expect(await getPredictionAtRadar({ ...storm, rangeKm })).toBeNull();
   });
 });

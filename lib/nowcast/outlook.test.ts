@@ -26,7 +26,7 @@ describe('without a forecast', () => {
       { vantage: UNCOVERED_POSITION },
       ['No forecast for this location', 'Rain on this radar 157 km W · moderate'],
     ],
-  ])('the statements with %s say what is known', (_, options, expected) => {
+  ])('the statements with %s include the nearest rain', (_, options, expected) => {
     expect(getOutlookLines([APPROACHING_BAND], options)).toEqual(expected);
   });
 

@@ -11,7 +11,7 @@ import { getPrediction, type Prediction } from './prediction';
 import { getRainChances, type RainChance } from './rainChances';
 import { listRainReports, type RainReport } from './rainReports';
 
-/** Why the frame says nothing about the vantage point now. */
+/** Why the frame is not valid for the vantage point now. */
 type Blocker = { kind: 'staleFrame' | 'uncoveredPoint' };
 
 export type Statement = Prediction | RainReport | Blocker | { kind: 'tooFewFrames' };
@@ -26,7 +26,7 @@ export interface OutlookInput {
   motion: MotionField | 'pending' | 'tooFewFrames';
 }
 
-/** Everything that the app says about the present and the next hour at the vantage point. */
+/** The statements about the present and the next hour at the vantage point. */
 export interface Outlook {
   /** The headline, then its details. */
   statements: Statement[];
@@ -46,7 +46,7 @@ function findBlocker({ sampler, frameStatus }: OutlookInput, isCovered: boolean)
   return isCovered && hasData ? null : { kind: 'uncoveredPoint' };
 }
 
-/** The frame that has not loaded may show a new shower, so only a current frame rules rain out. */
+/** A newer frame may hold a new shower, so `nothingApproaching` requires a current frame. */
 function getSupportedPrediction(
   forecast: PointForecast,
   { ageMin, frameStatus }: OutlookInput,

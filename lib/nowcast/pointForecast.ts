@@ -46,7 +46,7 @@ export function forecastPoint(sampler: RainSampler, motionField: MotionField): P
   };
 }
 
-/** True only if the radar can see that no rain is on its way within `leadMin`. A low probability is not enough. */
+/** True only if the upwind area is observed and dry for `leadMin`. A low probability is not sufficient. */
 export function isNothingApproaching({ sampler, members }: PointForecast, leadMin: number): boolean {
   return (
     readCell(sampler.grid, getVantageCell(sampler)) === DRY &&

@@ -1,6 +1,6 @@
 import { MIN_HEAVY_LEVEL } from '@/lib/rain/palette';
 
-import { getWetShare, isBeyondImage, isWet } from './ensemble';
+import { getWetFraction, isBeyondImage, isWet } from './ensemble';
 import { type EventWindow, forecastCessation, forecastOnset } from './eventForecast';
 import {
   isNothingApproaching,
@@ -16,7 +16,7 @@ const LEAD_MIN = 30;
 const MAX_CONTINUING_CESSATION_PROBABILITY = 0.2;
 
 /** A gap between two showers is not an easing. */
-const MAX_EASED_WET_SHARE = 0.5;
+const MAX_EASED_WET_FRACTION = 0.5;
 
 /** An event's window, in minutes from now, rounded outwards to whole steps. */
 export type Timing =
@@ -31,7 +31,7 @@ export type ArrivalPrediction = { leadMin: number } & (
 export type Prediction =
   ArrivalPrediction | { kind: 'easing'; timing: Timing } | { kind: 'continuing' | 'nothingApproaching' };
 
-export function getTiming(
+function getTiming(
   { earliestMin, latestMin }: Pick<EventWindow, 'earliestMin' | 'latestMin'>,
   ageMin: number,
 ): Timing {
@@ -70,7 +70,7 @@ function predictAtWetPoint({ level, members }: PointForecast, ageMin: number): P
   if (
     window &&
     probability >= MIN_LIKELY_CESSATION_PROBABILITY &&
-    getWetShare(members, LEAD_MIN) < MAX_EASED_WET_SHARE
+    getWetFraction(members, LEAD_MIN) < MAX_EASED_WET_FRACTION
   ) {
     return { kind: 'easing', timing: getTiming(window, ageMin) };
   }

@@ -1,6 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import { getWetShare, isBeyondImage } from './ensemble';
+import { getWetFraction, isBeyondImage } from './ensemble';
 import { forecastOnset } from './eventForecast';
 import { MIN_POSSIBLE_PROBABILITY, type PointForecast } from './pointForecast';
 import { STEP_MIN } from './trajectory';
@@ -27,6 +27,6 @@ export function getRainChances({ members }: PointForecast, ageMin: number): Rain
 
   return Array.from({ length: BAR_COUNT }, (_, index) => {
     const leadMin = hourLeadMin - STEP_MIN * (BAR_COUNT - 1 - index);
-    return { probability: getWetShare(members, leadMin), isUnknown: isBeyondImage(members, leadMin) };
+    return { probability: getWetFraction(members, leadMin), isUnknown: isBeyondImage(members, leadMin) };
   });
 }

@@ -13,15 +13,15 @@ export type RainReport =
   | { kind: 'overhead'; level: number }
   | { kind: 'faintOverhead' | 'onlyFaintEchoes' | 'noEchoes' };
 
-/** True if naming `rain` already says that rain as heavy as `other` lies in its direction. */
-function isImpliedBy(rain: LocatedRain, other: LocatedRain): boolean {
+/** True if `rain` has at least the intensity of `other`, in about the same direction. */
+function impliesRain(rain: LocatedRain, other: LocatedRain): boolean {
   const angleDeg = Math.abs(getAngleDifferenceDeg(rain.rainCell.bearingDeg, other.rainCell.bearingDeg));
   const isAsHeavy =
     rain.level > other.level || getIntensityName(rain.level) === getIntensityName(other.level);
   return isAsHeavy && angleDeg <= MAX_SAME_RAIN_ANGLE_DEG;
 }
 
-/** Lists the echoes worth naming, the most important first. */
+/** Returns the reports in order of priority. */
 export function listRainReports(
   { nearest, heavyNearby, overheadLevel, isFaintOverhead }: SurroundingRain,
   approaching: ApproachingRain | null,
@@ -33,7 +33,7 @@ export function listRainReports(
   else if (nearest) reports.push({ kind: isCovered ? 'nearest' : 'onRadar', ...nearest });
 
   const mainRain = approaching ?? nearest;
-  if (heavyNearby && !(mainRain && isImpliedBy(mainRain, heavyNearby)))
+  if (heavyNearby && !(mainRain && impliesRain(mainRain, heavyNearby)))
     reports.push({ kind: 'heavyNearby', ...heavyNearby });
   if (overheadLevel !== null) reports.push({ kind: 'overhead', level: overheadLevel });
   if (isFaintOverhead) reports.push({ kind: 'faintOverhead' });

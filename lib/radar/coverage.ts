@@ -88,7 +88,7 @@ export function findCoverageSuggestion(
   return product ? suggestProduct(product, preferences.rangePreference) : null;
 }
 
-/** Returns the distance to the nearest radar, or null if that is within 256 km and so explains no lack of coverage. */
+/** Returns the distance to the nearest radar, or null if it is within `LARGE_RANGE_KM`. */
 export function findOutOfRangeDistanceKm(point: LatLon): number | null {
   const distanceKm = Math.round(getDistanceKm(point, findNearestRadar(RADARS, point)));
   return distanceKm > LARGE_RANGE_KM ? distanceKm : null;

@@ -3,7 +3,7 @@ import { MELBOURNE_RADAR } from '@/tests/support/geography';
 import {
   addOverlay,
   countUsedSlots,
-  findDepartedRadarIds,
+  findRemovedRadarIds,
   listOverlays,
   selectNearbyRadars,
 } from './overlays';
@@ -82,15 +82,15 @@ describe('addOverlay', () => {
   });
 });
 
-describe('findDepartedRadarIds', () => {
+describe('findRemovedRadarIds', () => {
   test('finds the previous active radar if it is not stored', () => {
     expect(
-      findDepartedRadarIds(listOverlays(buildOverlays(2), 'A'), listOverlays(buildOverlays(2), 'R0')),
+      findRemovedRadarIds(listOverlays(buildOverlays(2), 'A'), listOverlays(buildOverlays(2), 'R0')),
     ).toEqual(['A']);
   });
 
   test('ignores an overlay that was already hidden', () => {
-    expect(findDepartedRadarIds(listOverlays([buildOverlay('R0', false)], null), [])).toEqual([]);
+    expect(findRemovedRadarIds(listOverlays([buildOverlay('R0', false)], null), [])).toEqual([]);
   });
 });
 

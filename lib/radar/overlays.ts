@@ -11,7 +11,7 @@ export interface MapOverlay {
   visible: boolean;
 }
 
-/** A `displaced` overlay has lost its slot to an active radar that the user did not add. */
+/** An overlay is `displaced` while an active radar that the user did not add occupies its slot. */
 export type OverlayState = 'active' | 'shown' | 'hidden' | 'displaced';
 
 export interface ListedOverlay {
@@ -21,7 +21,7 @@ export interface ListedOverlay {
 
 export type RadarDisplayState = 'idle' | 'overlaid' | 'active';
 
-export interface AddOverlayResult {
+interface AddOverlayResult {
   overlays: MapOverlay[];
   evictedOverlay: MapOverlay | null;
 }
@@ -83,7 +83,7 @@ export function addOverlay(
 }
 
 /** Returns the ids of the radars that are on the map in `previousOverlays` but not in `nextOverlays`. */
-export function findDepartedRadarIds(
+export function findRemovedRadarIds(
   previousOverlays: ListedOverlay[],
   nextOverlays: ListedOverlay[],
 ): string[] {

@@ -19,13 +19,17 @@ const getCellCounts = (grid, minLevel) => getEchoPatches(grid, minLevel).map((pa
 
 /** An independent reference: recursive flood fill, which clears `cells`. */
 function countComponentCells(cells) {
-  function fillFrom(row, column) {
+  function floodFillComponent(row, column) {
     if (!cells[row]?.[column]) return 0;
     cells[row][column] = 0;
-    const counts = [-1, 0, 1].flatMap((dy) => [-1, 0, 1].map((dx) => fillFrom(row + dy, column + dx)));
+    const counts = [-1, 0, 1].flatMap((dy) =>
+      [-1, 0, 1].map((dx) => floodFillComponent(row + dy, column + dx)),
+    );
     return counts.reduce((sum, count) => sum + count, 1);
   }
-  return cells.flatMap((levels, row) => levels.map((_, column) => fillFrom(row, column))).filter(Boolean);
+  return cells
+    .flatMap((levels, row) => levels.map((_, column) => floodFillComponent(row, column)))
+    .filter(Boolean);
 }
 
 test('a dry grid has no patches', () => {

@@ -4,7 +4,7 @@ test('levels 1 to 3 have 40 % alpha without normalise', () => {
   expect([1, 3, 4].map((level) => getLevelColor(level, false).alpha)).toEqual([0.4, 0.4, 1]);
 });
 
-test('the blues of levels 1 to 4 deepen in order', () => {
+test('the green channel falls by over 40 with each of levels 1 to 4', () => {
   const greens = [1, 2, 3, 4].map((level) => getLevelColor(level, false).rgb[1]);
 
   expect(greens.slice(1).map((green, index) => greens[index] - green > 40)).toEqual([true, true, true]);

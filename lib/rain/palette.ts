@@ -33,7 +33,7 @@ export const MIN_MODERATE_LEVEL = 4;
 export const MIN_HEAVY_LEVEL = 7;
 export const MIN_VERY_HEAVY_LEVEL = 11;
 
-export const LIGHT_LEVEL_ALPHA = 0.4;
+const LIGHT_LEVEL_ALPHA = 0.4;
 const MIN_NORMALISED_LEVEL = 6;
 
 /** The Bureau's light levels are nearly white, and would be invisible on cloud at `LIGHT_LEVEL_ALPHA`. */

@@ -37,7 +37,7 @@ test('a sector holds its nearest cell and its dominant cell', () => {
   });
 });
 
-test('rain nearby dominates slightly heavier rain far away', () => {
+test('the dominant cell is rain nearby, not slightly heavier rain far away', () => {
   const [sector] = findSectors(HEAVY_RAIN_NORTH, { level: 9, east: [-5, 5], north: [100, 110] });
 
   expect(sector.dominant.level).toBe(8);

@@ -35,10 +35,10 @@ export interface SurroundingRain {
 function findPeakLevel(sampler: RainSampler, { cell, distanceKm }: RainCell): number {
   const grid = getGridWithoutFaintEchoes(sampler.grid);
   const radiusKm = clamp(distanceKm * PEAK_RADIUS_PER_DISTANCE, MIN_PEAK_RADIUS_KM, MAX_PEAK_RADIUS_KM);
-  const radius = Math.round(radiusKm / getCellSizeKm(sampler));
+  const radiusCells = Math.round(radiusKm / getCellSizeKm(sampler));
   let peakLevel = DRY;
-  for (let row = cell.row - radius; row <= cell.row + radius; row++) {
-    for (let column = cell.column - radius; column <= cell.column + radius; column++) {
+  for (let row = cell.row - radiusCells; row <= cell.row + radiusCells; row++) {
+    for (let column = cell.column - radiusCells; column <= cell.column + radiusCells; column++) {
       const level = readCell(grid, { column, row });
       if (level > peakLevel && isRain(level)) peakLevel = level;
     }

@@ -8,9 +8,9 @@ const MAX_AHEAD_ANGLE_DEG = 10;
 /** Rain on the heading counts as the target if their distances differ by at most two cells and this fraction. */
 const DISTANCE_TOLERANCE_RATIO = 0.1;
 
-export type TurnDirection = 'left' | 'right' | 'ahead';
+type TurnDirection = 'left' | 'right' | 'ahead';
 
-/** Returns `ahead` only when the centre label's search along `headingDeg` meets the rain at `target`. */
+/** Returns `ahead` only when the centre label's search along `headingDeg` finds the rain at `target`. */
 export function getTurnDirection(
   sampler: RainSampler,
   target: GroundLocation,

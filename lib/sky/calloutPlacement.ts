@@ -21,7 +21,7 @@ const MAX_GROUND_SLOT_ELEVATION_DEG = 12;
 const GROUND_GAP = 4;
 const SKY_GAP = 20;
 
-/** A callout needs more room to enter a slot than to stay in it, so that an unsteady hand does not move it. */
+/** Hysteresis, so that jitter in the attitude does not move a callout between slots. */
 const ENTER_MARGIN = 8;
 const STAY_MARGIN = 2;
 
@@ -35,7 +35,7 @@ export interface Callout {
 /** `ground` is just under the horizon, where a label hides no rain. `sky` is above the cell and the distant band. */
 type CalloutSlot = 'ground' | 'sky';
 
-export interface CalloutPlacement {
+interface CalloutPlacement {
   slot: CalloutSlot;
   rect: Rect;
   /** The leader line runs from `anchor`, on the cell, to `leaderEnd`, on the edge of `rect`. */
@@ -74,7 +74,7 @@ function getSlotPlacement(
   return { slot, rect, anchor, leaderEnd };
 }
 
-/** Places the first three of `callouts` that are in view and have room. */
+/** Places the first three of `callouts` that fit in the clear area without an overlap. */
 export function placeCallouts(
   callouts: readonly Callout[],
   constraints: LabelConstraints,
@@ -95,11 +95,11 @@ export function placeCallouts(
       if (!placement) continue;
       const margin = previousPlacements[callout.id]?.slot === slot ? STAY_MARGIN : ENTER_MARGIN;
       const parts = [placement.rect, getBoundingRect([placement.anchor, placement.leaderEnd])];
-      const hasRoom = parts
+      const isClear = parts
         .map((part) => inflateRect(part, margin))
         .every((part) => containsRect(constraints.clearArea, part) && !overlapsAnyRect(part, obstacles));
       // The leader line may pass under the crosshair, or aiming at a cell would remove its callout.
-      if (!hasRoom || overlapsAnyRect(inflateRect(placement.rect, margin), [crosshair])) continue;
+      if (!isClear || overlapsAnyRect(inflateRect(placement.rect, margin), [crosshair])) continue;
 
       placements[callout.id] = placement;
       obstacles.push(...parts);

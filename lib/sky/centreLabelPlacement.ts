@@ -11,7 +11,7 @@ export const DISTANT_BAND_TOP_DEG = 6;
 const GAP = 4;
 const PITCH_HYSTERESIS_DEG = 1;
 
-export interface CentreLabelInput {
+interface CentreLabelInput {
   viewport: Size;
   clearArea: Rect;
   size: Size;
@@ -35,8 +35,8 @@ function getBandTopY({ viewport, size }: CentreLabelInput, pitchDeg: number): nu
 }
 
 /**
- * The label rests above where the distant band is at a pitch of 0°, so it need not move at any higher pitch.
- * A short viewport has no room there: the label sits lower, and goes under the crosshair when the band reaches it.
+ * The label is above where the distant band is at a pitch of 0°, so it need not move at any higher pitch.
+ * A short viewport has no space there: the label is lower, and moves under the crosshair when the band reaches it.
  */
 export function placeCentreLabel(input: CentreLabelInput, previousRect: Rect): Rect {
   'worklet';

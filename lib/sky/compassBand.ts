@@ -9,7 +9,7 @@ const NEAR_ZONE = { maxDistanceKm: 20, top: 1, opacity: 1 };
 const MIDDLE_ZONE = { maxDistanceKm: 50, top: 0.6, opacity: 0.9 };
 const FAR_ZONE = { top: 0.3, opacity: 0.7 };
 
-export interface BandBar {
+interface BandBar {
   color: LevelColor;
   /** As fractions of the band's height. */
   bottom: number;

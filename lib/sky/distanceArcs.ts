@@ -8,7 +8,7 @@ export const ARC_DISTANCES_KM = [5, 10, 20, 50] as const;
 /** Bisecting 90° this often gives a tenth of a point. */
 const BISECTION_STEP_COUNT = 14;
 
-export interface DistanceArc {
+interface DistanceArc {
   distanceKm: number;
   elevationDeg: number;
 }

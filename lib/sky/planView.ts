@@ -3,11 +3,11 @@ import { createGroundRay, type RainSampler } from '@/lib/rain/rainSampler';
 
 const RIM_BEARINGS_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
 
-/** The two differ, so that a device held near either does not switch back and forth. */
+/** Hysteresis, so that the mode does not oscillate near either threshold. */
 const LOWERED_PITCH_DEG = -28;
 const RAISED_PITCH_DEG = -18;
 
-export interface PlanScale {
+interface PlanScale {
   radiusKm: number;
   ringsKm: readonly number[];
 }

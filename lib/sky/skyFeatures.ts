@@ -1,7 +1,7 @@
 import type { RainSampler } from '@/lib/rain/rainSampler';
 import { findRainSectors, type SectorCell, type RainSector } from '@/lib/rain/rainSectors';
 
-import { selectCalloutCells } from './callouts';
+import { selectCalloutCells } from './calloutCells';
 
 /** What the compass band and the callouts show. Neither depends on where the camera points. */
 export interface SkyFeatures {

@@ -15,7 +15,7 @@ const CENTRE_LABEL_RECT = { x: 200, y: 270, width: 200, height: 54 };
 const getTangent = (angleDeg) => Math.tan((angleDeg * Math.PI) / 180);
 
 /** `directions` are `[bearingDeg, elevationDeg]`. The id of a callout is its index. */
-function layOut({ pose, directions = [], virtualHeightM = 3000 }, previousLayout = EMPTY_LABEL_LAYOUT) {
+function layOutLabels({ pose, directions = [], virtualHeightM = 3000 }, previousLayout = EMPTY_LABEL_LAYOUT) {
   const input = {
     attitude: pose && buildAttitude(pose),
     viewport: VIEWPORT,
@@ -37,7 +37,7 @@ describe('arc labels', () => {
     // The ray through x = 30 reaches the focal plane after this horizontal distance.
     const rayLength = Math.hypot(FOCAL_LENGTH, 270);
 
-    const centres = layOut({ pose: {}, virtualHeightM: 2000 }).arcRects.map(getRectCentre);
+    const centres = layOutLabels({ pose: {}, virtualHeightM: 2000 }).arcRects.map(getRectCentre);
 
     expect(centres).toEqual(
       [5, 10, 20, 50].map((distanceKm) => ({
@@ -48,7 +48,12 @@ describe('arc labels', () => {
   });
 
   test('an arc outside the clear area has no label', () => {
-    expect(layOut({ pose: { pitchDeg: 45 } }).arcRects.map(Boolean)).toEqual([true, false, false, false]);
+    expect(layOutLabels({ pose: { pitchDeg: 45 } }).arcRects.map(Boolean)).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
   });
 
   test('an arc that is too low to be drawn has no label', () => {
@@ -56,13 +61,13 @@ describe('arc labels', () => {
   });
 
   test('the arcs in view are labelled at a roll of 90°', () => {
-    expect(layOut({ pose: { pitchDeg: 15, rollDeg: 90 } }).arcRects).not.toContain(null);
+    expect(layOutLabels({ pose: { pitchDeg: 15, rollDeg: 90 } }).arcRects).not.toContain(null);
   });
 });
 
 describe('callouts', () => {
   test('the anchor is on the cell', () => {
-    const { callouts } = layOut({ pose: { headingDeg: 80 }, directions: [[95, 3]] });
+    const { callouts } = layOutLabels({ pose: { headingDeg: 80 }, directions: [[95, 3]] });
 
     expect(callouts[0].anchor).toEqual({
       x: expect.closeTo(300 + FOCAL_LENGTH * getTangent(15)),
@@ -71,29 +76,34 @@ describe('callouts', () => {
   });
 
   test('the label of a distant cell is under the horizon', () => {
-    expect(layOut({ pose: {}, directions: [[15, 3]] }).callouts[0].rect.y).toBeGreaterThan(400);
+    expect(layOutLabels({ pose: {}, directions: [[15, 3]] }).callouts[0].rect.y).toBeGreaterThan(400);
   });
 
   test('with the horizon behind the bottom panel, the label is above 6° of elevation', () => {
-    const { rect } = layOut({ pose: { pitchDeg: 21 }, directions: [[0, 3]] }).callouts[0];
+    const { rect } = layOutLabels({ pose: { pitchDeg: 21 }, directions: [[0, 3]] }).callouts[0];
 
     expect(rect.y + rect.height).toBeLessThan(400 + FOCAL_LENGTH * getTangent(21 - 6));
   });
 
   test('a cell under the crosshair keeps its callout', () => {
-    expect(layOut({ pose: { pitchDeg: 8 }, directions: [[0, 8]] }).callouts).toHaveProperty('0');
+    expect(layOutLabels({ pose: { pitchDeg: 8 }, directions: [[0, 8]] }).callouts).toHaveProperty('0');
   });
 
   test('only the first three cells in view have one', () => {
     const directions = [180, -20, -7, 7, 20].map((bearingDeg) => [bearingDeg, 3]);
 
-    expect(Object.keys(layOut({ pose: { pitchDeg: 10 }, directions }).callouts)).toEqual(['1', '2', '3']);
+    expect(Object.keys(layOutLabels({ pose: { pitchDeg: 10 }, directions }).callouts)).toEqual([
+      '1',
+      '2',
+      '3',
+    ]);
   });
 
   test('at the edge of the view, a callout keeps its previous visibility', () => {
-    const layOutAt = (headingDeg, previousLayout) =>
-      layOut({ pose: { headingDeg }, directions: [[25.6, 3]] }, previousLayout);
-    const isVisibleAfter = (previousHeadingDeg) => '0' in layOutAt(0, layOutAt(previousHeadingDeg)).callouts;
+    const layOutLabelsAt = (headingDeg, previousLayout) =>
+      layOutLabels({ pose: { headingDeg }, directions: [[25.6, 3]] }, previousLayout);
+    const isVisibleAfter = (previousHeadingDeg) =>
+      '0' in layOutLabelsAt(0, layOutLabelsAt(previousHeadingDeg)).callouts;
 
     expect([5, -5].map(isVisibleAfter)).toEqual([true, false]);
   });
@@ -107,7 +117,7 @@ describe('in any pose', () => {
       directions: fc.array(fc.tuple(createAngle(-30, 30), createAngle(1, 30)), { minLength: 4 }),
       virtualHeightM: fc.constantFrom(500, 3000, 10_000),
     })
-    .map((view) => layOut(view))
+    .map((view) => layOutLabels(view))
     .map(({ arcRects, callouts }) => [
       ...arcRects.filter(Boolean),
       ...Object.values(callouts).map(({ rect }) => rect),
@@ -129,5 +139,5 @@ describe('in any pose', () => {
 });
 
 test('without an attitude there are no labels', () => {
-  expect(layOut({ pose: null, directions: [[0, 3]] })).toEqual(EMPTY_LABEL_LAYOUT);
+  expect(layOutLabels({ pose: null, directions: [[0, 3]] })).toEqual(EMPTY_LABEL_LAYOUT);
 });

@@ -23,7 +23,7 @@ export interface SkyLabelLayout {
 
 export const EMPTY_LABEL_LAYOUT: SkyLabelLayout = { arcRects: [], callouts: {}, horizonRotationRad: 0 };
 
-/** Nothing overlaps. The centre label has first claim on the clear area, then the callouts, then the arc labels. */
+/** No labels overlap. The order of priority is the centre label, the callouts, then the arc labels. */
 export function layOutSkyLabels(input: SkyLabelInput, previousLayout: SkyLabelLayout): SkyLabelLayout {
   'worklet';
   const { attitude, viewport, clearArea, centreLabelRect } = input;

@@ -50,12 +50,16 @@ describe('listFrames', () => {
     await expect(source.listFrames('IDR663')).resolves.toMatchObject({ serverTimeMs });
   });
 
-  test('requests an uncached loop page with the user agent', async () => {
+  test('requests the loop page', async () => {
     await source.listFrames('IDR663');
 
-    const [{ url, headers }] = server.requests;
-    expect(url).toBe('/products/IDR663.loop.shtml');
-    expect(headers).toMatchObject({ 'user-agent': USER_AGENT, 'cache-control': 'no-cache' });
+    expect(server.requests[0].url).toBe('/products/IDR663.loop.shtml');
+  });
+
+  test('disallows a cached response', async () => {
+    await source.listFrames('IDR663');
+
+    expect(server.requests[0].headers['cache-control']).toBe('no-cache');
   });
 
   test('reads a page that is not valid UTF-8', async () => {
@@ -82,12 +86,10 @@ describe('fetchFrame', () => {
     await expect(source.fetchFrame(FRAME)).resolves.toEqual(FRAME_PNG);
   });
 
-  test('requests the frame file with the user agent', async () => {
+  test('requests the frame file', async () => {
     await source.fetchFrame(FRAME);
 
-    const [{ url, headers }] = server.requests;
-    expect(url).toBe('/radar/IDR663.T.202610191154.png');
-    expect(headers['user-agent']).toBe(USER_AGENT);
+    expect(server.requests[0].url).toBe('/radar/IDR663.T.202610191154.png');
   });
 
   test('returns an array that spans its whole buffer, as Skia requires', async () => {
@@ -129,6 +131,12 @@ describe.each([
     await fetchSpy.mock.results[0].value;
     return { result, serverResponse };
   }
+
+  test('sends the user agent', async () => {
+    await sendRequest();
+
+    expect(server.requests[0].headers['user-agent']).toBe(USER_AGENT);
+  });
 
   test.each([403, 404, 429, 500])('rejects HTTP status %i after one attempt', async (status) => {
     setHandler((response) => response.writeHead(status).end(buildListingPage(FRAMES)));

@@ -2,7 +2,7 @@
 export type FailureCause = 'network' | 'timeout' | 'refused' | 'notFound' | 'serverError' | 'unreadable';
 
 /** A request that received no successful response. */
-export class RequestError extends Error {
+class RequestError extends Error {
   readonly failureCause: FailureCause;
 
   constructor(failureCause: FailureCause, message: string, options?: ErrorOptions) {

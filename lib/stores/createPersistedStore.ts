@@ -13,7 +13,7 @@ const envelopeSchema = z.object({
   version: z.number().catch(STORAGE_FORMAT_VERSION),
 });
 
-export type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
+type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>>;
 
 /** Returns null, which selects the defaults, for text that holds no state object. */
 function parseEnvelope(json: string | null): StorageValue<unknown> | null {

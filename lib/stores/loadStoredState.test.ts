@@ -23,7 +23,7 @@ beforeEach(async () => {
   await loadStoredState();
 });
 
-test.each(STORE_ENTRIES)('%s loads whole from format version 1', (key, store) => {
+test.each(STORE_ENTRIES)('%s loads every field from format version 1', (key, store) => {
   expect(store.getState()).toEqual(storedStateV1[key].state);
 });
 

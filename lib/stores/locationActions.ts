@@ -50,7 +50,7 @@ export function placePin(point: LatLon): void {
   dispatchLocationEvent({ type: 'pinPlaced', point });
 }
 
-/** For a device source, asks for missing access, or opens system settings if the system will not ask. */
+/** For a device source, requests missing access, or opens system settings if the system shows no dialog. */
 export async function chooseLocationSource(permissions: Permissions, source: LocationSource): Promise<void> {
   if (source === 'manual') {
     dispatchLocationEvent({ type: 'manualChosen' });
@@ -68,10 +68,10 @@ export async function chooseLocationSource(permissions: Permissions, source: Loc
   if (effect?.type === 'openAppSettings') await permissions.openAppSettings();
 }
 
-/** Follows the changes that were made in system settings, and asks again for a one-time grant that expired. */
+/** Applies the changes that were made in system settings, and requests an expired one-time grant again. */
 export async function syncLocationAccess(permissions: Permissions): Promise<void> {
   const currentAccess = await permissions.getLocationAccess();
-  // Android reports an expired "Only this time" with canAskAgain false, so only a request can tell.
+  // Android reports an expired "Only this time" with canAskAgain false, like a permanent denial.
   const needsRequest = isAccessLost(useSettingsStore.getState().locationSource, currentAccess);
   const access = needsRequest ? await permissions.requestLocationAccess() : currentAccess;
   dispatchLocationEvent({ type: 'accessChecked', access });

@@ -2,14 +2,14 @@ import { create } from 'zustand';
 
 import { uniteRects } from '@/lib/geo/rect';
 import type { LatLon } from '@/lib/geo/sphere';
-import { getExtentBounds } from '@/lib/map/mercatorView';
-import { getGroundView } from '@/lib/map/mosaicViews';
 import {
   INITIAL_MAP_CAMERA,
   type MapCamera,
   type MapCameraAction,
   reduceMapCamera,
-} from '@/lib/radar/mapCamera';
+} from '@/lib/map/mapCamera';
+import { getExtentBounds } from '@/lib/map/mercatorView';
+import { getGroundView } from '@/lib/map/mosaicViews';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import type { GridGeometry } from '@/lib/rain/gridProjection';
 

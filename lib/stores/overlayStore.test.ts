@@ -111,11 +111,11 @@ describe('in seeded random sequences of actions', () => {
 
   test('after an addition, a toast names every radar that left the store or the map', () => {
     for (const { before, after, message } of transitions.filter(isAddition)) {
-      const departedIds = [
+      const removedIds = [
         ...subtractIds(before.storedIds, after.storedIds),
         ...subtractIds(before.drawnIds, after.drawnIds),
       ];
-      for (const radarId of departedIds) expect(message).toContain(getRadar(radarId).name);
+      for (const radarId of removedIds) expect(message).toContain(getRadar(radarId).name);
     }
   });
 });

@@ -1,7 +1,7 @@
 import { getRadar } from '@/lib/radar/catalogue';
 import {
   addOverlay,
-  findDepartedRadarIds,
+  findRemovedRadarIds,
   isOnMap,
   type ListedOverlay,
   listOverlays,
@@ -10,7 +10,7 @@ import {
   selectNearbyRadars,
   setOverlayVisibility,
 } from '@/lib/radar/overlays';
-import { describeDepartures } from '@/lib/text/mapLabels';
+import { describeRemovals } from '@/lib/text/mapLabels';
 
 import { getRadarSelection } from './activeRadarStore';
 import { createPersistedStore } from './createPersistedStore';
@@ -34,7 +34,7 @@ function createOverlay(radarId: string): MapOverlay {
   return { radarId, addedAt: new Date().toISOString(), visible: true };
 }
 
-/** Stores the overlay, and names in a toast each radar that has left since `previousOverlays`. */
+/** Stores the overlay, and names in a toast each radar of `previousOverlays` that is no longer on the map. */
 function storeOverlay(radarId: string, previousOverlays: ListedOverlay[]): void {
   const { overlays, evictedOverlay } = addOverlay(
     useOverlayStore.getState().overlays,
@@ -43,9 +43,9 @@ function storeOverlay(radarId: string, previousOverlays: ListedOverlay[]): void 
   );
   useOverlayStore.setState({ overlays });
 
-  const message = describeDepartures(
+  const message = describeRemovals(
     evictedOverlay?.radarId,
-    findDepartedRadarIds(previousOverlays, getListedOverlays()),
+    findRemovedRadarIds(previousOverlays, getListedOverlays()),
   );
   if (message) showToast(message);
 }

@@ -54,7 +54,7 @@ export const overlaysSchema = z.object({
 
 export const onboardingSchema = z.object({
   hasCompletedGate: z.boolean().catch(false),
-  /** Tells an expired one-time grant, which is asked for again, from a refusal. */
+  /** Distinguishes an expired one-time grant, which is requested again, from a denial. */
   wasCameraGranted: z.boolean().catch(false),
 });
 

@@ -15,6 +15,6 @@ test('formatAccuracy changes to km at 1000 m', () => {
   expect([12.4, 5200].map(formatAccuracy)).toEqual(['12 m', '5.2 km']);
 });
 
-test('formatByteCount never rounds a file down to nothing', () => {
+test('formatByteCount never rounds a positive size down to 0', () => {
   expect([1, 48_000, 1_250_000].map(formatByteCount)).toEqual(['1 kB', '48 kB', '1.3 MB']);
 });

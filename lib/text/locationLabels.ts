@@ -46,7 +46,7 @@ function describePosition(conditions: LocationConditions, nowMs: number): string
   );
 }
 
-/** Says where the vantage point came from, how accurate and how old it is, and what prevents a fix. */
+/** Describes where the vantage point came from, how accurate and how old it is, and what prevents a fix. */
 export function describeLocation(conditions: LocationConditions, nowMs: number): string {
   const { areServicesOff, missingRequirement } = conditions;
   return joinDetails(

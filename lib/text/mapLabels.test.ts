@@ -1,7 +1,7 @@
 import { MINUTE_MS, NOW_MS } from '@/tests/support/feeds';
 import { buildLayer } from '@/tests/support/mapLayers';
 
-import { describeDepartures, describeLayerImage, formatMapTime } from './mapLabels';
+import { describeRemovals, describeLayerImage, formatMapTime } from './mapLabels';
 
 const TIME = { timeMs: NOW_MS - 2 * MINUTE_MS, laggingTimeMs: null };
 
@@ -27,13 +27,13 @@ test('describeLayerImage says that a stopped radar is not reporting', () => {
   );
 });
 
-describe('describeDepartures', () => {
+describe('describeRemovals', () => {
   test('names an evicted radar once', () => {
-    expect(describeDepartures('IDR02', ['IDR02'])).toBe('Removed Melbourne to make room.');
+    expect(describeRemovals('IDR02', ['IDR02'])).toBe('Removed Melbourne to make room.');
   });
 
-  test('also names a radar that left without being evicted', () => {
-    expect(describeDepartures('IDR02', ['IDR49'])).toBe(
+  test('also names a radar that was removed without an eviction', () => {
+    expect(describeRemovals('IDR02', ['IDR49'])).toBe(
       'Removed Melbourne to make room. Yarrawonga is no longer on the map.',
     );
   });

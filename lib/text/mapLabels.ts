@@ -47,12 +47,12 @@ export function describeLayerImage({ feed }: MapLayer): string {
 }
 
 /** Names the radar that was evicted, and any other that left the map. Returns '' if there are none. */
-export function describeDepartures(evictedRadarId: string | undefined, departedRadarIds: string[]): string {
+export function describeRemovals(evictedRadarId: string | undefined, removedRadarIds: string[]): string {
   const evictionSentences = evictedRadarId ? [`Removed ${getRadar(evictedRadarId).name} to make room.`] : [];
-  const departureSentences = departedRadarIds
+  const removalSentences = removedRadarIds
     .filter((radarId) => radarId !== evictedRadarId)
     .map((radarId) => `${getRadar(radarId).name} is no longer on the map.`);
-  return [...evictionSentences, ...departureSentences].join(' ');
+  return [...evictionSentences, ...removalSentences].join(' ');
 }
 
 export function describeUsedSlots(slotCount: number): string {

@@ -15,6 +15,11 @@ function runScorer(...args) {
   return spawnSync(process.execPath, nodeArgs, { encoding: 'utf8' });
 }
 
+function readForecasts() {
+  const lines = readFileSync(path.join(directory, 'forecasts.jsonl'), 'utf8').trim().split('\n');
+  return lines.map((line) => JSON.parse(line));
+}
+
 /** The sequence has one issue frame, and ends 15 minutes after it, so the longer leads miss their targets. */
 beforeAll(() => {
   directory = mkdtempSync(path.join(tmpdir(), 'rainward-'));
@@ -43,10 +48,11 @@ test('exits 1 when a target is missed', () => {
 });
 
 test('writes one forecast for each lattice point, also after a miss', () => {
-  const lines = readFileSync(path.join(directory, 'forecasts.jsonl'), 'utf8').trim().split('\n');
+  expect(readForecasts()).toHaveLength(614);
+});
 
-  expect(lines).toHaveLength(614);
-  expect(lines.map((line) => JSON.parse(line))).toContainEqual({
+test('a forecast has its key and a value for each lead', () => {
+  expect(readForecasts()).toContainEqual({
     sequence: 'storm',
     frame: 'IDR9013.T.202610190945.png',
     column: 188,

@@ -43,7 +43,7 @@ function getCategory({ forecast }: Case): Category {
   return forecast.categories[MAIN_LEAD_INDEX];
 }
 
-function computeOnsetShare(cases: Case[], category: Category): number {
+function computeOnsetFraction(cases: Case[], category: Category): number {
   const onsets = selectCases(cases, 'onset', MAIN_LEAD_MIN).filter(hasEvent);
   return computeMean(onsets, (onset) => getCategory(onset) === category);
 }
@@ -56,7 +56,7 @@ function computeLikelyPrecision(cases: Case[]): number {
   );
 }
 
-/** Returns the window of each "likely" forecast that came true. */
+/** Returns the window of each "likely" forecast that had an onset. */
 function getWindows(cases: Case[]): { lengthMin: number; hasOnset: boolean }[] {
   return selectCases(cases, 'onset', MAIN_LEAD_MIN)
     .filter(hasEvent)
@@ -85,7 +85,7 @@ export const SCORES: Score[] = [
     name: 'Onsets that were "likely"',
     bound: 'at least',
     target: 0.62,
-    compute: (cases) => computeOnsetShare(cases, 'likely'),
+    compute: (cases) => computeOnsetFraction(cases, 'likely'),
   },
   { name: '"Likely" that came true', bound: 'at least', target: 0.73, compute: computeLikelyPrecision },
   {
@@ -104,7 +104,7 @@ export const SCORES: Score[] = [
     name: 'Onsets after "Nothing approaching"',
     bound: 'at most',
     target: 0.01,
-    compute: (cases) => computeOnsetShare(cases, 'unlikely'),
+    compute: (cases) => computeOnsetFraction(cases, 'unlikely'),
   },
 ];
 

@@ -20,7 +20,7 @@ interface RadarServerOptions {
   latencyMs?: number;
 }
 
-export interface RadarServer {
+interface RadarServer {
   baseUrl: string;
   /** In order of arrival. */
   requests: IncomingMessage[];
@@ -30,7 +30,7 @@ export interface RadarServer {
   close: () => Promise<void>;
 }
 
-/** Starts a stand-in for the Bureau's service on a free loopback port. */
+/** Starts a mock of the Bureau's service on a free loopback port. */
 export async function startRadarServer({
   frames,
   getFramePng,

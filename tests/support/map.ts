@@ -3,7 +3,7 @@ import MapView from 'react-native-maps';
 
 import { TRANSPARENT_IMAGE_URI } from '@/components/map/GroundOverlay';
 import { colors } from '@/constants/theme';
-import { IMAGE_LOAD_ALLOWANCE_MS } from '@/lib/hooks/map/useLoadedImages';
+import { IMAGE_LOAD_DELAY_MS } from '@/lib/hooks/map/useLoadedImages';
 
 import { advanceTime, launchApp, navigateTo, performAction, pressControl } from './app';
 
@@ -42,7 +42,7 @@ export function getOutlines() {
   return getChildProps('Polygon').map((props) => ({ ...props, isFilled: props.fillColor !== 'transparent' }));
 }
 
-export const waitForImageLoad = () => advanceTime(IMAGE_LOAD_ALLOWANCE_MS);
+export const waitForImageLoad = () => advanceTime(IMAGE_LOAD_DELAY_MS);
 
 /** `identifier` is a radar id or `vantage`. */
 export function getMarker(identifier) {

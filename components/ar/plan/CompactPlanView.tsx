@@ -8,7 +8,7 @@ import { PlanCanvas } from './PlanCanvas';
 const DIAMETER = 80;
 const SMALL_DIAMETER = 60;
 
-/** A viewport with a shorter side than this leaves the nowcast card's text too little room beside `DIAMETER`. */
+/** Below this viewport side, the nowcast card's text is too narrow beside `DIAMETER`. */
 const MIN_REGULAR_VIEWPORT_SIDE = 375;
 
 export function CompactPlanView({

@@ -53,7 +53,7 @@ export function DistanceRing({ distanceKm, radius, font }: DistanceRingProps): R
   );
 }
 
-/** Two parallel arrows read as a flow. A single one would read as the track of one storm. */
+/** There are two parallel arrows, because a single one could be mistaken for the track of one storm. */
 export function TravelArrows({ radius, bearingDeg }: { radius: number; bearingDeg: number }): ReactNode {
   return [-1, 1].map((side) => (
     <Group

@@ -6,7 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { RainCanvasProps } from '@/components/ar/rainCanvasProps';
 import { RainTexture } from '@/components/ar/RainTexture';
 import { createMatrix3 } from '@/lib/geo/matrix';
-import { ARC_SHADER, HORIZON_SHADER } from '@/lib/graphics/shaders/arcShader';
+import { ARC_SHADER, HORIZON_SHADER } from '@/lib/graphics/shaders/lineShaders';
 import { RAIN_LAYER_SHADER } from '@/lib/graphics/shaders/rainLayerShader';
 import { getSkyUniforms } from '@/lib/graphics/shaders/skyUniforms';
 import { UNKNOWN_AREA_SHADER } from '@/lib/graphics/shaders/unknownAreaShader';
@@ -33,7 +33,7 @@ export function SkyCanvas({
   isAligning,
 }: SkyCanvasProps): ReactNode {
   const { sampler, isEstimate } = rain.scene;
-  // Callouts would jump with each step of playback, and have no room to say that a frame is stale.
+  // Callouts would move with each step of playback, and have no "as of" for a stale frame.
   const hasCallouts = !rain.isPlaying && !rain.isStale && !isAligning;
   const { viewport } = geometry;
   const { virtualHeightM, opacityPct } = useSettingsStore();

@@ -5,7 +5,7 @@ import type { RainAppearance } from '@/lib/map/mosaicRanks';
 
 import { renderMosaic } from './renderMosaic';
 
-export interface MosaicCache {
+interface MosaicCache {
   /** Renders the mosaic on first use. */
   getImage: (mosaic: Mosaic) => SkImage;
   /** Disposes every other image. */

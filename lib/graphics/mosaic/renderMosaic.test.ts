@@ -52,11 +52,13 @@ describe('one radar', () => {
 
   test('without a frame, exactly the coverage is unknown', () => {
     const overlays = renderGroundOverlays([buildSource(SYDNEY, null)]);
-    const readAt = (bearingDeg, distanceKm) =>
+    const readPixelsAt = (bearingDeg, distanceKm) =>
       readDrawnPixels(overlays, getDestination(SYDNEY.radar, bearingDeg, distanceKm));
 
-    expect([readAt(0, 119), readAt(45, 126), readAt(225, 126)]).toEqual(Array(3).fill([UNKNOWN_PIXEL]));
-    expect([readAt(0, 121), readAt(45, 130), readAt(225, 130)]).toEqual(Array(3).fill([]));
+    expect([readPixelsAt(0, 119), readPixelsAt(45, 126), readPixelsAt(225, 126)]).toEqual(
+      Array(3).fill([UNKNOWN_PIXEL]),
+    );
+    expect([readPixelsAt(0, 121), readPixelsAt(45, 130), readPixelsAt(225, 130)]).toEqual(Array(3).fill([]));
   });
 });
 

@@ -78,14 +78,14 @@ describe('the near edge of level 1 rain', () => {
   }));
 
   /** The drawn edge is 0.1 km outside the first wet cell. */
-  function aimAtEdge(firstCellKm, opacityPct) {
+  function buildEdgeLayer(firstCellKm, opacityPct) {
     const grid = buildGrid({ level: 1, east: [-20, 20], north: [firstCellKm, 100] });
     const sampler = buildSampler(grid, { vantage: MELBOURNE_RADAR });
     return buildRainLayer({ sampler, pose: { pitchDeg: getElevationDeg(firstCellKm - 0.1) }, opacityPct });
   }
 
-  test('has an outline at 10 km that stands out from a blue sky', () => {
-    const layer = aimAtEdge(10, 70);
+  test('has an outline at 10 km that differs from a blue sky by a ΔE over 25', () => {
+    const layer = buildEdgeLayer(10, 70);
 
     const deltaEs = EDGE_PIXELS.map((pixel) => measureDeltaE(layer, [110, 160, 220], pixel));
 
@@ -93,7 +93,7 @@ describe('the near edge of level 1 rain', () => {
   });
 
   test('has no outline past 30 km', () => {
-    const layer = aimAtEdge(31, 100);
+    const layer = buildEdgeLayer(31, 100);
 
     const wetPixels = EDGE_PIXELS.map((pixel) => drawSkyPixel(layer, pixel)).filter((pixel) => pixel[3] > 40);
 

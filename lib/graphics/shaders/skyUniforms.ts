@@ -42,7 +42,7 @@ float getBearingTurns(float3 ray) {
 `;
 
 /** Every uniform of `SKY_PRELUDE` except `screenToEnu`, which changes with each sensor sample. */
-export interface SkyUniforms {
+interface SkyUniforms {
   rayToCell: Matrix3;
   viewportCentre: number[];
   focalLength: number;
@@ -51,7 +51,7 @@ export interface SkyUniforms {
   opacity: number;
 }
 
-export interface SkyParameters {
+interface SkyParameters {
   sampler: RainSampler;
   viewport: Size;
   virtualHeightM: number;

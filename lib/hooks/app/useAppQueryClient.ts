@@ -5,7 +5,7 @@ import { createQueryClient, setQueriesForeground } from '@/lib/frames/queryClien
 
 import { useIsForeground } from './useIsForeground';
 
-/** Creates the app's query client and keeps it informed of the app state. */
+/** Creates the app's query client and synchronises its focus with the app state. */
 export function useAppQueryClient(): QueryClient {
   const [queryClient] = useState(createQueryClient);
   const isForeground = useIsForeground();

@@ -4,7 +4,7 @@ import { clearDismissedNotices } from '@/lib/stores/dismissedNoticeStore';
 
 import { useIsForeground } from './useIsForeground';
 
-/** The process can live for days, so a dismissal ends when the app enters the background. */
+/** The process can run for days, so a dismissal ends when the app enters the background. */
 export function useDismissalReset(): void {
   const isForeground = useIsForeground();
   useEffect(() => {

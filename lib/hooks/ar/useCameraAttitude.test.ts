@@ -72,12 +72,12 @@ test('600 samples cause no render', async () => {
 
 test('the throttled store updates five times in a second of samples', async () => {
   const { result } = await renderAttitude();
-  const onLabelChange = jest.fn();
-  result.current.throttledAttitudeStore.subscribe(onLabelChange);
+  const onAttitudeChange = jest.fn();
+  result.current.throttledAttitudeStore.subscribe(onAttitudeChange);
 
   await emitHeadings(buildPan(1000 / SAMPLE_INTERVAL_MS));
 
-  expect(onLabelChange).toHaveBeenCalledTimes(5);
+  expect(onAttitudeChange).toHaveBeenCalledTimes(5);
 });
 
 test('the throttled store ends on the latest attitude', async () => {
@@ -91,13 +91,20 @@ test('the throttled store ends on the latest attitude', async () => {
   );
 });
 
-test('a new declination applies without restarting the sensors', async () => {
-  const { result, rerender, watchSpy } = await renderAttitude(12);
+test('a new declination applies to the current attitude', async () => {
+  const { result, rerender } = await renderAttitude(12);
   await emitHeadings([90]);
 
   await rerender({ declinationDeg: -1.5 });
 
   expect(result.current.sharedAttitude.get().headingDeg).toBeCloseTo(88.5);
+});
+
+test('a new declination does not restart the sensors', async () => {
+  const { rerender, watchSpy } = await renderAttitude(12);
+
+  await rerender({ declinationDeg: -1.5 });
+
   expect(watchSpy).toHaveBeenCalledTimes(1);
 });
 
@@ -163,13 +170,15 @@ describe('no magnetometer', () => {
   });
 });
 
-test('unmounting leaves no subscription or timer', async () => {
+test.each([
+  ['subscription', () => sensors.getSubscriptionCount()],
+  ['timer', () => jest.getTimerCount()],
+])('unmounting leaves no %s', async (_resource, getCount) => {
   const { unmount } = await renderAttitude();
   await emitHeadings([90]);
 
   await unmount();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(sensors.getSubscriptionCount()).toBe(0);
-  expect(jest.getTimerCount()).toBe(0);
+  expect(getCount()).toBe(0);
 });

@@ -14,7 +14,7 @@ interface ThrottledAttitudeState {
 
 export type ThrottledAttitudeStore = StoreApi<ThrottledAttitudeState>;
 
-export interface CameraAttitudeState {
+interface CameraAttitudeState {
   /** Every filtered sample; null before the first sample and while stalled. */
   sharedAttitude: SharedValue<CameraAttitude | null>;
   /** The latest attitude, for text labels; updated at most five times a second. */

@@ -3,7 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { type SkFont, useFont } from '@shopify/react-native-skia';
 import { useWindowDimensions } from 'react-native';
 
-import { getMaxFloatingFontScale } from '@/lib/sky/arrangement';
+import { getMaxFloatingFontScale } from '@/lib/sky/floatingFontScale';
 
 const FONT_SIZE = 12;
 

@@ -13,7 +13,7 @@ export function useRainTexture(grid: RainGrid, loopFrames: DecodedFrame[], norma
   const cache = normalise ? normalisedCache : standardCache;
   const ownerId = useId();
 
-  // Layout effects, so that no other canvas can release a texture between this one's commit and its claim.
+  // Layout effects, so that no other canvas can release a texture before this one has retained it.
   // The previous native recording holds its own reference to a texture that is disposed here.
   useLayoutEffect(
     () => cache.retainTextures(ownerId, [grid, ...loopFrames.map((frame) => frame.grid)]),

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { IMAGE_LOAD_ALLOWANCE_MS } from './useLoadedImages';
+import { IMAGE_LOAD_DELAY_MS } from './useLoadedImages';
 
 /**
  * Returns `items`, and each removed item until its native overlay has had time to load the transparent image.
@@ -17,7 +17,7 @@ export function useDelayedRemoval<Item>(items: Item[], getKey: (item: Item) => s
   const dropRemovedItems = useEffectEvent(() => setRetainedItems(items));
   useEffect(() => {
     if (removedKeyList === '') return;
-    const timer = setTimeout(() => dropRemovedItems(), IMAGE_LOAD_ALLOWANCE_MS);
+    const timer = setTimeout(() => dropRemovedItems(), IMAGE_LOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [removedKeyList]);
 

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 
 import { useIsForeground } from '@/lib/hooks/app/useIsForeground';
 
-/** The map's sheets take the focus from it, but leave it in view. */
+/** Under one of its sheets, the map is visible but not focused. */
 export function useIsMapVisible(): boolean {
   const pathname = usePathname();
   return (

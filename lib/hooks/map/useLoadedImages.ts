@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { GroundImage } from '@/lib/map/groundTiles';
 
 /** A native overlay sends no event when its file has loaded. */
-export const IMAGE_LOAD_ALLOWANCE_MS = 250;
+export const IMAGE_LOAD_DELAY_MS = 250;
 
 /** Returns the latest `images` that the native overlays have had time to load. Null takes effect at once. */
 export function useLoadedImages(images: GroundImage[] | null): GroundImage[] {
@@ -11,7 +11,7 @@ export function useLoadedImages(images: GroundImage[] | null): GroundImage[] {
   if (!images && loadedImages) setLoadedImages(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setLoadedImages(images), IMAGE_LOAD_ALLOWANCE_MS);
+    const timer = setTimeout(() => setLoadedImages(images), IMAGE_LOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [images]);
 

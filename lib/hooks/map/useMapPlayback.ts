@@ -21,7 +21,7 @@ export interface MapPlayback {
   progress: LoadProgress | null;
 }
 
-/** `layers` are the ones on the map. Without any, it leaves the shared cursor to the other screens. */
+/** `layers` are the ones on the map. Without any, it does not move the shared cursor. */
 export function useMapPlayback(
   layers: MapLayer[],
   groundImages: GroundImage[] | null,

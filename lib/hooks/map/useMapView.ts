@@ -32,7 +32,7 @@ export function useMapView(isVisible: boolean): MapViewBinding {
   return {
     containerProps: {
       onLayout: ({ nativeEvent }) => setMapSize(nativeEvent.layout),
-      // A touch precedes a gesture's movement, so the canvas is removed before it can be out of place.
+      // A touch precedes a gesture's movement, so the canvas is removed before it can be misaligned.
       onTouchStart() {
         releaseMapCamera();
         endPlayback();

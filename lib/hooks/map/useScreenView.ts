@@ -13,14 +13,14 @@ const MEASUREMENT_INTERVAL_MS = 80;
 interface ScreenViewState {
   /** Set from the start of playback until the map moves, also while paused on the newest step. */
   screenView: MercatorView | null;
-  /** Playback has started, and is waiting for the map to rest. */
+  /** Playback has started, but the map has not yet been measured while stationary. */
   isMeasuring: boolean;
   endPlayback: () => void;
   setMapSize: (size: Size) => void;
 }
 
-/** Waits for two equal measurements. The region events cannot tell: iOS omits them during an animation. */
-async function measureRestingView(
+/** Polls until two measurements are equal, because iOS omits the region events during an animation. */
+async function measureStationaryView(
   map: MapProjection,
   size: Size,
   signal: AbortSignal,
@@ -49,7 +49,7 @@ export function useScreenView(mapRef: RefObject<MapProjection | null>, isMapShow
     const controller = new AbortController();
     // A following camera would move the map, and so end playback, when the user travels.
     releaseMapCamera();
-    measureRestingView(mapRef.current, size, controller.signal).then(
+    measureStationaryView(mapRef.current, size, controller.signal).then(
       (view) => view && setScreenView(view),
       (error) => {
         if (controller.signal.aborted) return;

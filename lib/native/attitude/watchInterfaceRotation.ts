@@ -58,7 +58,7 @@ function getIosRotationDeg(orientation: Orientation): number | null {
   return getScreenShape() === 'portrait' && !canLaunchUpsideDown ? 0 : null;
 }
 
-/** The window's shape is no guide: an iPad can show a tall window on a landscape screen. */
+/** Measures the screen and not the window, because an iPad can show a tall window on a landscape screen. */
 function getScreenShape(): 'portrait' | 'landscape' {
   const { width, height } = Dimensions.get('screen');
   return height >= width ? 'portrait' : 'landscape';

@@ -11,7 +11,7 @@ const MAX_CALLOUT_CELL_COUNT = 10;
 /** Nearer rain fills the sky, and has no position to point at. */
 const MIN_DISTANCE_KM = 3;
 
-/** Two cells that are closer than either of these would read as one. */
+/** Of two cells that are closer than either of these, only one gets a callout. */
 const MIN_SEPARATION_DEG = 12;
 const MIN_SEPARATION_KM = 10;
 

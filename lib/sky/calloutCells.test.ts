@@ -1,7 +1,7 @@
 import { findRainSectors } from '@/lib/rain/rainSectors';
 import { buildGrid, buildSampler } from '@/tests/support/grids';
 
-import { selectCalloutCells } from './callouts';
+import { selectCalloutCells } from './calloutCells';
 
 /** Four cells, so that it is not a faint echo from level 2. */
 const buildShower = (level, east, north) => ({ level, east: [east, east + 2], north: [north, north + 2] });

@@ -1,6 +1,6 @@
 import { buildSkyUniforms, CENTRE_PIXEL, drawSkyPixel, FOCAL_LENGTH } from '@/tests/support/skyPixels';
 
-import { ARC_SHADER, HORIZON_SHADER } from './arcShader';
+import { ARC_SHADER, HORIZON_SHADER } from './lineShaders';
 
 const OFFSETS = Array.from({ length: 440 }, (_, index) => index - 20);
 

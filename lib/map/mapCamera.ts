@@ -1,11 +1,10 @@
 import { type Bounds, getBoundsCentre, getSquareBounds } from '@/lib/geo/bounds';
 import { AUSTRALIA_REGION, getRegionAround, type MapRegion } from '@/lib/geo/mapRegion';
 import type { LatLon } from '@/lib/geo/sphere';
-
-import { getSelectionPoint, type RadarProduct } from './selectRadar';
+import { getSelectionPoint, type RadarProduct } from '@/lib/radar/selectRadar';
 
 /** What a following camera keeps in view. */
-export interface FollowTarget {
+interface FollowTarget {
   vantage: LatLon | null;
   product: RadarProduct | null;
 }

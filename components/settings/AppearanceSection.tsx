@@ -10,7 +10,7 @@ import { formatMetres, formatWholeKm } from '@/lib/text/format';
 import { SliderRow } from './SliderRow';
 import { SwitchRow } from './SwitchRow';
 
-export function OverlaySection(): ReactNode {
+export function AppearanceSection(): ReactNode {
   const settings = useSettingsStore();
   const rangeKm = useActiveProduct()?.rangeKm ?? settings.rangePreference;
   const maxDistanceKm = Math.min(getProjectedDistanceKm(settings.virtualHeightM, MIN_ELEVATION_DEG), rangeKm);
