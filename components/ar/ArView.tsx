@@ -111,7 +111,7 @@ export function ArView({ feed, viewport, font }: ArViewProps): ReactNode {
             ),
             coverageHelp: <CoverageHelp />,
             expandedPlanView: !mode.isSkyVisible && (
-              <ExpandedPlanView rain={rain} {...canvasProps} mode={mode} />
+              <ExpandedPlanView rain={rain} {...canvasProps} mode={mode} isStalled={status === 'stalled'} />
             ),
             card: (
               <ArCard

@@ -9,7 +9,7 @@ import { type Notice, OPEN_APP_SETTINGS, selectNotice } from './notice';
 
 const STALLED_SENSORS_NOTICE: Notice = {
   topic: 'sensors',
-  message: 'Motion sensors aren’t responding, so the rain is hidden',
+  message: 'Motion sensors aren’t responding, so the rain isn’t shown on the sky',
 };
 
 const CALIBRATION_NOTICE: Notice = {

@@ -2,7 +2,7 @@ import { getCentreReading } from '@/lib/rain/centreReading';
 import { getDestination, MELBOURNE_RADAR } from '@/tests/support/geography';
 import { buildGrid, buildSampler, HEAVY_RAIN_NORTH } from '@/tests/support/grids';
 
-import { describeCallout, describeCentre, describePlanLegend } from './rainLabels';
+import { describeCallout, describeCentre, describePlanHint, describePlanLegend } from './rainLabels';
 
 const FAR_SOUTH = getDestination(MELBOURNE_RADAR, 180, 120.2);
 
@@ -147,3 +147,12 @@ test.each([
     expect(describePlanLegend(bearingDeg, hasUncoveredArea)).toBe(expectedText);
   },
 );
+
+test.each([
+  [true, false, 'Raise your phone to see the rain on the sky'],
+  [false, false, 'Tap to see the rain on the sky'],
+  [true, true, 'North is at the top'],
+  [false, true, 'North is at the top · Tap to close'],
+])('the plan hint for isLowered %s and isStalled %s is "%s"', (isLowered, isStalled, expectedText) => {
+  expect(describePlanHint({ isLowered, isStalled })).toBe(expectedText);
+});

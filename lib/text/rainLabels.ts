@@ -72,3 +72,15 @@ export function describePlanLegend(travelBearingDeg: number | null, hasUncovered
     hasUncoveredArea && 'Striped area unknown',
   );
 }
+
+/** Says how to leave the expanded plan view. While `isStalled`, the sky has no rain and the plan does not turn. */
+export function describePlanHint({
+  isLowered,
+  isStalled,
+}: {
+  isLowered: boolean;
+  isStalled: boolean;
+}): string {
+  if (isStalled) return joinDetails('North is at the top', !isLowered && 'Tap to close');
+  return `${isLowered ? 'Raise your phone' : 'Tap'} to see the rain on the sky`;
+}

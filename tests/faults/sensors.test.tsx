@@ -7,7 +7,7 @@ import { findRainRows, readRainLayerPixel } from '../support/arView';
 import { buildGrid } from '../support/grids';
 
 const HEAVY_RAIN_RGB = [255, 255, 0];
-const STALL_MESSAGE = 'Motion sensors aren’t responding, so the rain is hidden';
+const STALL_MESSAGE = 'Motion sensors aren’t responding, so the rain isn’t shown on the sky';
 
 const readCrosshairRgb = () => readRainLayerPixel().slice(0, 3);
 
@@ -40,6 +40,15 @@ describe('with the crosshair on the rain to the north', () => {
     expect(screen.getByText(STALL_MESSAGE)).toBeOnTheScreen();
     expect(screen.queryByRole('summary')).toBeNull();
     expect(findRainRows()).toEqual([]);
+  });
+
+  test('the plan view of a stream that stopped says that north is at the top', async () => {
+    await pointCamera({ headingDeg: 90, pitchDeg: -60 });
+    simulatedDevice.pose = null;
+
+    await advanceTime(1500);
+
+    expect(screen.getByText('North is at the top')).toBeOnTheScreen();
   });
 
   test('a stream that stopped recovers at the new heading', async () => {

@@ -7,19 +7,25 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import type { ArMode } from '@/lib/hooks/ar/useArMode';
 import { hasUncoveredArea, selectPlanScale } from '@/lib/sky/planView';
-import { describePlanLegend } from '@/lib/text/rainLabels';
+import { describePlanHint, describePlanLegend } from '@/lib/text/rainLabels';
 
 import { PlanCanvas } from './PlanCanvas';
 
 const MAX_DIAMETER = 760;
 
+interface ExpandedPlanViewProps extends RainCanvasProps {
+  mode: ArMode;
+  /** The motion sensors deliver no samples. */
+  isStalled: boolean;
+}
+
 /** Fills its parent. */
-export function ExpandedPlanView({ mode, ...canvasProps }: RainCanvasProps & { mode: ArMode }): ReactNode {
+export function ExpandedPlanView({ mode, isStalled, ...canvasProps }: ExpandedPlanViewProps): ReactNode {
   const { scene, nowcast } = canvasProps.rain;
   const [diameter, setDiameter] = useState(0);
   const { radiusKm } = selectPlanScale(nowcast?.target?.distanceKm);
   const isLowered = mode.planViewMode === 'lowered';
-  // A short viewport gives the image the line that would only explain its arrows.
+  // In a short viewport the legend omits the direction of travel, so that the image is larger.
   const isTall = canvasProps.geometry.arrangement === 'tall';
   const travelBearingDeg = isTall && nowcast ? nowcast.travelBearingDeg : null;
   const legend = describePlanLegend(travelBearingDeg, hasUncoveredArea(scene.sampler, radiusKm));
@@ -45,7 +51,7 @@ export function ExpandedPlanView({ mode, ...canvasProps }: RainCanvasProps & { m
           </AppText>
         )}
         <AppText variant="caption" color={isLowered ? 'muted' : 'accent'} isCentred>
-          {isLowered ? 'Raise your phone to see the rain on the sky' : 'Tap to see the rain on the sky'}
+          {describePlanHint({ isLowered, isStalled })}
         </AppText>
       </View>
     </View>
