@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import { formatCssColor, getIntensityName, getLevelColor, RAIN_LEVELS } from '@/lib/rain/palette';
+import { getIntensityName } from '@/lib/rain/intensity';
+import { formatCssColor, getLevelColor, RAIN_LEVELS } from '@/lib/rain/palette';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 /** The colors of the levels that share one intensity name. */

@@ -3,9 +3,9 @@ import { type ComponentType, createContext, type Ref, useContext } from 'react';
 import type { MapMarkerProps, MapOverlayProps, MapPolygonProps, MapViewProps } from 'react-native-maps';
 
 import type { WatchAttitude } from '@/lib/attitude/types';
-import type { MapRegion } from '@/lib/geo/mapRegion';
 import type { DeviceLocationSource, Position } from '@/lib/geo/position';
 import type { LocationAccess } from '@/lib/location/locationState';
+import type { MapRegion } from '@/lib/map/mapRegion';
 import type { MapProjection } from '@/lib/map/measureScreenView';
 import type { RadarSource } from '@/lib/source/radarSource';
 

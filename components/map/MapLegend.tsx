@@ -5,7 +5,8 @@ import { IntensityBand } from '@/components/IntensityBand';
 import { AppText } from '@/components/ui/AppText';
 import { colors, spacing } from '@/constants/theme';
 import { UNKNOWN_COLOR } from '@/lib/map/mosaicRanks';
-import { formatCssColor, INTENSITY_NAMES } from '@/lib/rain/palette';
+import { INTENSITY_NAMES } from '@/lib/rain/intensity';
+import { formatCssColor } from '@/lib/rain/palette';
 
 export function MapLegend(): ReactNode {
   return (

@@ -4,7 +4,7 @@ import type { MapMarkerProps } from 'react-native-maps';
 
 import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
-import { toMapCoordinate } from '@/lib/geo/mapRegion';
+import { toMapCoordinate } from '@/lib/map/mapRegion';
 import type { Radar } from '@/lib/radar/catalogue';
 import type { RadarDisplayState } from '@/lib/radar/overlays';
 

@@ -17,7 +17,7 @@ import {
   GEONAMES_LICENCE_URL,
 } from '@/constants/app';
 import { spacing } from '@/constants/theme';
-import { INTENSITY_NAMES } from '@/lib/rain/palette';
+import { INTENSITY_NAMES } from '@/lib/rain/intensity';
 
 interface LinkRowProps {
   label: string;

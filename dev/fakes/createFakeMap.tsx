@@ -1,14 +1,14 @@
 import type { MapComponents, MapHandle } from '@/lib/dependencies';
 import { toRadians } from '@/lib/geo/angles';
+import { projectMercator, unprojectMercator } from '@/lib/geo/mercator';
+import type { Point, Size } from '@/lib/geo/rect';
 import {
   AUSTRALIA_REGION,
   fromMapCoordinate,
   type MapCoordinate,
   type MapRegion,
   toMapCoordinate,
-} from '@/lib/geo/mapRegion';
-import { projectMercator, unprojectMercator } from '@/lib/geo/mercator';
-import type { Point, Size } from '@/lib/geo/rect';
+} from '@/lib/map/mapRegion';
 import { type MercatorView, toViewPoint } from '@/lib/map/mercatorView';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Canvas, Path } from '@shopify/react-native-skia';

@@ -37,7 +37,7 @@ export async function loadRainGrid(
 
   const pngBytes = await radarSource.fetchFrame(frame, signal);
   const grid = await prepareRainGrid(pngBytes, client);
-  // The rain must show even when the disk is full; the frame is then simply not cached.
+  // The rain must show even when the disk is full; the frame is then not cached.
   frameStore.writeFile(fileName, pngBytes).catch(() => undefined);
   return grid;
 }

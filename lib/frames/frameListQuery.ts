@@ -7,7 +7,7 @@ import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
 
 import type { FrameDependencies } from './frameCache';
 import { QUERY_NAMES } from './queryClient';
-import { getRefetchInterval, REQUEST_OPTIONS } from './requestQuery';
+import { getRefetchIntervalMs, REQUEST_OPTIONS } from './requestQuery';
 
 interface ListingData extends ScheduledListing {
   /** The query's `errorUpdateCount` on arrival, from which consecutive failures are counted. */
@@ -23,10 +23,10 @@ export const LATEST_LISTING_QUERY = queryOptions<ReceivedListing>({
 function getListingRefetchIntervalMs(state: QueryState<ListingData | null>): number | false {
   const { data, error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
   if (fetchStatus !== 'idle') return false;
-  if (!error) return data ? getRefetchInterval(data.receivedAtMs, data.refreshDelayMs) : false;
+  if (!error) return data ? getRefetchIntervalMs(data.receivedAtMs, data.refreshDelayMs) : false;
 
   const failureCount = errorUpdateCount - (data?.priorErrorCount ?? 0);
-  return getRefetchInterval(errorUpdatedAt, getFailedListingDelayMs(getFailureCause(error), failureCount));
+  return getRefetchIntervalMs(errorUpdatedAt, getFailedListingDelayMs(getFailureCause(error), failureCount));
 }
 
 export function getFrameListQuery(

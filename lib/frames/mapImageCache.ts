@@ -46,7 +46,7 @@ async function loadGroundImages(
   return images;
 }
 
-/** One query for all tiles: each leaves out what another draws, so tiles of different sets would leave holes. */
+/** One query for all tiles: each excludes what another draws, so tiles of different sets would leave gaps. */
 export function getGroundImagesQuery(
   store: FileStore,
   sources: GroundSource[],

@@ -11,12 +11,12 @@ import { addCachedFrame } from './cachedFramesQuery';
 import { type FrameDependencies, loadRainGrid } from './frameCache';
 import { prepareRainGrid } from './prepareRainGrid';
 import { QUERY_NAMES } from './queryClient';
-import { getRefetchInterval, getRequestState, REQUEST_OPTIONS } from './requestQuery';
+import { getRefetchIntervalMs, getRequestState, REQUEST_OPTIONS } from './requestQuery';
 
-function getFrameRefetchInterval(state: QueryState<DecodedFrame | null>): number | false {
+function getFrameRefetchIntervalMs(state: QueryState<DecodedFrame | null>): number | false {
   const { error, errorUpdateCount, errorUpdatedAt, fetchStatus } = state;
   if (fetchStatus !== 'idle' || !error) return false;
-  return getRefetchInterval(errorUpdatedAt, getBackoffDelayMs(errorUpdateCount));
+  return getRefetchIntervalMs(errorUpdatedAt, getBackoffDelayMs(errorUpdateCount));
 }
 
 function getRainGridKey(frame: RadarFrame): QueryKey {
@@ -38,7 +38,7 @@ export function getRainGridQuery(
       return { ...frame, product, grid };
     },
     staleTime: ({ state }) => (state.data ? Infinity : 0),
-    refetchInterval: ({ state }) => getFrameRefetchInterval(state),
+    refetchInterval: ({ state }) => getFrameRefetchIntervalMs(state),
     ...REQUEST_OPTIONS,
   };
 }

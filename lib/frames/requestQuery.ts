@@ -35,6 +35,6 @@ export function getRequestState<Result>(query: QueryOutcome<Result>): RequestSta
 }
 
 /** TanStack Query restarts its timer on each change, so the interval is the time that remains. 0 would disable it. */
-export function getRefetchInterval(startMs: number, delayMs: number): number {
+export function getRefetchIntervalMs(startMs: number, delayMs: number): number {
   return Math.max(1, getRemainingDelayMs(startMs, delayMs, Date.now()));
 }

@@ -1,9 +1,9 @@
-import { AUSTRALIA_REGION, toMapCoordinate } from '@/lib/geo/mapRegion';
 import { getRadar } from '@/lib/radar/catalogue';
 import { selectProduct } from '@/lib/radar/selectRadar';
 import { DEFAULT_POSITION, getDestination, getTown } from '@/tests/support/geography';
 
 import { INITIAL_MAP_CAMERA, reduceMapCamera } from './mapCamera';
+import { AUSTRALIA_REGION, toMapCoordinate } from './mapRegion';
 
 const RADAR = getRadar('IDR02');
 const PERTH = getTown('Perth');

@@ -1,7 +1,8 @@
 import { type Bounds, getBoundsCentre, getSquareBounds } from '@/lib/geo/bounds';
-import { AUSTRALIA_REGION, getRegionAround, type MapRegion } from '@/lib/geo/mapRegion';
 import type { LatLon } from '@/lib/geo/sphere';
 import { getSelectionPoint, type RadarProduct } from '@/lib/radar/selectRadar';
+
+import { AUSTRALIA_REGION, getRegionAround, type MapRegion } from './mapRegion';
 
 /** What a following camera keeps in view. */
 interface FollowTarget {

@@ -1,8 +1,8 @@
 import { toRadians } from '@/lib/geo/angles';
-import { fromMapCoordinate, type MapCoordinate, type MapRegion, toMapCoordinate } from '@/lib/geo/mapRegion';
 import { projectMercator, unprojectMercator } from '@/lib/geo/mercator';
 import type { Point, Size } from '@/lib/geo/rect';
 
+import { fromMapCoordinate, type MapCoordinate, type MapRegion, toMapCoordinate } from './mapRegion';
 import type { MercatorView } from './mercatorView';
 
 export interface MapProjection {

@@ -1,8 +1,8 @@
 import { getAngleDifferenceDeg } from '@/lib/geo/angles';
 import { findMinimum } from '@/lib/geo/extrema';
 import type { CellPosition } from '@/lib/rain/gridProjection';
+import { MIN_HEAVY_LEVEL } from '@/lib/rain/intensity';
 import { locateRainCell, type RainCell } from '@/lib/rain/nearestRain';
-import { MIN_HEAVY_LEVEL } from '@/lib/rain/palette';
 import { MIN_RAIN_LEVEL } from '@/lib/rain/rainGrid';
 import { getVantageCell, locateCell } from '@/lib/rain/rainSampler';
 

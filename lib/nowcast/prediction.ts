@@ -1,4 +1,4 @@
-import { MIN_HEAVY_LEVEL } from '@/lib/rain/palette';
+import { MIN_HEAVY_LEVEL } from '@/lib/rain/intensity';
 
 import { getWetFraction, isBeyondImage, isWet } from './ensemble';
 import { type EventWindow, forecastCessation, forecastOnset } from './eventForecast';

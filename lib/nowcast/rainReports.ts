@@ -1,5 +1,5 @@
 import { getAngleDifferenceDeg } from '@/lib/geo/angles';
-import { getIntensityName } from '@/lib/rain/palette';
+import { getIntensityName } from '@/lib/rain/intensity';
 import type { LocatedRain, SurroundingRain } from '@/lib/rain/surroundingRain';
 
 import type { ApproachingRain } from './approachingRain';

@@ -1,9 +1,11 @@
+import { NEWCASTLE } from '@/tests/support/feeds';
 import { MELBOURNE_RADAR } from '@/tests/support/geography';
 
 import {
   addOverlay,
   countUsedSlots,
   findRemovedRadarIds,
+  getOverlayProduct,
   listOverlays,
   selectNearbyRadars,
 } from './overlays';
@@ -108,3 +110,13 @@ describe('selectNearbyRadars', () => {
     expect(selectNearbyRadars(listOverlays(buildOverlays(10), 'IDR02'), MELBOURNE_RADAR)).toEqual([]);
   });
 });
+
+test.each([
+  ['active', 'IDR04', 256],
+  ['shown', 'IDR71', 128],
+])(
+  'with a 256 km fallback and a 128 km preference, the %s overlay %s has %d km',
+  (state, radarId, expectedKm) => {
+    expect(getOverlayProduct({ radarId, state }, NEWCASTLE, 128).rangeKm).toBe(expectedKm);
+  },
+);

@@ -1,6 +1,7 @@
 import { type LatLon, sortByDistance } from '@/lib/geo/sphere';
 
-import { type Radar, RADARS } from './catalogue';
+import { getRadar, type Radar, RADARS } from './catalogue';
+import { type RadarProduct, selectProduct } from './selectRadar';
 
 export const MAX_OVERLAY_COUNT = 10;
 
@@ -97,4 +98,13 @@ export function findRemovedRadarIds(
 export function selectNearbyRadars(overlays: ListedOverlay[], point: LatLon): Radar[] {
   const unlistedRadars = RADARS.filter((radar) => !overlays.some(({ radarId }) => radarId === radar.id));
   return sortByDistance(unlistedRadars, point).slice(0, MAX_OVERLAY_COUNT - countUsedSlots(overlays));
+}
+
+/** After a failover, `activeProduct` can have a range other than `rangeKm`. */
+export function getOverlayProduct(
+  { radarId, state }: ListedOverlay,
+  activeProduct: RadarProduct | null,
+  rangeKm: number,
+): RadarProduct {
+  return state === 'active' && activeProduct ? activeProduct : selectProduct(getRadar(radarId), rangeKm);
 }

@@ -7,7 +7,7 @@ export const PEAK_BLOCK_SIZE = 8;
 const BLOCKS_PER_ROW = GRID_SIZE / PEAK_BLOCK_SIZE;
 
 /** The highest level in each block of a grid, in row-major order. */
-export type BlockPeaks = Uint8Array;
+type BlockPeaks = Uint8Array;
 
 const peaksByGrid = new WeakMap<RainGrid, BlockPeaks>();
 

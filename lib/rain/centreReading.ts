@@ -1,4 +1,4 @@
-import { getIntensityIndex } from './palette';
+import { getIntensityIndex } from './intensity';
 import {
   type CrosshairRain,
   findCoverageEndKm,
@@ -11,7 +11,7 @@ import {
 import { selectHighestPriority } from './rainPriority';
 import type { RainSampler } from './rainSampler';
 
-export interface CentreReadingInput {
+interface CentreReadingInput {
   sampler: RainSampler;
   isCovered: boolean;
   isEstimate: boolean;

@@ -73,7 +73,7 @@ function hasText(pixels: Uint32Array, row: number, classifyPixel: PixelClassifie
   return pixels.subarray(rowIndex, rowIndex + IMAGE_SIZE_PX).some((pixel) => classifyPixel(pixel) === TEXT);
 }
 
-/** Valid CRCs do not prove that every row is present, and Skia leaves missing rows transparent, like dry ones. */
+/** A file with valid CRCs can lack rows, and Skia leaves missing rows transparent, like dry ones. */
 function validateCaption(pixels: Uint32Array, classifyPixel: PixelClassifier): void {
   let textRowCount = 0;
   for (let row = FIRST_CAPTION_ROW; row < GRID_SIZE; row++) {

@@ -1,6 +1,6 @@
 import { type CellRun, findRuns, GRID_ROWS, groupConnectedRuns } from './cellRuns';
 import type { CellPosition } from './gridProjection';
-import { MIN_HEAVY_LEVEL, MIN_MODERATE_LEVEL, MIN_VERY_HEAVY_LEVEL } from './palette';
+import { MIN_HEAVY_LEVEL, MIN_MODERATE_LEVEL, MIN_VERY_HEAVY_LEVEL } from './intensity';
 import { DRY, GRID_SIZE, MIN_ECHO_LEVEL, MIN_RAIN_LEVEL, type RainGrid } from './rainGrid';
 import { readCell } from './rainSampler';
 
@@ -10,10 +10,7 @@ const MIN_RAIN_CELL_COUNT = 4;
 export interface EchoPatch {
   /** In row-major order. */
   runs: CellRun[];
-  cellCount: number;
   peakLevel: number;
-  /** The centre of the middle cell, in row-major order, of those at `peakLevel`. */
-  peak: CellPosition;
   /** Probably clutter: it has no moderate cell, and under four cells of `MIN_RAIN_LEVEL` or more. */
   isFaint: boolean;
 }
@@ -25,29 +22,20 @@ function createPatch(grid: RainGrid, runs: CellRun[]): EchoPatch {
   // Each read of an import calls a getter, which would cost more than the rest of the inner loop.
   const gridSize = GRID_SIZE;
   const minRainLevel = MIN_RAIN_LEVEL;
-  let cellCount = 0;
   let rainCellCount = 0;
   let peakLevel = 0;
-  let peakIndexes: number[] = [];
   for (const { row, startColumn, endColumn } of runs) {
-    cellCount += endColumn - startColumn;
     const endIndex = row * gridSize + endColumn;
     for (let index = row * gridSize + startColumn; index < endIndex; index++) {
       const level = grid[index];
       if (level >= minRainLevel) rainCellCount++;
-      if (level < peakLevel) continue;
-      if (level > peakLevel) peakIndexes = [];
-      peakLevel = level;
-      peakIndexes.push(index);
+      if (level > peakLevel) peakLevel = level;
     }
   }
 
-  const peakIndex = peakIndexes[Math.floor(peakIndexes.length / 2)];
   return {
     runs,
-    cellCount,
     peakLevel,
-    peak: { column: (peakIndex % gridSize) + 0.5, row: Math.floor(peakIndex / gridSize) + 0.5 },
     isFaint: peakLevel < MIN_MODERATE_LEVEL && rainCellCount < MIN_RAIN_CELL_COUNT,
   };
 }

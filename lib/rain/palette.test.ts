@@ -1,4 +1,4 @@
-import { getIntensityName, getLevelColor } from './palette';
+import { getLevelColor } from './palette';
 
 test('levels 1 to 3 have 40 % alpha without normalise', () => {
   expect([1, 3, 4].map((level) => getLevelColor(level, false).alpha)).toEqual([0.4, 0.4, 1]);
@@ -16,13 +16,4 @@ test.each([1, 5])('normalise draws level %d as level 6 at full alpha', (level) =
 
 test('normalise leaves levels above 6 unchanged', () => {
   expect(getLevelColor(7, true)).toEqual(getLevelColor(7, false));
-});
-
-test.each([
-  ['Light', 1, 3],
-  ['Moderate', 4, 6],
-  ['Heavy', 7, 10],
-  ['Very heavy', 11, 15],
-])('%s names levels %d to %d', (name, firstLevel, lastLevel) => {
-  expect([firstLevel, lastLevel].map(getIntensityName)).toEqual([name, name]);
 });

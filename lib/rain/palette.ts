@@ -1,3 +1,5 @@
+import { MIN_MODERATE_LEVEL } from './intensity';
+
 export type Rgb = readonly [red: number, green: number, blue: number];
 
 export interface LevelColor {
@@ -28,11 +30,6 @@ export const LEVEL_RGBS: readonly Rgb[] = [
 export const MAX_LEVEL = LEVEL_RGBS.length;
 export const RAIN_LEVELS: readonly number[] = LEVEL_RGBS.map((_, index) => index + 1);
 
-/** The intensity names change at about 2.5, 10 and 50 mm/h. */
-export const MIN_MODERATE_LEVEL = 4;
-export const MIN_HEAVY_LEVEL = 7;
-export const MIN_VERY_HEAVY_LEVEL = 11;
-
 const LIGHT_LEVEL_ALPHA = 0.4;
 const MIN_NORMALISED_LEVEL = 6;
 
@@ -52,17 +49,4 @@ export function getLevelColor(level: number, normalise: boolean): LevelColor {
 
 export function formatCssColor({ rgb, alpha }: LevelColor): string {
   return `rgba(${rgb.join(', ')}, ${alpha})`;
-}
-
-/** From lightest to heaviest. */
-export const INTENSITY_NAMES: readonly string[] = ['Light', 'Moderate', 'Heavy', 'Very heavy'];
-
-/** Returns an index into `INTENSITY_NAMES`. */
-export function getIntensityIndex(level: number): number {
-  return [MIN_MODERATE_LEVEL, MIN_HEAVY_LEVEL, MIN_VERY_HEAVY_LEVEL].filter((minLevel) => level >= minLevel)
-    .length;
-}
-
-export function getIntensityName(level: number): string {
-  return INTENSITY_NAMES[getIntensityIndex(level)];
 }

@@ -60,7 +60,7 @@ test('no sector is dry where the centre label finds rain', () => {
     fc.property(singleCellSampler, (sampler) => {
       const sectors = findRainSectors(sampler);
       const wetBearingsDeg = BEARINGS_DEG.filter(
-        (bearingDeg) => findRainDistanceKm(sampler, bearingDeg, 30) !== null,
+        (bearingDeg) => findRainDistanceKm(sampler, bearingDeg) !== null,
       );
 
       expect(wetBearingsDeg.filter((bearingDeg) => getSectorLevel(sectors, bearingDeg) === 0)).toEqual([]);

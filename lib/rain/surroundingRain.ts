@@ -1,8 +1,8 @@
 import { clamp } from '@/lib/geo/clamp';
 
 import { getEchoPatches, getGridWithoutFaintEchoes, getRainPatches, isFaintEcho } from './echoPatches';
+import { MIN_HEAVY_LEVEL, MIN_VERY_HEAVY_LEVEL } from './intensity';
 import { findNearestRain, type RainCell } from './nearestRain';
-import { MIN_HEAVY_LEVEL, MIN_VERY_HEAVY_LEVEL } from './palette';
 import { DRY, isRain } from './rainGrid';
 import { getCellSizeKm, getVantageCell, type RainSampler, readCell } from './rainSampler';
 

@@ -20,7 +20,7 @@ export interface WedgeCell extends RainAtDistance {
   priority: number;
 }
 
-export interface WedgeRain {
+interface WedgeRain {
   nearest: WedgeCell;
   dominant: WedgeCell;
 }

@@ -1,6 +1,6 @@
 import { findRuns } from '@/lib/rain/cellRuns';
 import { getEchoPatches, getGridWithoutFaintEchoes } from '@/lib/rain/echoPatches';
-import { MIN_MODERATE_LEVEL } from '@/lib/rain/palette';
+import { MIN_MODERATE_LEVEL } from '@/lib/rain/intensity';
 import { GRID_SIZE, isRain, NO_DATA, type RainGrid } from '@/lib/rain/rainGrid';
 import {
   createGroundRay,
@@ -13,7 +13,7 @@ import {
 export const SHAFT_BEARING_COUNT = 720;
 
 /** The distance in cells at which a shaft starts, or null, in each of `SHAFT_BEARING_COUNT` sectors from north. */
-export type ShaftDistances = (number | null)[];
+type ShaftDistances = (number | null)[];
 
 /** One range. Further rain is drawn too close to the horizon to have a shaft. */
 const MAX_DISTANCE_CELLS = GRID_SIZE / 2;
@@ -66,7 +66,7 @@ function findShaftDistance(
 }
 
 export function findShaftDistances(sampler: RainSampler): ShaftDistances {
-  // From inside the rain, shafts would veil the whole view.
+  // From inside the rain, shafts would cover the whole view.
   const isRainingHere = isRain(readCell(getGridWithoutFaintEchoes(sampler.grid), getVantageCell(sampler)));
   if (isRainingHere) return Array<null>(SHAFT_BEARING_COUNT).fill(null);
 

@@ -4,7 +4,7 @@ import { findRainSectors, type SectorCell, type RainSector } from '@/lib/rain/ra
 import { selectCalloutCells } from './calloutCells';
 
 /** What the compass band and the callouts show. Neither depends on where the camera points. */
-export interface SkyFeatures {
+interface SkyFeatures {
   sectors: (RainSector | null)[];
   calloutCells: SectorCell[];
 }

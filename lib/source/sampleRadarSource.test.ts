@@ -4,7 +4,8 @@ import { PNG } from 'pngjs';
 import { toRadians } from '@/lib/geo/angles';
 import { getRadar } from '@/lib/radar/catalogue';
 import { CELL_SIZE_PX, IMAGE_SIZE_PX, STRIP_ROW_COUNT } from '@/lib/rain/imageLayout';
-import { getIntensityName, LEVEL_RGBS } from '@/lib/rain/palette';
+import { getIntensityName } from '@/lib/rain/intensity';
+import { LEVEL_RGBS } from '@/lib/rain/palette';
 import { isRain } from '@/lib/rain/rainGrid';
 
 import { SAMPLE_RADAR_ID, SAMPLE_RANGE_KM, sampleRadarSource } from './sampleRadarSource';

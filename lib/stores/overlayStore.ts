@@ -1,7 +1,7 @@
-import { getRadar } from '@/lib/radar/catalogue';
 import {
   addOverlay,
   findRemovedRadarIds,
+  getOverlayProduct,
   isOnMap,
   type ListedOverlay,
   listOverlays,
@@ -64,7 +64,8 @@ export function activateRadar(radarId: string): void {
 export function fitMapToOverlays(): void {
   const rangeKm = useSettingsStore.getState().rangePreference;
   const overlays = getListedOverlays().filter(isOnMap);
-  fitMapToProducts(overlays.map(({ radarId }) => ({ radar: getRadar(radarId), rangeKm })));
+  const { activeProduct } = getRadarSelection();
+  fitMapToProducts(overlays.map((overlay) => getOverlayProduct(overlay, activeProduct, rangeKm)));
 }
 
 /** Fills the free slots with the radars nearest to the vantage point, or without one to the active radar. */

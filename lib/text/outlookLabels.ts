@@ -5,8 +5,8 @@ import type { Timing } from '@/lib/nowcast/prediction';
 import type { RainChance } from '@/lib/nowcast/rainChances';
 import type { RainReport } from '@/lib/nowcast/rainReports';
 import { STEP_MIN } from '@/lib/nowcast/trajectory';
+import { getIntensityName } from '@/lib/rain/intensity';
 import type { RainCell } from '@/lib/rain/nearestRain';
-import { getIntensityName } from '@/lib/rain/palette';
 import { MIN_RAIN_LEVEL } from '@/lib/rain/rainGrid';
 
 import { DETAIL_SEPARATOR, formatAsOf, formatDecimalKm, formatWholeKm, joinDetails } from './format';

@@ -1,12 +1,12 @@
 import { getCompassPoint } from '@/lib/geo/angles';
 import type { CentreReading, DryReading, RainReading } from '@/lib/rain/centreReading';
-import { getIntensityName } from '@/lib/rain/palette';
+import { getIntensityName } from '@/lib/rain/intensity';
 import type { CrosshairRain } from '@/lib/rain/rainDistance';
 import type { RainAtDistance } from '@/lib/rain/rainPriority';
 
 import { formatDecimalKm, formatWholeKm, joinDetails } from './format';
 
-export interface CentreText {
+interface CentreText {
   label: string;
   detail: string | null;
 }

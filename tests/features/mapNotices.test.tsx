@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { toMapCoordinate } from '@/lib/geo/mapRegion';
+import { toMapCoordinate } from '@/lib/map/mapRegion';
 import { getRadar } from '@/lib/radar/catalogue';
 
 import { radarServerMock } from '../mocks/radarServer';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { toMapCoordinate } from '@/lib/geo/mapRegion';
+import { toMapCoordinate } from '@/lib/map/mapRegion';
 import { getRadar } from '@/lib/radar/catalogue';
 
 import { radarServerMock } from '../mocks/radarServer';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { AUSTRALIA_REGION, toMapCoordinate } from '@/lib/geo/mapRegion';
+import { AUSTRALIA_REGION, toMapCoordinate } from '@/lib/map/mapRegion';
 
 import { locationPermission } from '../mocks/location';
 import { launchApp, moveDevice, navigateTo, pressControl, restartApp } from '../support/app';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fromMapCoordinate } from '@/lib/geo/mapRegion';
 import { getDistanceKm } from '@/lib/geo/sphere';
+import { fromMapCoordinate } from '@/lib/map/mapRegion';
 
 import { location } from '../mocks/location';
 import { radarServerMock, DEFAULT_PNG } from '../mocks/radarServer';

@@ -1,4 +1,4 @@
-import { AUSTRALIA_REGION, toMapCoordinate } from '@/lib/geo/mapRegion';
+import { AUSTRALIA_REGION, toMapCoordinate } from '@/lib/map/mapRegion';
 import { getRadar } from '@/lib/radar/catalogue';
 import { selectProduct } from '@/lib/radar/selectRadar';
 import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';

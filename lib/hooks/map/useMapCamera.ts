@@ -1,7 +1,7 @@
 import { type RefObject, useEffect } from 'react';
 
 import type { MapHandle } from '@/lib/dependencies';
-import type { MapRegion } from '@/lib/geo/mapRegion';
+import type { MapRegion } from '@/lib/map/mapRegion';
 import { useMapCameraStore } from '@/lib/stores/mapCameraStore';
 
 /**

@@ -5,9 +5,7 @@ import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
 import { getLayerFrameCount } from '@/lib/map/mapLayer';
 import type { MercatorView } from '@/lib/map/mercatorView';
-import { getRadar } from '@/lib/radar/catalogue';
-import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
-import { selectProduct } from '@/lib/radar/selectRadar';
+import { getOverlayProduct, type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
 import { SAMPLE_RADAR_ID } from '@/lib/source/sampleRadarSource';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 
@@ -21,15 +19,11 @@ export function useOverlayFeeds(isEnabled: boolean, screenView: MercatorView | n
   const liveOverlays = useListedOverlays();
   const isSample = useSettingsStore((settings) => settings.sampleData);
   const rangeKm = useSettingsStore((settings) => settings.rangePreference);
-  // A fallback radar can be active at a range other than `rangeKm`.
   const activeProduct = useActiveProduct();
 
   const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
   const requests = overlays.map((overlay) => {
-    const product =
-      overlay.state === 'active' && activeProduct
-        ? activeProduct
-        : selectProduct(getRadar(overlay.radarId), rangeKm);
+    const product = getOverlayProduct(overlay, activeProduct, rangeKm);
     return { product, frameCount: getLayerFrameCount(overlay, product, screenView) };
   });
   const feeds = useRadarFeeds(requests, { isEnabled, maxListingAgeMs: REUSABLE_LISTING_AGE_MS });

@@ -1,5 +1,5 @@
-import type { Bounds } from './bounds';
-import type { LatLon } from './sphere';
+import type { Bounds } from '@/lib/geo/bounds';
+import type { LatLon } from '@/lib/geo/sphere';
 
 /** The coordinate and region shapes of react-native-maps. */
 export interface MapCoordinate {
