@@ -31,6 +31,13 @@ describe('findRainDistanceKm', () => {
     expect(findRainDistanceKm(buildSampler(northernRain.grid, { vantage }), 0)).toBeNull();
   });
 
+  test('enters the grid from a vantage point outside it', () => {
+    const grid = buildGrid({ level: 5, east: [-5, 5], north: [-120, -110] });
+    const vantage = getDestination(MELBOURNE_RADAR, 180, 140.2);
+
+    expect(findRainDistanceKm(buildSampler(grid, { vantage }), 0)).toBe(20.5);
+  });
+
   test('finds no rain from the antipode of the radar, which projects onto the same plane', () => {
     const vantage = { lat: -MELBOURNE_RADAR.lat, lon: MELBOURNE_RADAR.lon - 180 };
 

@@ -58,3 +58,14 @@ test('pruning discards neither the nearest nor the dominant of the cells that ar
     { seed: 1, numRuns: 60 },
   );
 });
+
+test('a later row can hold a cell that is only slightly nearer', () => {
+  const wetCells = [
+    { column: 132, row: 135, level: 1 },
+    { column: 128, row: 136, level: 1 },
+  ];
+
+  const rain = searchCells(wetCells, buildWedge({ column: 128.5, row: 128.5 }, toRadians(90), toRadians(90)));
+
+  expect(rain.nearest.centre).toEqual({ column: 128.5, row: 136.5 });
+});

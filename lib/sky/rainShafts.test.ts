@@ -13,7 +13,7 @@ test('a shaft starts at the nearest moderate rain, past any light rain', () => {
   expect(findNorthDistance(lightRain, moderateRain, HEAVY_RAIN_NORTH)).toBe(10);
 });
 
-test.each([20, 21, 22, 23])('a single cell %i km away is found in every direction', (distanceKm) => {
+test.each([20, 21, 22, 23, 24, 25])('a single cell %i km away is found in every direction', (distanceKm) => {
   const ahead = [distanceKm, distanceKm + 1];
   const behind = [-distanceKm, 1 - distanceKm];
   const grid = buildGrid(

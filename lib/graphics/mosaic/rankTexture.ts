@@ -20,11 +20,15 @@ function createRankTable(conditions: { isCovered: boolean; isStale: boolean }): 
   return createPixelTable((cellValue) => ({ rgb: [getCellRank(cellValue, conditions), 0, 0], alpha: 1 }));
 }
 
+const [CURRENT_TABLES, STALE_TABLES] = [false, true].map((isStale) => ({
+  coveredTable: createRankTable({ isCovered: true, isStale }),
+  uncoveredTable: createRankTable({ isCovered: false, isStale }),
+}));
+
 /** Returns an opaque image with the rank of each cell in its red channel. The caller disposes it. */
 export function createRankTexture({ frame, isStale }: MosaicSource): SkImage {
   const grid = frame?.grid ?? NO_DATA_GRID;
-  const coveredTable = createRankTable({ isCovered: true, isStale });
-  const uncoveredTable = createRankTable({ isCovered: false, isStale });
+  const { coveredTable, uncoveredTable } = isStale ? STALE_TABLES : CURRENT_TABLES;
   const pixels = new Uint32Array(grid.length);
 
   let index = 0;
