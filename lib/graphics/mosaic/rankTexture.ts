@@ -25,8 +25,10 @@ const [CURRENT_TABLES, STALE_TABLES] = [false, true].map((isStale) => ({
   uncoveredTable: createRankTable({ isCovered: false, isStale }),
 }));
 
-/** Returns an opaque image with the rank of each cell in its red channel. The caller disposes it. */
-export function createRankTexture({ frame, isStale }: MosaicSource): SkImage {
+/** The ground tiles of one plan share their sources, and each tile draws several. */
+const pixelsBySource = new WeakMap<MosaicSource, ArrayBuffer>();
+
+function createRankPixels({ frame, isStale }: MosaicSource): ArrayBuffer {
   const grid = frame?.grid ?? NO_DATA_GRID;
   const { coveredTable, uncoveredTable } = isStale ? STALE_TABLES : CURRENT_TABLES;
   const pixels = new Uint32Array(grid.length);
@@ -40,5 +42,12 @@ export function createRankTexture({ frame, isStale }: MosaicSource): SkImage {
     for (; index < coveredEnd; index++) pixels[index] = coveredTable[grid[index]];
     for (; index < rowEnd; index++) pixels[index] = uncoveredTable[grid[index]];
   }
-  return createRgbaImage(pixels.buffer, GRID_SIZE);
+  return pixels.buffer;
+}
+
+/** Returns an opaque image with the rank of each cell in its red channel. The caller disposes it. */
+export function createRankTexture(source: MosaicSource): SkImage {
+  const pixels = pixelsBySource.get(source) ?? createRankPixels(source);
+  pixelsBySource.set(source, pixels);
+  return createRgbaImage(pixels, GRID_SIZE);
 }
