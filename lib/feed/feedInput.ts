@@ -9,6 +9,8 @@ export interface FeedRequest {
   product: RadarProduct;
   /** How many of the newest frames to load. With 0, the feed makes no request at all. */
   frameCount: number;
+  /** No label or forecast reads these frames, so their echo patches are not found in advance. */
+  isMapOnly?: boolean;
 }
 
 export interface RequestState<Result> {

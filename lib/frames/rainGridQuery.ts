@@ -1,15 +1,15 @@
 import type { QueryClient, QueryKey, QueryState, UseQueryOptions } from '@tanstack/react-query';
 
-import type { RequestState } from '@/lib/feed/feedInput';
+import type { FeedRequest, RequestState } from '@/lib/feed/feedInput';
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { getBackoffDelayMs } from '@/lib/feed/refreshSchedule';
-import type { RadarProduct } from '@/lib/radar/selectRadar';
+import type { RainGrid } from '@/lib/rain/rainGrid';
 import type { RadarFrame } from '@/lib/source/radarSource';
 import { sampleRadarSource } from '@/lib/source/sampleRadarSource';
 
 import { addCachedFrame } from './cachedFramesQuery';
 import { type FrameDependencies, loadRainGrid } from './frameCache';
-import { prepareRainGrid } from './prepareRainGrid';
+import { decodeInNextTask, prepareRainGrid } from './prepareRainGrid';
 import { QUERY_NAMES } from './queryClient';
 import { getRefetchIntervalMs, getRequestState, REQUEST_OPTIONS } from './requestQuery';
 
@@ -25,16 +25,18 @@ function getRainGridKey(frame: RadarFrame): QueryKey {
 
 export function getRainGridQuery(
   dependencies: FrameDependencies,
-  product: RadarProduct,
+  { product, isMapOnly }: FeedRequest,
   frame: RadarFrame,
 ): UseQueryOptions<DecodedFrame | null> {
   return {
     queryKey: getRainGridKey(frame),
-    queryFn: async (context) => {
+    queryFn: async ({ client, signal }) => {
+      const decodePng = (pngBytes: Uint8Array): Promise<RainGrid> =>
+        isMapOnly ? decodeInNextTask(pngBytes, client) : prepareRainGrid(pngBytes, client);
       const grid = frame.isSample
-        ? await prepareRainGrid(await sampleRadarSource.fetchFrame(frame), context.client)
-        : await loadRainGrid(dependencies, frame, context);
-      if (!frame.isSample) addCachedFrame(context.client, frame);
+        ? await decodePng(await sampleRadarSource.fetchFrame(frame))
+        : await loadRainGrid(dependencies, frame, signal, decodePng);
+      if (!frame.isSample) addCachedFrame(client, frame);
       return { ...frame, product, grid };
     },
     staleTime: ({ state }) => (state.data ? Infinity : 0),

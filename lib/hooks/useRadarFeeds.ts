@@ -54,7 +54,7 @@ export function useRadarFeeds(
   useQueries({
     queries: inputs.flatMap((input) =>
       planFrameRequests(input).map((request) => ({
-        ...getRainGridQuery(dependencies, input.product, request.frame),
+        ...getRainGridQuery(dependencies, input, request.frame),
         enabled: isEnabled && request.isEnabled,
         notifyOnChangeProps: 'all' as const,
       })),

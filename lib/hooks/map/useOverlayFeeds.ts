@@ -24,7 +24,11 @@ export function useOverlayFeeds(isEnabled: boolean, screenView: MercatorView | n
   const overlays = isSample ? listOverlays([], SAMPLE_RADAR_ID) : liveOverlays;
   const requests = overlays.map((overlay) => {
     const product = getOverlayProduct(overlay, activeProduct, rangeKm);
-    return { product, frameCount: getLayerFrameCount(overlay, product, screenView) };
+    return {
+      product,
+      frameCount: getLayerFrameCount(overlay, product, screenView),
+      isMapOnly: overlay.state !== 'active',
+    };
   });
   const feeds = useRadarFeeds(requests, { isEnabled, maxListingAgeMs: REUSABLE_LISTING_AGE_MS });
   const overlayFeeds = overlays.map((overlay, index) => ({ ...overlay, feed: feeds[index] }));
