@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { PNG } from 'pngjs';
 
-import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameLoop';
 import { RADARS } from '@/lib/radar/catalogue';
 import { classifyPixels } from '@/lib/rain/classifyPixels';
 import { isRain } from '@/lib/rain/rainGrid';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SKY_GRADIENT } from '@/constants/theme';
-import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameLoop';
 import type { Size } from '@/lib/geo/rect';
 import { useIsScreenActive } from '@/lib/hooks/app/useIsScreenActive';
 import { useCanvasFont } from '@/lib/hooks/ar/useCanvasFont';

@@ -17,7 +17,7 @@ import { useVantagePoint } from '@/lib/hooks/location/useVantagePoint';
 import { useMapNotice } from '@/lib/hooks/map/useMapNotice';
 import type { MapPlayback } from '@/lib/hooks/map/useMapPlayback';
 import type { MapLayer } from '@/lib/map/mapLayer';
-import { countUsedSlots, isOnMap, MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import { countUsedSlots, isOnMap, MAX_OVERLAY_COUNT } from '@/lib/map/overlays';
 import { followVantage } from '@/lib/stores/mapCameraStore';
 import { chooseRadar, useSettingsStore } from '@/lib/stores/settingsStore';
 import { useVantageStore } from '@/lib/stores/vantageStore';

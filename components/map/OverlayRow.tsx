@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, spacing } from '@/constants/theme';
 import type { MapLayer } from '@/lib/map/mapLayer';
-import { isOnMap } from '@/lib/radar/overlays';
+import { isOnMap } from '@/lib/map/overlays';
 import { hideRadarOverlay, showRadarOverlay } from '@/lib/stores/overlayStore';
 import { formatFrameTime, formatWholeKm, joinDetails } from '@/lib/text/format';
 import { LAYER_STATUS_LABELS, OVERLAY_STATE_LABELS } from '@/lib/text/mapLabels';

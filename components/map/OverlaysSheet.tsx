@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { TextButton } from '@/components/ui/TextButton';
 import { useDoubleTapGuard } from '@/lib/hooks/map/useDoubleTapGuard';
 import { useMapLayers } from '@/lib/hooks/map/useMapLayers';
-import { countUsedSlots, MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
+import { countUsedSlots, MAX_OVERLAY_COUNT } from '@/lib/map/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 import { focusMapOnProduct } from '@/lib/stores/mapCameraStore';
 import { addNearbyOverlays, clearOverlays, removeRadarOverlay } from '@/lib/stores/overlayStore';

@@ -6,7 +6,7 @@ import { useLoadedImages } from '@/lib/hooks/map/useLoadedImages';
 import type { GroundImage } from '@/lib/map/groundTiles';
 import { getOutlineStatus, type MapLayer } from '@/lib/map/mapLayer';
 import type { MosaicSource } from '@/lib/map/mosaic';
-import { isOnMap } from '@/lib/radar/overlays';
+import { isOnMap } from '@/lib/map/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
 import { CoverageOutline } from './CoverageOutline';

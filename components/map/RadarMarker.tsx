@@ -5,8 +5,8 @@ import type { MapMarkerProps } from 'react-native-maps';
 import { colors } from '@/constants/theme';
 import type { MapComponents } from '@/lib/dependencies';
 import { toMapCoordinate } from '@/lib/map/mapRegion';
+import type { RadarDisplayState } from '@/lib/map/overlays';
 import type { Radar } from '@/lib/radar/catalogue';
-import type { RadarDisplayState } from '@/lib/radar/overlays';
 
 const PIN_COLOR_BY_STATE: Record<RadarDisplayState, string> = {
   idle: colors.muted,

@@ -1,7 +1,8 @@
+import { getFrameKey } from '@/lib/source/frameKey';
 import { DEFAULT_POSITION, MELBOURNE_RADAR } from '@/tests/support/geography';
 import { buildStormFrames, EASTWARD_FIELD } from '@/tests/support/storms';
 
-import { createNowcast, getFrameKey, getLatestFrameStatus, selectMotion } from './feedNowcast';
+import { createNowcast, getLatestFrameStatus, selectMotion } from './feedNowcast';
 
 function buildFrames(agesMin) {
   const product = { radar: MELBOURNE_RADAR, rangeKm: 128 };

@@ -3,7 +3,7 @@ import type { MotionField } from '@/lib/nowcast/motionField';
 import { selectTrackedFrames } from '@/lib/nowcast/motionTracking';
 import { getOutlook, type Outlook, type OutlookInput } from '@/lib/nowcast/outlook';
 import { createRainSampler } from '@/lib/rain/rainSampler';
-import type { RadarFrame } from '@/lib/source/radarSource';
+import { getFrameKey } from '@/lib/source/frameKey';
 
 import type { DecodedFrame, RadarFeed } from './radarFeed';
 
@@ -19,10 +19,6 @@ export interface Nowcast extends Outlook {
   ageMin: number;
   /** The frame's timestamp, unless the frame is current. */
   asOfTimestamp: string | null;
-}
-
-export function getFrameKey({ isSample, productId, timestamp }: RadarFrame): string {
-  return [isSample ? 'sample' : 'live', productId, timestamp].join('/');
 }
 
 /**

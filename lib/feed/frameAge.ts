@@ -2,12 +2,10 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { RadarFrame } from '@/lib/source/radarSource';
 
-export const LOOP_FRAME_COUNT = 6;
 export const STALE_AGE_MS = 20 * millisecondsInMinute;
 
 const EXPIRED_AGE_MS = 3 * millisecondsInHour;
 const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
-const MAX_LOOP_DURATION_MS = millisecondsInHour;
 
 export function getFrameTimeMs(frame: RadarFrame): number {
   return Date.parse(frame.timestamp);
@@ -33,17 +31,4 @@ export function isExpired(frame: RadarFrame, nowMs: number): boolean {
 
 export function isFutureDated(frame: RadarFrame, nowMs: number): boolean {
   return getAgeMs(frame, nowMs) < -FUTURE_TOLERANCE_MS;
-}
-
-/** Returns the newest `frameCount` of `frames` that are within an hour of the newest, oldest first. */
-export function selectLoopFrames<Frame extends RadarFrame>(
-  frames: readonly Frame[],
-  frameCount: number,
-): Frame[] {
-  const newestMs = Math.max(...frames.map(getFrameTimeMs));
-  return frames
-    .filter((frame) => newestMs - getFrameTimeMs(frame) <= MAX_LOOP_DURATION_MS)
-    .sort((first, second) => getFrameTimeMs(second) - getFrameTimeMs(first))
-    .slice(0, frameCount)
-    .reverse();
 }

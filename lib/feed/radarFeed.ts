@@ -4,7 +4,8 @@ import type { RadarFrame } from '@/lib/source/radarSource';
 import { type FailureCause, isConnectionFailure } from '@/lib/source/requestError';
 
 import type { FeedInput } from './feedInput';
-import { isStale, LOOP_FRAME_COUNT, selectLoopFrames } from './frameAge';
+import { isStale } from './frameAge';
+import { LOOP_FRAME_COUNT, selectLoopFrames } from './frameLoop';
 import { getRadarHealth, type RadarHealth } from './radarHealth';
 import { planFrameRequests, selectAvailableFrames } from './requestPlan';
 

@@ -1,7 +1,8 @@
 import type { RadarFrame } from '@/lib/source/radarSource';
 
 import type { FeedInput } from './feedInput';
-import { getFrameTimeMs, isExpired, isFutureDated, selectLoopFrames } from './frameAge';
+import { getFrameTimeMs, isExpired, isFutureDated } from './frameAge';
+import { selectLoopFrames } from './frameLoop';
 
 /** After its newest frame fails, a feed of one frame also requests the frame before. */
 const MIN_FALLBACK_FRAME_COUNT = 2;

@@ -2,6 +2,7 @@ import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import type { FileStore } from '@/lib/dependencies';
 import { getFrameFileName, parseFrameFileName } from '@/lib/source/frameFileName';
+import { getFrameKey } from '@/lib/source/frameKey';
 import type { RadarFrame } from '@/lib/source/radarSource';
 
 import { QUERY_NAMES } from './queryClient';
@@ -26,10 +27,8 @@ export function getCachedFramesQuery(frameStore: FileStore): UseQueryOptions<Rad
 }
 
 function omitFrames(frames: RadarFrame[], omittedFrames: RadarFrame[]): RadarFrame[] {
-  return frames.filter(
-    ({ productId, timestamp }) =>
-      !omittedFrames.some((frame) => frame.productId === productId && frame.timestamp === timestamp),
-  );
+  const omittedKeys = omittedFrames.map(getFrameKey);
+  return frames.filter((frame) => !omittedKeys.includes(getFrameKey(frame)));
 }
 
 /** Records a download, so that the frame stays in its feed when a later listing omits it. */

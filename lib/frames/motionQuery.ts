@@ -5,9 +5,10 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 
-import { getFrameKey, type TrackedMotion } from '@/lib/feed/feedNowcast';
+import type { TrackedMotion } from '@/lib/feed/feedNowcast';
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import { computeMotionField, selectTrackedFrames } from '@/lib/nowcast/motionTracking';
+import { getFrameKey } from '@/lib/source/frameKey';
 
 import { QUERY_NAMES } from './queryClient';
 import { waitForNextTask } from './waitForNextTask';

@@ -1,12 +1,12 @@
-import { LOOP_FRAME_COUNT } from '@/lib/feed/frameAge';
+import { LOOP_FRAME_COUNT } from '@/lib/feed/frameLoop';
 import type { FeedStatus, RadarFeed } from '@/lib/feed/radarFeed';
 import { TRACKED_FRAME_COUNT } from '@/lib/nowcast/motionTracking';
-import { isOnMap, type ListedOverlay } from '@/lib/radar/overlays';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
 
 import type { MercatorView } from './mercatorView';
 import type { MosaicSource } from './mosaic';
 import { isProductInView } from './mosaicViews';
+import { isOnMap, type ListedOverlay } from './overlays';
 
 /** A listed overlay with its data. */
 export interface MapLayer extends ListedOverlay {

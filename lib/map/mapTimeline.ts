@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { getFrameTimeMs, LOOP_FRAME_COUNT, selectLoopFrames } from '@/lib/feed/frameAge';
+import { getFrameTimeMs } from '@/lib/feed/frameAge';
+import { LOOP_FRAME_COUNT, selectLoopFrames } from '@/lib/feed/frameLoop';
 import type { RadarFeed } from '@/lib/feed/radarFeed';
 import { findFrameAt, getStepTimesMs } from '@/lib/feed/timeline';
 

@@ -1,6 +1,7 @@
 import type { DecodedFrame } from '@/lib/feed/radarFeed';
 import type { Rect } from '@/lib/geo/rect';
 import type { RadarProduct } from '@/lib/radar/selectRadar';
+import { getFrameKey } from '@/lib/source/frameKey';
 
 import type { MercatorView } from './mercatorView';
 import type { RainAppearance } from './mosaicRanks';
@@ -24,7 +25,7 @@ export interface Mosaic {
 
 export function getSourcesKey(sources: MosaicSource[], { normalise, opacityPct }: RainAppearance): string {
   const sourceKeys = sources.map(({ product, frame, isStale }) =>
-    [product.productId, frame?.timestamp, frame?.isSample, isStale].join(),
+    [product.productId, frame && getFrameKey(frame), isStale].join(),
   );
   return [normalise, opacityPct, ...sourceKeys.sort()].join('/');
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { isOnMap } from '@/lib/map/overlays';
 import { getRadar, RADARS } from '@/lib/radar/catalogue';
-import { isOnMap } from '@/lib/radar/overlays';
 
 import { placePin } from './locationActions';
 import {

@@ -9,7 +9,7 @@ import {
   removeOverlay,
   selectNearbyRadars,
   setOverlayVisibility,
-} from '@/lib/radar/overlays';
+} from '@/lib/map/overlays';
 import { describeRemovals } from '@/lib/text/mapLabels';
 
 import { getRadarSelection } from './activeRadarStore';

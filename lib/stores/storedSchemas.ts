@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { type MapOverlay, MAX_OVERLAY_COUNT } from '@/lib/map/overlays';
 import { findRadar } from '@/lib/radar/catalogue';
-import { type MapOverlay, MAX_OVERLAY_COUNT } from '@/lib/radar/overlays';
 import { LARGE_RANGE_KM, STANDARD_RANGE_KM } from '@/lib/radar/selectRadar';
 
 // Each field has a `catch` value, which is both its default and its fallback: one invalid field keeps the rest.

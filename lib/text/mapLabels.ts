@@ -1,8 +1,8 @@
 import type { FeedStatus } from '@/lib/feed/radarFeed';
 import type { MapLayer, LoadProgress } from '@/lib/map/mapLayer';
 import type { MapTime } from '@/lib/map/mapTimeline';
+import { MAX_OVERLAY_COUNT, type OverlayState } from '@/lib/map/overlays';
 import { getRadar } from '@/lib/radar/catalogue';
-import { MAX_OVERLAY_COUNT, type OverlayState } from '@/lib/radar/overlays';
 
 import { describeFailure } from './feedLabels';
 import { formatAge, formatClockTime, formatFrameTime, joinDetails } from './format';

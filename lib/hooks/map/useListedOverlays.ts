@@ -1,5 +1,5 @@
 import { useLiveProduct } from '@/lib/hooks/useActiveProduct';
-import { type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
+import { type ListedOverlay, listOverlays } from '@/lib/map/overlays';
 import { useOverlayStore } from '@/lib/stores/overlayStore';
 
 /** Returns the user's own overlays, whether or not sample data is on. */

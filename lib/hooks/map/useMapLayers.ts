@@ -1,7 +1,7 @@
 import type { GroundImage } from '@/lib/map/groundTiles';
 import type { MapLayer } from '@/lib/map/mapLayer';
 import type { MercatorView } from '@/lib/map/mercatorView';
-import { isOnMap } from '@/lib/radar/overlays';
+import { isOnMap } from '@/lib/map/overlays';
 
 import { type LoadMode, useGroundImages } from './useGroundImages';
 import { useOverlayFeeds } from './useOverlayFeeds';

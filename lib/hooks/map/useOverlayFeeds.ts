@@ -5,7 +5,7 @@ import { useRadarFailover } from '@/lib/hooks/useRadarFailover';
 import { useRadarFeeds } from '@/lib/hooks/useRadarFeeds';
 import { getLayerFrameCount } from '@/lib/map/mapLayer';
 import type { MercatorView } from '@/lib/map/mercatorView';
-import { getOverlayProduct, type ListedOverlay, listOverlays } from '@/lib/radar/overlays';
+import { getOverlayProduct, type ListedOverlay, listOverlays } from '@/lib/map/overlays';
 import { SAMPLE_RADAR_ID } from '@/lib/source/sampleRadarSource';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 

@@ -1,7 +1,6 @@
 import { type LatLon, sortByDistance } from '@/lib/geo/sphere';
-
-import { getRadar, type Radar, RADARS } from './catalogue';
-import { type RadarProduct, selectProduct } from './selectRadar';
+import { getRadar, type Radar, RADARS } from '@/lib/radar/catalogue';
+import { type RadarProduct, selectProduct } from '@/lib/radar/selectRadar';
 
 export const MAX_OVERLAY_COUNT = 10;
 
