@@ -59,6 +59,7 @@ test.each([
   ['one failed connection', 'Wollongong (Appin) is not updating', [{}, OFFLINE]],
   ['one stopped radar', 'Wollongong (Appin) radar is not reporting', [{}, STOPPED]],
   ['two stopped radars', '2 radars have no current image', [{}, STOPPED, STOPPED]],
+  ['two 404s with recent frames', '2 radars are not updating', [{}, NOT_FOUND, NOT_FOUND]],
   ['a fast device clock', 'This device’s clock is fast', Array(3).fill({ clockErrorMinutes: 25 })],
 ])('with %s, the message is %p', (_case, expectedMessage, feedOptions) => {
   expect(getNotice(feedOptions)?.message).toBe(expectedMessage);

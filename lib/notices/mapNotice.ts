@@ -70,10 +70,18 @@ function getCoverageNotice(position: LatLon, { layers, preferences }: MapConditi
   };
 }
 
-function describeFailingRadar({ feed, status }: MapLayer): string {
+function hasRecentImage({ feed, status }: MapLayer): boolean {
+  return status !== 'noData' && feed.latestFrame !== null && !feed.isStale;
+}
+
+function describeFailingRadar(layer: MapLayer): string {
+  const { feed } = layer;
   if (feed.health === 'notReporting') return describeOutage(feed);
-  const isImageRecent = status !== 'noData' && feed.latestFrame && !feed.isStale;
-  return `${feed.product.radar.name} ${isImageRecent ? 'is not updating' : 'has no current image'}`;
+  return `${feed.product.radar.name} ${hasRecentImage(layer) ? 'is not updating' : 'has no current image'}`;
+}
+
+function describeFailingRadars(layers: MapLayer[]): string {
+  return `${layers.length} radars ${layers.some(hasRecentImage) ? 'are not updating' : 'have no current image'}`;
 }
 
 function getRadarNotice(layers: MapLayer[]): Notice | null {
@@ -86,7 +94,7 @@ function getRadarNotice(layers: MapLayer[]): Notice | null {
   const [layer, ...otherLayers] = failingLayers;
   const text =
     otherLayers.length > 0
-      ? { message: `${failingLayers.length} radars have no current image` }
+      ? { message: describeFailingRadars(failingLayers) }
       : { message: describeFailingRadar(layer), detail: describeFailure(layer.feed.failure) };
   return { topic: 'radar', ...text, action: SHOW_DETAILS };
 }
