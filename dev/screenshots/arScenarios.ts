@@ -11,7 +11,7 @@ const BENDIGO = { lat: -36.75818, lon: 144.28024 };
 const BIRDSVILLE = { lat: -25.8989, lon: 139.3517 };
 
 export const AR_SCENARIOS: Scenario[] = [
-  { name: 'ar', expectedText: 'At crosshair', devices: ALL_DEVICES },
+  { name: 'ar', expectedText: 'Next 30 min', devices: ALL_DEVICES },
   { name: 'ar-sample', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
   {
     name: 'ar-older-frame',
