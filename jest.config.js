@@ -52,6 +52,8 @@ module.exports = {
   testTimeout: 180_000,
   // Each suite loads React Native and Skia, and a worker's heap grows with every suite that it runs.
   workerIdleMemoryLimit: '1GB',
+  // Jest's default leaves a core for its main process, which is nearly idle.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
