@@ -12,12 +12,11 @@ const BIRDSVILLE = { lat: -25.8989, lon: 139.3517 };
 
 export const AR_SCENARIOS: Scenario[] = [
   { name: 'ar', expectedText: 'Next 30 min', devices: ALL_DEVICES },
-  { name: 'ar-sample', expectedText: 'SAMPLE DATA', settings: { sampleData: true } },
   {
     name: 'ar-older-frame',
     expectedText: 'as of',
     async performSteps(page) {
-      await page.getByText('At crosshair').waitFor();
+      await page.getByText('Next 30 min').waitFor();
       await page.getByLabel('Radar image time').click();
     },
   },
